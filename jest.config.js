@@ -1,0 +1,42 @@
+const UNCOMPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'crypto-es',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const onPlatform = (platform, testMatch) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+  testMatch,
+  testPathIgnorePatterns: ['<rootDir>/test/rules/'],
+});
+
+const rulesInZone = timeZone => ({
+  displayName: timeZone,
+  testEnvironment: '<rootDir>/test/support/zoneEnvironment.js',
+  testEnvironmentOptions: {timeZone},
+  testMatch: ['<rootDir>/test/rules/**/*.test.ts'],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    rulesInZone('Pacific/Auckland'),
+    rulesInZone('America/Los_Angeles'),
+    onPlatform('ios', ['<rootDir>/test/**/*.test.ts?(x)']),
+    onPlatform('android', ['<rootDir>/test/acceptance/*.test.tsx']),
+  ],
+};
