@@ -1,0 +1,10 @@
+import type {Zone} from '../rules/days';
+import type {Unsubscribe} from './Unsubscribe';
+
+export type Clock = {
+  /** Milliseconds since 1970. The user can set it forward or back. */
+  now: () => number;
+  zone: Zone;
+  /** Calls the listener as each minute begins. */
+  onMinute: (listener: () => void) => Unsubscribe;
+};

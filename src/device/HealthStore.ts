@@ -1,0 +1,25 @@
+import type {Moment} from '../rules/days';
+import type {HealthAccess, HealthSample} from '../rules/health/types';
+import type {Unsubscribe} from './Unsubscribe';
+
+/** HealthKit or Health Connect. A call that fails rejects; `access` then tells why. */
+export type HealthStore = {
+  /** What the phone calls it: "Apple Health" or "Health Connect". */
+  name: string;
+  /** True on iOS, where a refusal to read looks like a store with nothing in it. */
+  hidesReadRefusal: boolean;
+  /** Asks the user for these permissions, of which at least one is true. */
+  connect: (read: boolean, write: boolean) => Promise<HealthAccess>;
+  /** Never prompts. */
+  access: () => Promise<HealthAccess>;
+  /** Every sample taken since that instant, or all of them for null. */
+  querySamples: (since: number | null) => Promise<HealthSample[]>;
+  /** Replaces any sample written for that weigh-in, and gives the new one's id. */
+  writeWeight: (kg: number, at: Moment, weighInId: string) => Promise<string>;
+  /** Deletes the sample written for that weigh-in. Having none is no failure. */
+  deleteSample: (weighInId: string) => Promise<void>;
+  /** A hint that a read may find something. Only for use after `connect`. */
+  onNewSample: (listener: () => void) => Unsubscribe;
+  /** Opens the place where the user can mend this access: permissions, or an install page. */
+  openSettings: (access: HealthAccess) => void;
+};

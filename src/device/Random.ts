@@ -1,0 +1,5 @@
+export type Random = {
+  uuid: () => string;
+  /** Cryptographically random bytes. */
+  bytes: (count: number) => Uint8Array;
+};

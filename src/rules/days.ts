@@ -1,0 +1,65 @@
+import {addMonths} from 'date-fns';
+
+/** A calendar date, as whole days since 1 January 1970. It has no time zone. */
+export type Day = number;
+
+/** An instant, with the offset that fixes its local day and time for good. */
+export type Moment = {
+  /** Milliseconds since 1970, UTC. */
+  takenAt: number;
+  /** Minutes ahead of UTC: 540 in Tokyo. */
+  utcOffsetMinutes: number;
+};
+
+/** A time zone: how many minutes ahead of UTC it is at an instant. */
+export type Zone = (instant: number) => number;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+export const WEEK_DAYS = 7;
+
+/** `month` runs from 1 to 12. */
+export const calendarDay = (year: number, month: number, date: number): Day =>
+  Date.UTC(year, month - 1, date) / DAY_MS;
+
+/** What the clock on the wall showed, in days: noon on day 100 is 100.5. */
+export const wallTimeOf = (moment: Moment): number =>
+  (moment.takenAt + moment.utcOffsetMinutes * MINUTE_MS) / DAY_MS;
+
+export const dayOf = (moment: Moment): Day => Math.floor(wallTimeOf(moment));
+
+/** Whole minutes since local midnight. */
+export const minuteOf = (moment: Moment): number =>
+  Math.floor((moment.takenAt - dayOf(moment) * DAY_MS) / MINUTE_MS) +
+  moment.utcOffsetMinutes;
+
+export const momentAt = (instant: number, zone: Zone): Moment => ({
+  takenAt: instant,
+  utcOffsetMinutes: zone(instant),
+});
+
+/**
+ * The moment at which a zone's clocks show this day and minute. A time that a
+ * clock change repeats is its first turn; one that it skips moves forward.
+ */
+export const momentOn = (day: Day, minute: number, zone: Zone): Moment => {
+  const asIfUtc = day * DAY_MS + Math.round(minute * MINUTE_MS);
+  const instantAt = (offset: number): number => asIfUtc - offset * MINUTE_MS;
+  const offsets = [zone(asIfUtc - DAY_MS), zone(asIfUtc + DAY_MS)];
+  const inForce = offsets.find(offset => zone(instantAt(offset)) === offset);
+  return momentAt(instantAt(inForce ?? offsets[0]), zone);
+};
+
+/** The zone that the phone, or the machine, is set to. */
+export const systemZone: Zone = instant =>
+  // Subtracting from zero, since negating would give -0 in London.
+  0 - new Date(instant).getTimezoneOffset();
+
+/** Local noon on that day, for date-fns and pickers. No clock change skips noon. */
+export const dateOfDay = (day: Day): Date => new Date(1970, 0, 1 + day, 12);
+
+export const dayOfDate = (date: Date): Day =>
+  calendarDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
+
+export const monthsAfter = (day: Day, months: number): Day =>
+  dayOfDate(addMonths(dateOfDay(day), months));

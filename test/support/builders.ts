@@ -1,0 +1,54 @@
+import {calendarDay, momentOn} from '../../src/rules/days';
+import {kgOf} from '../../src/rules/weights';
+
+/** Monday 4 January 2027. Builders count their days from here. */
+export const START = calendarDay(2027, 1, 4);
+
+export const UTC = () => 0;
+export const KG = {unit: 'kg', decimalMark: '.'};
+export const LB = {unit: 'lb', decimalMark: '.'};
+export const ST = {unit: 'st', decimalMark: '.'};
+
+export const lb = pounds => kgOf(pounds, 'lb');
+
+let lastId = 0;
+export const anId = () => `id-${++lastId}`;
+
+export const aMoment = (day = 0, hour = 7) =>
+  momentOn(START + day, hour * 60, UTC);
+
+/** By default, 90 to 80 kg over 70 days, weekly. */
+export const aGoal = ({day = 0, days = 70, ...fields} = {}) => ({
+  id: anId(),
+  name: 'Spring target',
+  startWeightKg: 90,
+  startDate: START + day,
+  targetWeightKg: 80,
+  targetDate: START + day + days,
+  frequency: 'weekly',
+  unit: 'kg',
+  adaptive: false,
+  adaptiveSince: null,
+  archived: false,
+  createdAt: aMoment(day).takenAt,
+  updatedAt: aMoment(day).takenAt,
+  ...fields,
+});
+
+export const aWeighIn = ({day = 0, hour = 7, ...fields} = {}) => ({
+  id: anId(),
+  weightKg: 85,
+  ...aMoment(day, hour),
+  source: 'manual',
+  healthSampleId: null,
+  note: '',
+  writtenToHealth: false,
+  enteredAt: aMoment(day, hour).takenAt,
+  ...fields,
+});
+
+/** One weigh-in for each `day: kg`, oldest first. */
+export const weighInsOf = kgByDay =>
+  Object.entries(kgByDay)
+    .map(([day, weightKg]) => aWeighIn({day: Number(day), weightKg}))
+    .sort((a, b) => a.takenAt - b.takenAt);
