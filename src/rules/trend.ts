@@ -1,0 +1,64 @@
+import {dayOf, type Day} from './days';
+import type {WeighIn} from './records';
+import {countLeading} from './sortedLists';
+import {
+  estimatesOf,
+  latestEstimate,
+  type Reading,
+  type Trend,
+} from './trendFilter';
+
+export type {Reading, Trend};
+
+const REMEMBERED_READINGS = 200;
+const SMOOTHING_DAYS = 4;
+
+/** Each day's first weigh-in, as later ones carry that day's meals. */
+export const dailyReadings = (weighIns: WeighIn[]): Reading[] => {
+  const readings: Reading[] = [];
+  let lastDay: Day | null = null;
+  for (let index = 0; index < weighIns.length; index++) {
+    const day = dayOf(weighIns[index]);
+    if (day !== lastDay) {
+      readings.push({day, kg: weighIns[index].weightKg});
+      lastDay = day;
+    }
+  }
+  return readings;
+};
+
+/** The daily readings through a day, as far back as they still sway the trend. */
+export const recentReadings = (
+  weighIns: WeighIn[],
+  throughDay: Day,
+): Reading[] => {
+  const end = countLeading(weighIns, weighIn => dayOf(weighIn) <= throughDay);
+  let start = end;
+  for (let days = 0; days < REMEMBERED_READINGS && start > 0; days++) {
+    const day = dayOf(weighIns[--start]);
+    while (start > 0 && dayOf(weighIns[start - 1]) === day) {
+      start--;
+    }
+  }
+  return dailyReadings(weighIns.slice(start, end));
+};
+
+/** The trend at the last reading, or null with too few readings to say. */
+export const currentTrend = (readings: Reading[]): Trend | null => {
+  const latest = latestEstimate(readings);
+  return latest && {day: latest.day, kg: latest.kg, kgPerDay: latest.kgPerDay};
+};
+
+/** The line that charts draw: a point a reading, ending on the current trend. */
+export const trendLine = (readings: Reading[]): Reading[] => {
+  const estimates = estimatesOf(readings);
+  const line = estimates.map(({day, kg}) => ({day, kg}));
+  for (let index = line.length - 2; index >= 0; index--) {
+    const {day, kg, kgPerDay} = estimates[index];
+    const next = line[index + 1];
+    const days = next.day - day;
+    line[index].kg +=
+      Math.exp(-days / SMOOTHING_DAYS) * (next.kg - kgPerDay * days - kg);
+  }
+  return line;
+};
