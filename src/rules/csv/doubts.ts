@@ -1,0 +1,155 @@
+import type {Choices, Question} from './choices';
+import type {Columns} from './columns';
+import {orderShownBy, readDateInAnyOrder, type DateOrder} from './dateCells';
+import {
+  askClock,
+  askDateOrder,
+  askPerson,
+  askStoneStyle,
+  askUnit,
+} from './questions';
+import {cellAt, distinctCells, type Row, type Table} from './table';
+import {readOffset, readTime} from './timeCells';
+import {says, unitOfWord, type FileUnit} from './vocabulary';
+import {DOTTED_STONE, readAmount} from './weightCells';
+import {statedUnit} from './weightColumns';
+
+/** A fact about the file, and the question that it rests on, if any. */
+type Settled<Value> = {value: Value; question?: Question};
+
+/** Tells a reading from a total or a remark, which should raise no question. */
+const isReading = (row: Row, columns: Columns): boolean =>
+  Boolean(readAmount(cellAt(row, columns.weight))?.value) &&
+  /\d/.test(cellAt(row, columns.date) || cellAt(row, columns.time));
+
+export const settlePerson = (
+  table: Table,
+  columns: Columns,
+  choices: Choices,
+): Settled<Table> => {
+  if (columns.person === null) {
+    return {value: table};
+  }
+  const people = new Set<string>();
+  table.rows.forEach(row => {
+    const person = cellAt(row, columns.person);
+    if (!people.has(person) && isReading(row, columns)) {
+      people.add(person);
+    }
+  });
+  if (people.size < 2) {
+    return {value: table};
+  }
+  // A row with no weight may hold the date for everyone's rows below it.
+  const rows = table.rows.filter(
+    row =>
+      cellAt(row, columns.person) === choices.person ||
+      !cellAt(row, columns.weight),
+  );
+  return {value: {...table, rows}, question: askPerson(choices, [...people])};
+};
+
+export const settleUnit = (
+  table: Table,
+  columns: Columns,
+  choices: Choices,
+): Settled<FileUnit | null> => {
+  const stated =
+    columns.weight === null ? null : statedUnit(table, columns.weight);
+  if (stated) {
+    return {value: stated};
+  }
+  const bare = table.rows.filter(
+    row =>
+      !cellAt(row, columns.unit) &&
+      /^[\d.,+eE]+$/.test(cellAt(row, columns.weight)),
+  );
+  const hasReadings = table.rows.some(row => isReading(row, columns));
+  const example = bare.find(row => !hasReadings || isReading(row, columns));
+  return {
+    value: choices.unit ?? null,
+    question: example && askUnit(choices, cellAt(example, columns.weight)),
+  };
+};
+
+/** One weight such as 12.75 proves that the file's stone are decimal. */
+export const settleStoneStyle = (
+  table: Table,
+  columns: Columns,
+  choices: Choices,
+  unit: FileUnit | null,
+): Settled<boolean> => {
+  const isInStone = (row: Row): boolean =>
+    (readAmount(cellAt(row, columns.weight))?.unit ??
+      unitOfWord(cellAt(row, columns.unit)) ??
+      unit) === 'st';
+  const first = table.rows.find(row => isReading(row, columns));
+  if (unit !== 'st' && !(first && isInStone(first))) {
+    return {value: false};
+  }
+  const pointed = distinctCells(
+    table.rows.filter(row => isInStone(row) && isReading(row, columns)),
+    columns.weight,
+  ).filter(cell => /[.,]0*[1-9]/.test(cell));
+  return pointed.length > 0 && pointed.every(cell => DOTTED_STONE.test(cell))
+    ? {
+        value: choices.stoneStyle === 'pounds',
+        question: askStoneStyle(choices, pointed[0]),
+      }
+    : {value: false};
+};
+
+/** Asks when no date proves the order, and when dates prove both. */
+export const settleDateOrder = (
+  table: Table,
+  columns: Columns,
+  choices: Choices,
+): Settled<DateOrder> => {
+  const examples: Partial<Record<DateOrder | 'either', string>> = {};
+  table.rows.forEach(row => {
+    const cell = cellAt(row, columns.date);
+    const order = orderShownBy(cell);
+    if (order) {
+      examples[order] ??= cell;
+    }
+  });
+  const {dmy, mdy, either} = examples;
+  const example = either ?? dmy;
+  const isProven = Boolean(dmy) !== Boolean(mdy);
+  return isProven || !example
+    ? {value: mdy ? 'mdy' : 'dmy'}
+    : {
+        value: choices.dateOrder ?? 'dmy',
+        question: askDateOrder(choices, example),
+      };
+};
+
+/** Beside a column of offsets, some apps write local times and others UTC. */
+export const settleUtc = (
+  table: Table,
+  {date, time, offset}: Columns,
+  choices: Choices,
+): Settled<boolean> => {
+  const isStated = [date, time].some(
+    column => column !== null && says(table.headings[column], 'utc'),
+  );
+  if (isStated || offset === null) {
+    return {value: isStated};
+  }
+  const example = table.rows.find(row => {
+    const ahead = readOffset(cellAt(row, offset));
+    const clock =
+      readTime(cellAt(row, time)) ??
+      readDateInAnyOrder(cellAt(row, date))?.time;
+    return ahead && ahead !== 'utc' && clock?.offset === null;
+  });
+  return {
+    value: example !== undefined && choices.clock === 'utc',
+    question:
+      example &&
+      askClock(
+        choices,
+        `${cellAt(example, date)} ${cellAt(example, time)}`.trim(),
+      ),
+  };
+};

@@ -1,0 +1,139 @@
+import type {Day, Moment, Zone} from '../days';
+import {LONGEST_NOTE} from '../records';
+import {readDate} from './dateCells';
+import type {Recipe} from './layout';
+import {readNote, shortenNote} from './noteCells';
+import type {Fault, UnusableRow} from './problems';
+import {dateOfRow, momentOfRow} from './rowMoment';
+import {weightOfRow} from './rowWeight';
+import {cellAt, type Row} from './table';
+import {isPlainlyTime} from './timeCells';
+
+export type Reading = Moment & {
+  weightKg: number;
+  note: string;
+  /** If not, it was put at the start of its local day. */
+  hasTime: boolean;
+};
+
+export type RowsRead = {
+  /** In the file's order. */
+  readings: Reading[];
+  unusable: UnusableRow[];
+  /** Lines whose reading was kept with its note cut to fit. */
+  shortenedNotes: number[];
+};
+
+/** One pass down the rows. */
+type Pass = {
+  recipe: Recipe;
+  zone: Zone;
+  now: number;
+  /** From a date on a row of its own, until a row brings another. */
+  dayAbove: Day | null;
+  result: RowsRead;
+};
+
+const ROWS_PER_SLICE = 1000;
+
+const noteOfRow = (row: Row, {columns, table}: Recipe): string => {
+  if (columns.note === null || !row.cells[columns.note]) {
+    return '';
+  }
+  // Unquoted commas split a note in the last column over further cells.
+  const isLast = columns.note === table.headings.length - 1;
+  return readNote(
+    isLast
+      ? row.cells.slice(columns.note).filter(Boolean).join(',')
+      : row.cells[columns.note],
+  );
+};
+
+const readingOf = (row: Row, pass: Pass): Reading | Fault | null => {
+  const {recipe} = pass;
+  const weightKg = weightOfRow(row, recipe);
+  if (typeof weightKg !== 'number') {
+    return weightKg;
+  }
+  const date = dateOfRow(row, recipe, pass.dayAbove);
+  if ('problem' in date) {
+    return date;
+  }
+  const {takenAt, utcOffsetMinutes} = momentOfRow(row, recipe, date, pass.zone);
+  if (takenAt > pass.now) {
+    const {date: dateColumn, time} = recipe.columns;
+    const text = `${cellAt(row, dateColumn)} ${cellAt(row, time)}`.trim();
+    return {problem: 'future', text};
+  }
+  const note = noteOfRow(row, recipe);
+  return {
+    takenAt,
+    utcOffsetMinutes,
+    weightKg,
+    note,
+    hasTime: date.time !== null,
+  };
+};
+
+/** Any other text in the date column ends a date's run, so none takes a wrong day. */
+const dayAboveNext = (row: Row, {recipe, dayAbove}: Pass): Day | null => {
+  const isWeighed = cellAt(row, recipe.columns.weight) !== '';
+  if (isWeighed && dayAbove === null) {
+    return null;
+  }
+  const cell = cellAt(row, recipe.columns.date);
+  if (!cell || isPlainlyTime(cell)) {
+    return dayAbove;
+  }
+  return isWeighed ? null : (readDate(cell, recipe.dateOrder)?.day ?? null);
+};
+
+const takeRow = (row: Row, pass: Pass): void => {
+  const outcome = readingOf(row, pass);
+  pass.dayAbove = dayAboveNext(row, pass);
+  if (!outcome) {
+    return;
+  }
+  if ('problem' in outcome) {
+    pass.result.unusable.push({line: row.line, ...outcome});
+    return;
+  }
+  if (outcome.note.length > LONGEST_NOTE) {
+    outcome.note = shortenNote(outcome.note);
+    pass.result.shortenedNotes.push(row.line);
+  }
+  pass.result.readings.push(outcome);
+};
+
+/** Pauses before each slice of rows with the share done so far, from 0 to 1. */
+export function* readInSlices(
+  recipe: Recipe,
+  zone: Zone,
+  now: number,
+): Generator<number, RowsRead, void> {
+  const {rows, otherHeaders} = recipe.table;
+  const unusable = otherHeaders.map(({line}): UnusableRow => ({
+    line,
+    problem: 'otherTable',
+    text: '',
+  }));
+  const result: RowsRead = {readings: [], unusable, shortenedNotes: []};
+  const pass: Pass = {recipe, zone, now, dayAbove: null, result};
+  for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
+    yield start / rows.length;
+    rows
+      .slice(start, start + ROWS_PER_SLICE)
+      .forEach(row => takeRow(row, pass));
+  }
+  return result;
+}
+
+/** Reads every row without a pause. */
+export const readRows = (recipe: Recipe, zone: Zone, now: number): RowsRead => {
+  const slices = readInSlices(recipe, zone, now);
+  let step = slices.next();
+  while (!step.done) {
+    step = slices.next();
+  }
+  return step.value;
+};

@@ -1,0 +1,69 @@
+import {
+  DAY_MS,
+  MINUTE_MS,
+  momentAt,
+  momentOn,
+  type Day,
+  type Moment,
+  type Zone,
+} from '../days';
+import {readDate, type DateAndTime} from './dateCells';
+import type {Recipe} from './layout';
+import type {Fault} from './problems';
+import {cellAt, isFilled, type Row} from './table';
+import {isPlainlyTime, readOffset, readTime} from './timeCells';
+
+/** Under a date on a row of its own, the date cell is empty or has just a time. */
+const dateUnder = (day: Day, cell: string): DateAndTime | null => {
+  const time = /[:m]/i.test(cell) ? readTime(cell) : null;
+  return time || !cell ? {day, time} : null;
+};
+
+/** `dayAbove` is from a date on a row of its own, if this row comes under one. */
+export const dateOfRow = (
+  row: Row,
+  {columns, dateOrder}: Recipe,
+  dayAbove: Day | null,
+): DateAndTime | Fault => {
+  const text = cellAt(row, columns.date);
+  const date =
+    (dayAbove === null ? null : dateUnder(dayAbove, text)) ??
+    readDate(text, dateOrder);
+  if (!date) {
+    const hasDate = isFilled(text) && !isPlainlyTime(text);
+    return {problem: hasDate ? 'badDate' : 'noDate', text};
+  }
+  const timeCell = cellAt(row, columns.time);
+  const time = timeCell ? readTime(timeCell) : null;
+  if (time) {
+    return {day: date.day, time};
+  }
+  return timeCell && isFilled(timeCell)
+    ? {problem: 'badTime', text: timeCell}
+    : date;
+};
+
+/** UTC moves to the row's own offset or else the phone's zone. Other offsets are kept. */
+export const momentOfRow = (
+  row: Row,
+  recipe: Recipe,
+  {day, time}: DateAndTime,
+  zone: Zone,
+): Moment => {
+  if (!time) {
+    return momentOn(day, 0, zone);
+  }
+  const offsetCell = cellAt(row, recipe.columns.offset);
+  const rowOffset = offsetCell ? readOffset(offsetCell) : null;
+  const offset = time.offset ?? (recipe.timesAreUtc ? 'utc' : rowOffset);
+  if (offset === null) {
+    return momentOn(day, time.minute, zone);
+  }
+  const asIfUtc = day * DAY_MS + Math.round(time.minute * MINUTE_MS);
+  if (offset !== 'utc') {
+    return {takenAt: asIfUtc - offset * MINUTE_MS, utcOffsetMinutes: offset};
+  }
+  return typeof rowOffset === 'number'
+    ? {takenAt: asIfUtc, utcOffsetMinutes: rowOffset}
+    : momentAt(asIfUtc, zone);
+};

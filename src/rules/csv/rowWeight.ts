@@ -1,0 +1,56 @@
+import {isValidWeight, kgOfStone, POUNDS_PER_STONE} from '../weights';
+import type {Recipe} from './layout';
+import type {Fault} from './problems';
+import {cellAt, isFilled, type Row} from './table';
+import {unitOfWord} from './vocabulary';
+import {DOTTED_STONE, kgOfAmount, readAmount} from './weightCells';
+
+/** Adds the pounds that follow the point or have a column. Null if they make no sense. */
+const kgOfStoneRow = (
+  stone: number,
+  row: Row,
+  recipe: Recipe,
+): number | null => {
+  const dotted =
+    recipe.poundsFollowPoint &&
+    DOTTED_STONE.exec(cellAt(row, recipe.columns.weight));
+  if (dotted) {
+    return kgOfStone(Number(dotted[1]), Number(dotted[2]));
+  }
+  const cell = cellAt(row, recipe.columns.pounds);
+  const pounds = isFilled(cell) ? readAmount(cell)?.value : 0;
+  return pounds !== undefined && pounds >= 0 && pounds <= POUNDS_PER_STONE
+    ? kgOfStone(stone, pounds)
+    : null;
+};
+
+/** A row's weight in kilograms, or null if it is empty or zero. */
+export const weightOfRow = (
+  row: Row,
+  recipe: Recipe,
+): number | Fault | null => {
+  const text = cellAt(row, recipe.columns.weight);
+  const amount = readAmount(text);
+  if (!amount) {
+    return isFilled(text) ? {problem: 'badWeight', text} : null;
+  }
+  if (amount.value === 0) {
+    return null;
+  }
+  const unitCell = cellAt(row, recipe.columns.unit);
+  const unit = amount.unit ?? (unitCell ? unitOfWord(unitCell) : recipe.unit);
+  if (!unit) {
+    return {problem: 'badUnit', text: `${text} ${unitCell}`.trim()};
+  }
+  const kg =
+    unit === 'st'
+      ? kgOfStoneRow(amount.value, row, recipe)
+      : kgOfAmount(amount.value, unit);
+  if (kg === null) {
+    const pounds = cellAt(row, recipe.columns.pounds);
+    return {problem: 'badWeight', text: `${amount.value} st ${pounds}`};
+  }
+  return isValidWeight(kg)
+    ? kg
+    : {problem: 'outOfRange', text: amount.unit ? text : `${text} ${unit}`};
+};

@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import {isPlainlyDate} from './dateCells';
+import type {Row} from './table';
+
+const SEPARATORS = ['\t', ';', ','];
+const OPENING_LENGTH = 20_000;
+const OPENING_ROWS = 40;
+
+/** Papaparse takes a quote for text if a space comes before it. */
+const withoutSpaceBeforeQuotes = (text: string, separator: string): string =>
+  text.includes(`${separator} "`)
+    ? text.replace(
+        new RegExp(`(^|${separator}) *("[^"]*(?:""[^"]*)*")`, 'gm'),
+        '$1$2',
+      )
+    : text;
+
+/** `newline` is given because papaparse's guess at it is quadratic on Hermes. */
+const parse = (
+  text: string,
+  delimiter: string,
+  preview = 0,
+): Papa.ParseResult<string[]> =>
+  Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    preview,
+  });
+
+/**
+ * The separator that sets most dates apart, or else splits most rows. Papaparse's
+ * own guess goes by even rows, so titles and decimal commas mislead it.
+ */
+const separatorOf = (text: string): string => {
+  const opening = text.slice(0, OPENING_LENGTH);
+  const trials = SEPARATORS.map(separator => {
+    const {data} = parse(opening, separator, OPENING_ROWS);
+    const split = data.filter(cells => cells.length > 1);
+    const dated = split.filter(cells =>
+      cells.some(cell => isPlainlyDate(cell.trim())),
+    );
+    return {separator, split: split.length, dated: dated.length};
+  });
+  trials.sort((a, b) => b.dated - a.dated || b.split - a.split);
+  return trials[0].separator;
+};
+
+const linesIn = (cells: string[]): number => {
+  const text = cells.join('');
+  return text.includes('\n') ? text.split('\n').length : 1;
+};
+
+/** `unclosed` is a row in which a stray quote swallowed the lines below it. */
+export const splitRows = (fileText: string): {rows: Row[]; unclosed?: Row} => {
+  const text = fileText.split('\r\n').join('\n').split('\r').join('\n');
+  const {data, errors} = parse(text, separatorOf(text));
+  const hasQuotes = text.includes('"');
+  let nextLine = 1;
+  const rows = data.map(cells => {
+    const line = nextLine;
+    nextLine += hasQuotes ? linesIn(cells) : 1;
+    return {line, cells};
+  });
+  const misquoted = [...new Set(errors.map(error => rows[error.row ?? 0]))];
+  return {
+    rows: rows.filter(row => row.cells.some(Boolean)),
+    unclosed: misquoted.find(row => linesIn(row.cells) > 1),
+  };
+};

@@ -1,0 +1,112 @@
+import type {Unit} from '../weights';
+
+/** Some exports count in grams, which the app itself never shows. */
+export type FileUnit = Unit | 'g';
+
+const anyOf = (...lines: string[]): RegExp =>
+  new RegExp(`(?:^| )(?:${lines.join('|')})s?(?= |$)`);
+
+const onlyOf = (...lines: string[]): RegExp =>
+  new RegExp(`^(?:(?:${lines.join('|')})s?(?: |$))+$`);
+
+/** Stone comes first, so that "st lb" is stone. */
+const UNIT_WORDS: [FileUnit, string][] = [
+  ['st', 'st|stone'],
+  ['kg', 'kg|kilo|kilogram|kilogramme|кг'],
+  ['lb', 'lb|pound'],
+  ['g', 'g|gram'],
+];
+const UNIT_PATTERNS = UNIT_WORDS.map(([unit, words]) => ({
+  unit,
+  pattern: anyOf(words),
+}));
+
+const UNIT = UNIT_WORDS.map(([, words]) => words).join('|');
+const WEIGHT =
+  'weight|bodyweight|weigh in|wt|body mass|' +
+  'gewicht|poids|peso|vikt|vekt|vægt|paino|waga|вес|体重|체중';
+const DATE = 'date|datetime|day|timestamp|when|datum|fecha|dato|дата|日付|日期';
+const TIME = 'time|clock|hour|zeit|uhrzeit|heure|hora|ora|tijd|tid';
+
+/** What a heading or a label can say, as patterns over its words. */
+const MEANINGS = {
+  date: anyOf(DATE, TIME),
+  dateAlone: onlyOf(DATE, TIME, 'start (?:date|time)|of measurement'),
+  time: onlyOf(TIME, 'of|day|measurement|start|local|utc|weigh|in|h|hh|mm|ss'),
+  /** A date or time other than that of the reading. */
+  otherDate: anyOf(
+    'birth|birthday|dob|goal|target|end|created?|updated?|modified|creation',
+    'export|exported|sync|synced|sleep|bed|wake',
+  ),
+  utc: anyOf('utc|gmt'),
+  offset: anyOf('offset|zone|timezone|tz'),
+  weightAlone: onlyOf(WEIGHT, UNIT, 'body|mass|in|and|my|actual|scale|value'),
+  weight: anyOf(WEIGHT),
+  unitAlone: onlyOf(UNIT),
+  value: onlyOf(UNIT, 'value|amount|qty|quantity|reading|recorded|mass'),
+  /** A figure that is not the day's body weight, even with "weight" in its name. */
+  otherMeasure: anyOf(
+    'goal|target|ideal|standard|plan|planned|start|starting|initial|previous',
+    'change|diff|difference|delta|loss|lost|gain|gained|to go|to lose|remaining',
+    'trend|moving|rolling|smoothed|predicted|projected|forecast|expected|control',
+    'min|max|minimum|maximum|fat|lean|muscle|bone|water|protein|bmi|index|%',
+    'height|waist|hip|chest|cm|age|step|distance|calorie|kcal|energy|minute',
+    'rate|pulse|bpm|pressure|systolic|diastolic|glucose|score|id|rep',
+  ),
+  /** The weights in a gym log are what was lifted. */
+  lifting: anyOf('rep'),
+  body: anyOf('body|bodyweight'),
+  unit: onlyOf('(?:weight )?unit|unit of measure|uom|einheit'),
+  kind: anyOf('type|metric|measure|measurement|parameter|key'),
+  note: anyOf(
+    'note|comment|remark|memo|description|^log$',
+    'notiz|notizen|kommentar|bemerkung|commentaire|nota|comentario|opmerking',
+  ),
+  person: onlyOf(
+    'person|people|user|username|member|family|profile|name|nickname|who',
+    'first|full|account|owner|patient|client|(?:user|member|profile|person) id',
+    'userid|benutzer|utilisateur|usuario|nom|nombre|naam',
+  ),
+  weekday: onlyOf(
+    '(?:mon|tues?|wed|wednes|thu|thurs?|fri|sat|satur|sun)(?:day)?',
+  ),
+};
+
+export type Meaning = keyof typeof MEANINGS;
+
+const NAMESPACE = /^(?:[a-z_]+\.){3,}/;
+const WORD = /[a-z\u00DF-\u1FFF\u3040-\uD7AF]+|%/g;
+
+/** "bodyWeight_KG" gives "body weight kg", and "com.maker.weight.time" gives "time". */
+const wordsOf = (text: string): string =>
+  text
+    .replace(NAMESPACE, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .match(WORD)
+    ?.join(' ') ?? '';
+
+export const says = (text: string, meaning: Meaning): boolean =>
+  MEANINGS[meaning].test(wordsOf(text));
+
+export const namesBodyWeight = (text: string): boolean =>
+  says(text, 'weight') && !says(text, 'otherMeasure');
+
+export const unitsNamedIn = (text: string): FileUnit[] => {
+  const words = wordsOf(text);
+  return UNIT_PATTERNS.filter(({pattern}) => pattern.test(words)).map(
+    ({unit}) => unit,
+  );
+};
+
+const UNIT_BY_WORD = new Map(
+  UNIT_WORDS.flatMap(([unit, words]) =>
+    words
+      .split('|')
+      .flatMap(word => [[word, unit] as const, [`${word}s`, unit] as const]),
+  ),
+);
+
+/** The unit that a single word names. Quick enough to call for every row. */
+export const unitOfWord = (word: string): FileUnit | undefined =>
+  UNIT_BY_WORD.get(word.toLowerCase());
