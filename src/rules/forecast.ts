@@ -1,9 +1,8 @@
 import {clamp} from './numbers';
 import {
   latestEstimate,
-  LEVEL_DRIFT,
-  SLOPE_DRIFT,
-  varianceScaleOf,
+  varianceAfter,
+  type Estimate,
   type Reading,
 } from './trendFilter';
 import {HEAVIEST_KG, LIGHTEST_KG} from './weights';
@@ -11,8 +10,19 @@ import {HEAVIEST_KG, LIGHTEST_KG} from './weights';
 /** The likeliest weight, and a range that holds the truth four times in five. */
 export type Forecast = {kg: number; lowKg: number; highKg: number};
 
+/** Diets slow and gains level off: a slope fades to about a third in this time. */
 const FADE_DAYS = 90;
-const DEVIATIONS_FOR_80_PERCENT = 1.28;
+/** Under a bell curve's 1.28, as real errors are mostly small with a few large. */
+const DEVIATIONS_FOR_80_PERCENT = 1.2;
+/** A slope is half trusted when its square is this many times its variance. */
+const HALF_TRUSTED_EVIDENCE = 2;
+
+/** From 0 for a slope that could be chance, towards 1 for an unmistakable one. */
+const trustInSlope = (estimate: Estimate): number => {
+  const {kg, kgPerDay, slopeVariance, noisiness} = estimate;
+  const evidence = (kgPerDay / kg) ** 2 / (slopeVariance * noisiness);
+  return evidence / (evidence + HALF_TRUSTED_EVIDENCE);
+};
 
 const withinLimits = (kg: number): number =>
   clamp(kg, LIGHTEST_KG, HEAVIEST_KG);
@@ -27,17 +37,11 @@ export const forecastWeight = (
     return null;
   }
   const days = Math.max(daysAhead, 0);
-  const slopeDays = FADE_DAYS * (1 - Math.exp(-days / FADE_DAYS));
-  const kg = withinLimits(latest.kg + latest.kgPerDay * slopeDays);
-  const variance =
-    latest.levelVariance +
-    LEVEL_DRIFT * days +
-    2 * slopeDays * latest.covariance +
-    slopeDays ** 2 * (latest.slopeVariance + (SLOPE_DRIFT * days) / 3);
-  const marginKg =
-    DEVIATIONS_FOR_80_PERCENT *
-    kg *
-    Math.sqrt(variance * varianceScaleOf(latest));
+  const fadedDays = FADE_DAYS * (1 - Math.exp(-days / FADE_DAYS));
+  const changeKg = trustInSlope(latest) * latest.kgPerDay * fadedDays;
+  const kg = withinLimits(latest.kg + changeKg);
+  const deviation = Math.sqrt(varianceAfter(latest, days) * latest.noisiness);
+  const marginKg = DEVIATIONS_FOR_80_PERCENT * deviation * kg;
   return {
     kg,
     lowKg: withinLimits(kg - marginKg),

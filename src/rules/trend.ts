@@ -10,8 +10,10 @@ import {
 
 export type {Reading, Trend};
 
-const REMEMBERED_READINGS = 200;
-const SMOOTHING_DAYS = 4;
+/** Older readings than these move the trend too little to show. */
+const REMEMBERED_READINGS = 300;
+/** About how far back a reading's pull on the drawn line reaches. */
+const HINDSIGHT_DAYS = 4;
 
 /** Each day's first weigh-in, as later ones carry that day's meals. */
 export const dailyReadings = (weighIns: WeighIn[]): Reading[] => {
@@ -49,7 +51,11 @@ export const currentTrend = (readings: Reading[]): Trend | null => {
   return latest && {day: latest.day, kg: latest.kg, kgPerDay: latest.kgPerDay};
 };
 
-/** The line that charts draw: a point a reading, ending on the current trend. */
+/**
+ * The line that charts draw: a point a reading, ending on the current trend.
+ * The filter sees only the past, so it lags. Going backwards, each point is
+ * pulled towards where the next one implies it was, which centres the line.
+ */
 export const trendLine = (readings: Reading[]): Reading[] => {
   const estimates = estimatesOf(readings);
   const line = estimates.map(({day, kg}) => ({day, kg}));
@@ -57,8 +63,8 @@ export const trendLine = (readings: Reading[]): Reading[] => {
     const {day, kg, kgPerDay} = estimates[index];
     const next = line[index + 1];
     const days = next.day - day;
-    line[index].kg +=
-      Math.exp(-days / SMOOTHING_DAYS) * (next.kg - kgPerDay * days - kg);
+    const impliedKg = next.kg - kgPerDay * days;
+    line[index].kg += Math.exp(-days / HINDSIGHT_DAYS) * (impliedKg - kg);
   }
   return line;
 };

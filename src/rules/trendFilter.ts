@@ -1,4 +1,5 @@
-import type {Day} from './days';
+import {WEEK_DAYS, type Day} from './days';
+import {clamp} from './numbers';
 
 /** A day's first weight. Lists of them are oldest first, one a day at most. */
 export type Reading = {day: Day; kg: number};
@@ -6,53 +7,44 @@ export type Reading = {day: Day; kg: number};
 export type Trend = Reading & {kgPerDay: number};
 
 /**
- * What a Kalman filter believes after a reading (see docs/forecast.md). The
- * variances are in shares of body weight, so they suit any size of person.
+ * What a Kalman filter believes after a reading (see docs/forecast.md). Every
+ * variance is in shares of body weight, so that it suits a person of any size.
  */
 export type Estimate = Trend & {
   levelVariance: number;
   slopeVariance: number;
   covariance: number;
-  /** How much this log surprises the filter, as a variance: 1 is as modelled. */
+  /** This log's variances as a multiple of the usual ones, learned as it goes. */
   noisiness: number;
 };
 
 /** Water and food: how far a reading lies from the weight beneath it. */
-export const READING_VARIANCE = 0.005 ** 2;
-/** How far the weight, and its slope, wander in a day. */
-export const LEVEL_DRIFT = 0.0015 ** 2;
-export const SLOPE_DRIFT = 0.00004 ** 2;
-/** Before any evidence, a slope is likely to be within 0.1% a day of flat. */
-const FIRST_SLOPE_VARIANCE = 0.001 ** 2;
+const READING_VARIANCE = 0.005 ** 2;
+/** How far that weight, and its slope, wander in a day. */
+const LEVEL_DRIFT = 0.002 ** 2;
+const SLOPE_DRIFT = 0.00004 ** 2;
+/** Before any evidence, about 1% a week either way is believable. */
+const FIRST_SLOPE_VARIANCE = 0.0015 ** 2;
 
-/** Beyond this many standard deviations, a reading is doubted. */
-const DOUBTED_SURPRISE = 2.5 ** 2;
 const NOISE_MEMORY_READINGS = 50;
+/** However calm a log has been, its future is not certain. */
+const LEAST_NOISINESS = 0.5;
 
-/** Goes halfway to the log's own noise, so a calm spell can't make us certain. */
-export const varianceScaleOf = (estimate: Estimate): number =>
-  (1 + estimate.noisiness) / 2;
+/** A wild reading is both far off the trend and too quick a change for a body. */
+const WILD_DEVIATIONS = 2.5;
+const WILD_SHARE_A_DAY = 0.002;
+const LASTING_DAYS = 2;
 
 /** After a longer break, what went before says nothing about the trend. */
 const LONGEST_GAP_DAYS = 180;
+const ENOUGH_READINGS = 5;
+const ENOUGH_READINGS_OVER_A_WEEK = 3;
 
-export const startsAfresh = (readings: Reading[], index: number): boolean =>
+const startsAfresh = (readings: Reading[], index: number): boolean =>
   index === 0 ||
   readings[index].day - readings[index - 1].day > LONGEST_GAP_DAYS;
 
-const firstEstimate = ({day, kg}: Reading): Estimate => ({
-  day,
-  kg,
-  kgPerDay: 0,
-  levelVariance: READING_VARIANCE,
-  slopeVariance: FIRST_SLOPE_VARIANCE,
-  covariance: 0,
-  noisiness: 1,
-});
-
-const LASTING_DAYS = 2;
-
-/** Whether the readings that follow side with this one, against `expectedKg`. */
+/** Whether the next readings are nearer to this one than to `expectedKg`. */
 const lasts = (
   readings: Reading[],
   index: number,
@@ -70,6 +62,23 @@ const lasts = (
   return false;
 };
 
+/** The variance of a usual log's reading `days` later, if its slope holds. */
+export const varianceAfter = (estimate: Estimate, days: number): number =>
+  READING_VARIANCE +
+  estimate.levelVariance +
+  days * (LEVEL_DRIFT + 2 * estimate.covariance) +
+  days * days * estimate.slopeVariance;
+
+const firstEstimate = ({day, kg}: Reading): Estimate => ({
+  day,
+  kg,
+  kgPerDay: 0,
+  levelVariance: READING_VARIANCE,
+  slopeVariance: FIRST_SLOPE_VARIANCE,
+  covariance: 0,
+  noisiness: 1,
+});
+
 const nextEstimate = (
   last: Estimate,
   readings: Reading[],
@@ -77,34 +86,39 @@ const nextEstimate = (
 ): Estimate => {
   const {day, kg} = readings[index];
   const days = day - last.day;
-  const expectedKg = last.kg + last.kgPerDay * days;
   const drift = SLOPE_DRIFT * days;
+  const expectedKg = last.kg + last.kgPerDay * days;
+  const variance = varianceAfter(last, days) + (drift * days * days) / 3;
   const covariance = last.covariance + days * (last.slopeVariance + drift / 2);
-  const expectedVariance =
-    last.levelVariance +
-    days * (LEVEL_DRIFT + 2 * last.covariance) +
-    days * days * (last.slopeVariance + drift / 3);
 
   const errorKg = kg - expectedKg;
-  const surprise = (errorKg / kg) ** 2 / (expectedVariance + READING_VARIANCE);
-  const limit = DOUBTED_SURPRISE * varianceScaleOf(last);
-  const excess =
-    surprise > limit ? READING_VARIANCE * ((surprise / limit) ** 2 - 1) : 0;
-  const isStep = excess > 0 && lasts(readings, index, expectedKg);
-  const levelVariance = expectedVariance + (isStep ? excess : 0);
-  const total = expectedVariance + READING_VARIANCE + excess;
-  const levelGain = levelVariance / total;
+  const surprise = (errorKg * errorKg) / (kg * kg * variance);
+  const limit = WILD_DEVIATIONS * WILD_DEVIATIONS * last.noisiness;
+  const isWild =
+    surprise > limit && Math.abs(kg - last.kg) > WILD_SHARE_A_DAY * days * kg;
+  // What the model can't explain is a step in the weight if it lasts, and a bad
+  // reading if it doesn't. Neither says much about the slope.
+  const doubt = isWild ? (surprise / limit) ** 2 : 1;
+  const total = variance + (doubt - 1) * READING_VARIANCE;
+  const isStep = isWild && lasts(readings, index, expectedKg);
+  const readingVariance = isStep ? READING_VARIANCE : doubt * READING_VARIANCE;
+
+  const levelGain = 1 - readingVariance / total;
   const slopeGain = covariance / total;
+  const levelKg = expectedKg + levelGain * errorKg;
+  const noiseChange =
+    (Math.min(surprise, limit) - last.noisiness) / NOISE_MEMORY_READINGS;
   return {
     day,
-    kg: expectedKg + levelGain * errorKg,
+    // An old slope mustn't carry the trend away from a reading that denies it.
+    kg: isWild
+      ? clamp(levelKg, Math.min(last.kg, kg), Math.max(last.kg, kg))
+      : levelKg,
     kgPerDay: last.kgPerDay + slopeGain * errorKg,
-    levelVariance: levelVariance * (1 - levelGain),
+    levelVariance: levelGain * readingVariance,
     slopeVariance: last.slopeVariance + drift - slopeGain * covariance,
-    covariance: covariance * (1 - levelGain),
-    noisiness:
-      last.noisiness +
-      (Math.min(surprise, limit) - last.noisiness) / NOISE_MEMORY_READINGS,
+    covariance: slopeGain * readingVariance,
+    noisiness: Math.max(last.noisiness + noiseChange, LEAST_NOISINESS),
   };
 };
 
@@ -121,15 +135,21 @@ export const estimatesOf = (readings: Reading[]): Estimate[] => {
   return estimates;
 };
 
-/** The estimate at the last reading, or null if too little stands behind it. */
-export const latestEstimate = (readings: Reading[]): Estimate | null => {
-  const last = readings.length - 1;
-  let first = last;
+const sinceFreshStart = (readings: Reading[]): Reading[] => {
+  let first = readings.length - 1;
   while (first > 0 && !startsAfresh(readings, first)) {
     first--;
   }
-  const count = last - first + 1;
-  const isEnough =
-    count >= 5 || (count >= 3 && readings[last].day - readings[first].day >= 7);
-  return isEnough ? estimatesOf(readings)[last] : null;
+  return readings.slice(first);
+};
+
+const areEnough = (readings: Reading[]): boolean =>
+  readings.length >= ENOUGH_READINGS ||
+  (readings.length >= ENOUGH_READINGS_OVER_A_WEEK &&
+    readings[readings.length - 1].day - readings[0].day >= WEEK_DAYS);
+
+/** The estimate at the last reading, or null if too little stands behind it. */
+export const latestEstimate = (readings: Reading[]): Estimate | null => {
+  const run = sinceFreshStart(readings);
+  return areEnough(run) ? estimatesOf(run)[run.length - 1] : null;
 };
