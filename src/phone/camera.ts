@@ -1,0 +1,93 @@
+import {Platform} from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import type {Camera, ImagePick, PickedImage} from '../device/Camera';
+import {files} from './files';
+import {pathOfUri} from './paths';
+
+const LONGEST_SIDE = 2048;
+const JPEG_START_BASE64 = '/9j/';
+
+/** iOS decodes all the chosen photos at once, at full size. */
+const MOST_AT_ONCE = 10;
+
+const AS_PRIVATE_JPEG: OptionsCommon = {
+  mediaType: 'photo',
+  // Below 1 a photo is always encoded afresh, which drops its location.
+  quality: 0.8,
+  maxWidth: LONGEST_SIDE,
+  maxHeight: LONGEST_SIDE,
+  assetRepresentationMode: 'compatible',
+};
+
+const unreadable = (): ImagePick => ({outcome: 'unreadable'});
+
+/** The picker's type labels can be wrong, and on iOS a GIF stays a GIF. */
+const isJpeg = async (path: string): Promise<boolean> =>
+  (await files.readBase64(path, 0, 3)) === JPEG_START_BASE64;
+
+const imageOf = async ({
+  uri,
+  width,
+  height,
+}: Asset): Promise<PickedImage | null> => {
+  // iOS reports a photo that it couldn't load as one with no width or height.
+  if (!uri || !width || !height) {
+    return null;
+  }
+  const path = pathOfUri(uri);
+  return (await isJpeg(path)) ? {path, width, height} : null;
+};
+
+const pickOf = async (response: ImagePickerResponse): Promise<ImagePick> => {
+  if (response.didCancel) {
+    return {outcome: 'cancelled'};
+  }
+  if (response.errorCode === 'permission') {
+    return {outcome: 'denied'};
+  }
+  if (response.errorCode === 'camera_unavailable') {
+    return {outcome: 'no-camera'};
+  }
+  const images = await Promise.all((response.assets ?? []).map(imageOf));
+  return images.length > 0 && images.every(image => image !== null)
+    ? {outcome: 'picked', images}
+    : unreadable();
+};
+
+const takePhoto = async (): Promise<ImagePick> => {
+  // On iOS the picker never reports a refusal. Android's camera is another app,
+  // which needs no permission of ours.
+  if (Platform.OS === 'ios') {
+    const status = await request(PERMISSIONS.IOS.CAMERA);
+    if (status !== RESULTS.GRANTED) {
+      return {outcome: status === RESULTS.UNAVAILABLE ? 'no-camera' : 'denied'};
+    }
+  }
+  return pickOf(
+    await launchCamera({
+      ...AS_PRIVATE_JPEG,
+      saveToPhotos: false,
+      presentationStyle: 'fullScreen',
+    }),
+  );
+};
+
+const pickFromLibrary = async (): Promise<ImagePick> =>
+  pickOf(
+    await launchImageLibrary({
+      ...AS_PRIVATE_JPEG,
+      selectionLimit: MOST_AT_ONCE,
+    }),
+  );
+
+export const camera: Camera = {
+  takePhoto: () => takePhoto().catch(unreadable),
+  pickFromLibrary: () => pickFromLibrary().catch(unreadable),
+};

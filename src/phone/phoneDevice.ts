@@ -1,0 +1,36 @@
+import type {Device} from '../device/Device';
+import {biometrics} from './biometrics';
+import {camera} from './camera';
+import {clock} from './clock';
+import DatePicker from './DatePicker/DatePicker';
+import {documents} from './documents';
+import {files} from './files';
+import Gradient from './Gradient';
+import {hapticTick} from './hapticTick';
+import {healthStore} from './healthStore';
+import {keystore} from './keystore';
+import {lifecycle} from './lifecycle';
+import {notifications} from './notifications';
+import {openAppSettings} from './otherApps';
+import {random} from './random';
+import {readRegion} from './region';
+import {storage} from './storage';
+
+export const phoneDevice: Device = {
+  biometrics,
+  camera,
+  clock,
+  documents,
+  files,
+  health: healthStore,
+  keystore,
+  lifecycle,
+  notifications,
+  random,
+  region: readRegion(),
+  storage,
+  hapticTick,
+  openSettings: openAppSettings,
+  DatePicker,
+  Gradient,
+};
