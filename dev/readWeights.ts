@@ -20,7 +20,7 @@ import {UNITS} from '../src/rules/weights';
 
 const FLAG_FOR: Record<Question['topic'], string> = {
   unit: '--unit kg|lb|st',
-  dateOrder: '--dates dmy|mdy',
+  dateOrder: '--dates dmy|mdy|ymd',
   person: '--person NAME',
   stoneStyle: '--stone pounds|decimal',
   clock: '--times local|utc',

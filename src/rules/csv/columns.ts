@@ -24,6 +24,8 @@ export const ROLES = [
 export type Role = (typeof ROLES)[number];
 
 export type Columns = Record<Role | 'pounds' | 'offset', Column>;
+/** With the two that no reading can do without. */
+export type CompleteColumns = Columns & {date: number; weight: number};
 export type PickedColumns = Partial<Record<Role, Column>>;
 
 const MOST_PEOPLE = 8;
@@ -63,8 +65,10 @@ const unexplained = (table: Table, free: number[]): number[] =>
     : free;
 
 const findTime = (table: Table, free: number[]): number | undefined =>
-  named(table, free, 'time').find(column =>
-    sampleOf(table, column).some(readTime),
+  named(table, free, 'time').find(
+    column =>
+      says(table.headings[column], 'timeAlone') &&
+      sampleOf(table, column).some(readTime),
   ) ??
   unexplained(table, free).find(column =>
     holdsMostly(table, column, isPlainlyTime),
@@ -111,6 +115,16 @@ const findPerson = (table: Table, free: number[]): number | undefined =>
 const findNote = (table: Table, free: number[]): number | undefined =>
   named(table, free, 'note')[0] ?? proseColumns(table, free)[0];
 
+/** Where tables stand side by side, the columns left of the one with this weight. */
+const earlierTables = (table: Table, weight: number): number[] => {
+  const {headings} = table;
+  const before = everyColumn(table).slice(0, weight);
+  const starts = named(table, before, 'dateAlone').filter(
+    (column, _, [first]) => headings[column] === headings[first],
+  );
+  return starts.length > 1 ? before.slice(0, starts[starts.length - 1]) : [];
+};
+
 /** Gives each role the column that the user picked, or else the best one still free. */
 export const findColumns = (table: Table, picked: PickedColumns): Columns => {
   const taken = new Set<Column>(Object.values(picked));
@@ -125,6 +139,7 @@ export const findColumns = (table: Table, picked: PickedColumns): Columns => {
   };
   const weight = take(picked.weight, findWeightColumn);
   const pounds = weight === null ? null : poundsColumn(table, weight);
+  earlierTables(table, weight ?? 0).forEach(column => taken.add(column));
   return {
     weight,
     pounds,

@@ -1,7 +1,7 @@
 import {calendarDay, DAY_MS, MINUTE_MS, type Day} from '../days';
 import {readTime, type Time} from './timeCells';
 
-export const DATE_ORDERS = ['dmy', 'mdy'] as const;
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export type DateAndTime = {day: Day; time: Time | null};
@@ -14,7 +14,7 @@ const MONTHS = (
 const EITHER_ORDER = /^(\d\d?)[-/. ] ?(\d\d?)[-/. ] ?(\d{4}|\d\d)(?![\d:])/;
 
 /** Each pattern's groups are in the order that it names, or else the file's. */
-const PATTERNS: {pattern: RegExp; order?: DateOrder | 'ymd'}[] = [
+const PATTERNS: {pattern: RegExp; order?: DateOrder}[] = [
   // 2026-03-14, 2026/3/14, 2026-Mar-14
   {
     pattern: /^(\d{4})[-/. ] ?(\d\d?|[A-Za-z]{3,})[-/. ] ?(\d\d?)(?!\d)/,
@@ -82,7 +82,8 @@ const readWrittenDate = (
   text: string,
   fileOrder: DateOrder,
 ): DateAndTime | null => {
-  for (const {pattern, order} of PATTERNS) {
+  for (let at = 0; at < PATTERNS.length; at++) {
+    const {pattern, order} = PATTERNS[at];
     const match = pattern.exec(text);
     if (match) {
       const groups = GROUPS[order ?? fileOrder];
@@ -148,4 +149,16 @@ export const orderShownBy = (cell: string): DateOrder | 'either' | null => {
     return 'dmy';
   }
   return second > 12 ? 'mdy' : 'either';
+};
+
+/** 26/03/14, 26/03/15, 26/03/17: years don't change more often than days. */
+export const yearMayComeFirst = (cells: string[]): boolean => {
+  const matches = cells.map(cell => EITHER_ORDER.exec(cell));
+  const variety = (group: number): number =>
+    new Set(matches.map(match => match?.[group])).size;
+  return (
+    matches.every(match => !match || match[3].length === 2) &&
+    variety(3) > variety(1) &&
+    variety(3) > variety(2)
+  );
 };

@@ -1,6 +1,12 @@
 import type {Choices, Question} from './choices';
-import type {Columns} from './columns';
-import {orderShownBy, readDateInAnyOrder, type DateOrder} from './dateCells';
+import type {CompleteColumns} from './columns';
+import {
+  DATE_ORDERS,
+  orderShownBy,
+  readDateInAnyOrder,
+  yearMayComeFirst,
+  type DateOrder,
+} from './dateCells';
 import {
   askClock,
   askDateOrder,
@@ -8,7 +14,7 @@ import {
   askStoneStyle,
   askUnit,
 } from './questions';
-import {cellAt, distinctCells, type Row, type Table} from './table';
+import {cellAt, distinctCells, sampleOf, type Row, type Table} from './table';
 import {readOffset, readTime} from './timeCells';
 import {says, unitOfWord, type FileUnit} from './vocabulary';
 import {DOTTED_STONE, readAmount} from './weightCells';
@@ -17,22 +23,29 @@ import {statedUnit} from './weightColumns';
 /** A fact about the file, and the question that it rests on, if any. */
 type Settled<Value> = {value: Value; question?: Question};
 
+const BARE_NUMBER = /^[\d.,+eE]+$/;
+
+/** A no-break or doubled space would make two people of one. */
+const ODD_SPACES = /\s+/g;
+
 /** Tells a reading from a total or a remark, which should raise no question. */
-const isReading = (row: Row, columns: Columns): boolean =>
+const isReading = (row: Row, columns: CompleteColumns): boolean =>
   Boolean(readAmount(cellAt(row, columns.weight))?.value) &&
   /\d/.test(cellAt(row, columns.date) || cellAt(row, columns.time));
 
 export const settlePerson = (
   table: Table,
-  columns: Columns,
+  columns: CompleteColumns,
   choices: Choices,
 ): Settled<Table> => {
   if (columns.person === null) {
     return {value: table};
   }
+  const personOf = (row: Row): string =>
+    cellAt(row, columns.person).replace(ODD_SPACES, ' ');
   const people = new Set<string>();
   table.rows.forEach(row => {
-    const person = cellAt(row, columns.person);
+    const person = personOf(row);
     if (!people.has(person) && isReading(row, columns)) {
       people.add(person);
     }
@@ -42,27 +55,24 @@ export const settlePerson = (
   }
   // A row with no weight may hold the date for everyone's rows below it.
   const rows = table.rows.filter(
-    row =>
-      cellAt(row, columns.person) === choices.person ||
-      !cellAt(row, columns.weight),
+    row => personOf(row) === choices.person || !cellAt(row, columns.weight),
   );
   return {value: {...table, rows}, question: askPerson(choices, [...people])};
 };
 
 export const settleUnit = (
   table: Table,
-  columns: Columns,
+  columns: CompleteColumns,
   choices: Choices,
 ): Settled<FileUnit | null> => {
-  const stated =
-    columns.weight === null ? null : statedUnit(table, columns.weight);
+  const stated = statedUnit(table, columns.weight);
   if (stated) {
     return {value: stated};
   }
   const bare = table.rows.filter(
     row =>
       !cellAt(row, columns.unit) &&
-      /^[\d.,+eE]+$/.test(cellAt(row, columns.weight)),
+      BARE_NUMBER.test(cellAt(row, columns.weight)),
   );
   const hasReadings = table.rows.some(row => isReading(row, columns));
   const example = bare.find(row => !hasReadings || isReading(row, columns));
@@ -75,7 +85,7 @@ export const settleUnit = (
 /** One weight such as 12.75 proves that the file's stone are decimal. */
 export const settleStoneStyle = (
   table: Table,
-  columns: Columns,
+  columns: CompleteColumns,
   choices: Choices,
   unit: FileUnit | null,
 ): Settled<boolean> => {
@@ -102,9 +112,20 @@ export const settleStoneStyle = (
 /** Asks when no date proves the order, and when dates prove both. */
 export const settleDateOrder = (
   table: Table,
-  columns: Columns,
+  columns: CompleteColumns,
   choices: Choices,
 ): Settled<DateOrder> => {
+  const ask = (
+    example: string,
+    orders: readonly DateOrder[],
+  ): Settled<DateOrder> => ({
+    value: choices.dateOrder ?? 'dmy',
+    question: askDateOrder(choices, example, orders),
+  });
+  const sample = sampleOf(table, columns.date);
+  if (yearMayComeFirst(sample)) {
+    return ask(sample[0], DATE_ORDERS);
+  }
   const examples: Partial<Record<DateOrder | 'either', string>> = {};
   table.rows.forEach(row => {
     const cell = cellAt(row, columns.date);
@@ -118,16 +139,13 @@ export const settleDateOrder = (
   const isProven = Boolean(dmy) !== Boolean(mdy);
   return isProven || !example
     ? {value: mdy ? 'mdy' : 'dmy'}
-    : {
-        value: choices.dateOrder ?? 'dmy',
-        question: askDateOrder(choices, example),
-      };
+    : ask(example, ['dmy', 'mdy']);
 };
 
 /** Beside a column of offsets, some apps write local times and others UTC. */
 export const settleUtc = (
   table: Table,
-  {date, time, offset}: Columns,
+  {date, time, offset}: CompleteColumns,
   choices: Choices,
 ): Settled<boolean> => {
   const isStated = [date, time].some(

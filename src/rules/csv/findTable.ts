@@ -8,6 +8,8 @@ import {isAmount} from './weightCells';
 type Head = {headings: string[]; titleEnd: number; bodyStart: number};
 
 const DIGIT = /\d/;
+/** Rules out most rows as headers at little cost. */
+const FIGURES = /^\d+(?:[-/.,:]\d|$)/;
 const ROWS_FOR_WIDTH = 1000;
 
 const isDateOrTime = (cell: string): boolean =>
@@ -23,6 +25,7 @@ const labelsOf = (row: Row | undefined): string[] => {
 };
 
 const isHeader = (row: Row, dateName: Meaning): boolean =>
+  !row.cells.some(cell => FIGURES.test(cell)) &&
   labelsOf(row).filter(Boolean).length > 1 &&
   row.cells.some(cell => says(cell, dateName));
 
@@ -35,13 +38,25 @@ const isHeaderOfWeights = (row: Row): boolean =>
 /** Strict about the date's name, or a remark such as "Rest day" would end a table. */
 const startsTable = (row: Row): boolean => isHeader(row, 'dateAlone');
 
+const isReading = (row: Row): boolean =>
+  cellsOf(row).some(cell => isAmount(cell) && !isPlainlyDate(cell)) &&
+  cellsOf(row).some(isDateOrTime);
+
+/** The last such row before a reading, since a title can name dates and weights too. */
+const headerIndex = (rows: Row[]): number => {
+  let header = -1;
+  for (let at = 0; at < rows.length; at++) {
+    if (isHeaderOfWeights(rows[at])) {
+      header = at;
+    } else if (header >= 0 && cellsOf(rows[at]).filter(isValue).length > 1) {
+      break;
+    }
+  }
+  return header;
+};
+
 const headByNames = (rows: Row[]): Head | null => {
-  // Of two such rows together, the upper is a title or names groups of columns.
-  const at = rows.findIndex(
-    (row, index) =>
-      isHeaderOfWeights(row) &&
-      !rows.slice(index + 1, index + 2).some(isHeaderOfWeights),
-  );
+  const at = headerIndex(rows);
   if (at < 0) {
     return null;
   }
@@ -55,10 +70,6 @@ const headByNames = (rows: Row[]): Head | null => {
     bodyStart: at + (units.length > 0 ? 2 : 1),
   };
 };
-
-const isReading = (row: Row): boolean =>
-  cellsOf(row).some(cell => isAmount(cell) && !isPlainlyDate(cell)) &&
-  cellsOf(row).some(isDateOrTime);
 
 const headByContents = (rows: Row[]): Head | null => {
   let bodyStart = rows.findIndex(isReading);

@@ -1,5 +1,5 @@
 import type {Choices, Question} from './choices';
-import {findColumns, type Columns} from './columns';
+import {findColumns, type Columns, type CompleteColumns} from './columns';
 import type {DateOrder} from './dateCells';
 import {
   settleDateOrder,
@@ -16,7 +16,7 @@ import type {FileUnit} from './vocabulary';
 export type Recipe = {
   /** Narrowed to the chosen person's rows. */
   table: Table;
-  columns: Columns;
+  columns: CompleteColumns;
   dateOrder: DateOrder;
   /** For a weight whose own cell and row name none. */
   unit: FileUnit | null;
@@ -32,6 +32,31 @@ export type Layout = {
   recipe: Recipe | null;
 };
 
+const settleRest = (
+  table: Table,
+  columns: CompleteColumns,
+  choices: Choices,
+): {recipe: Recipe; questions: Question[]} => {
+  const person = settlePerson(table, columns, choices);
+  const unit = settleUnit(table, columns, choices);
+  const stone = settleStoneStyle(table, columns, choices, unit.value);
+  const order = settleDateOrder(table, columns, choices);
+  const utc = settleUtc(table, columns, choices);
+  return {
+    recipe: {
+      table: person.value,
+      columns,
+      dateOrder: order.value,
+      unit: unit.value,
+      poundsFollowPoint: stone.value,
+      timesAreUtc: utc.value,
+    },
+    questions: [person, unit, stone, order, utc].flatMap(
+      ({question}) => question ?? [],
+    ),
+  };
+};
+
 /** How a table will be read, given what the user has chosen so far. */
 export const layoutOf = (table: Table, choices: Choices): Layout => {
   const found = findColumns(table, {});
@@ -39,26 +64,13 @@ export const layoutOf = (table: Table, choices: Choices): Layout => {
   const columnQuestions = (['date', 'weight'] as const)
     .filter(role => found[role] === null || columns[role] === null)
     .map(role => askColumn(choices, table, role));
-  if (columns.date === null || columns.weight === null) {
+  const {date, weight} = columns;
+  if (date === null || weight === null) {
     return {columns, questions: columnQuestions, recipe: null};
   }
 
-  const person = settlePerson(table, columns, choices);
-  const unit = settleUnit(table, columns, choices);
-  const stone = settleStoneStyle(table, columns, choices, unit.value);
-  const order = settleDateOrder(table, columns, choices);
-  const utc = settleUtc(table, columns, choices);
-  const questions = columnQuestions.concat(
-    [person, unit, stone, order, utc].flatMap(({question}) => question ?? []),
-  );
-  const recipe = {
-    table: person.value,
-    columns,
-    dateOrder: order.value,
-    unit: unit.value,
-    poundsFollowPoint: stone.value,
-    timesAreUtc: utc.value,
-  };
+  const rest = settleRest(table, {...columns, date, weight}, choices);
+  const questions = [...columnQuestions, ...rest.questions];
   const isSettled = questions.every(question => question.answered);
-  return {columns, questions, recipe: isSettled ? recipe : null};
+  return {columns, questions, recipe: isSettled ? rest.recipe : null};
 };

@@ -32,13 +32,13 @@ export const refusalOfSize = (size: number): string | null =>
   size > LARGEST_FILE_BYTES ? REFUSALS.tooLarge : null;
 
 const tableOfText = (text: string): Opened => {
-  const {rows, unclosed} = splitRows(text);
-  if (unclosed) {
+  const split = splitRows(text);
+  if ('strayQuoteLine' in split) {
     return {
-      refusal: `A quotation mark on line ${unclosed.line} is out of place. Remove it and choose the file again.`,
+      refusal: `A quotation mark on line ${split.strayQuoteLine} is out of place. Remove it and choose the file again.`,
     };
   }
-  const found = findTable(rows);
+  const found = findTable(split.rows);
   if (found && found.rows.length > MOST_ROWS) {
     return {refusal: REFUSALS.tooManyRows};
   }

@@ -1,11 +1,12 @@
 import {validRangeText, type Notation} from '../weightText';
 
-export type Problem =
+type Problem =
   | 'noDate'
   | 'badDate'
   | 'badTime'
   | 'future'
   | 'badWeight'
+  | 'splitWeight'
   | 'badUnit'
   | 'outOfRange'
   | 'otherTable';
@@ -31,6 +32,8 @@ export const reasonText = (
       return `${text} is in the future.`;
     case 'badWeight':
       return `“${text}” isn’t a weight.`;
+    case 'splitWeight':
+      return `A comma has split ${text} from its decimals. Write the weight with a point.`;
     case 'badUnit':
       return `“${text}” isn’t marked as kg, lb or st.`;
     case 'outOfRange':

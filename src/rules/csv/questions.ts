@@ -1,6 +1,7 @@
 import {UNITS} from '../weights';
 import type {Choices, Option, Question} from './choices';
 import {columnNames} from './columns';
+import type {DateOrder} from './dateCells';
 import {everyColumn, type Table} from './table';
 import {possibleWeightColumns} from './weightColumns';
 
@@ -75,11 +76,19 @@ export const askStoneStyle = (choices: Choices, example: string): Question =>
     ['decimal', 'A decimal part'],
   ]);
 
-export const askDateOrder = (choices: Choices, example: string): Question =>
-  ask(choices, 'dateOrder', `In ${example}, is the day or the month first?`, [
-    ['dmy', 'Day first'],
-    ['mdy', 'Month first'],
-  ]);
+const ORDER_LABELS = {dmy: 'Day first', mdy: 'Month first', ymd: 'Year first'};
+
+export const askDateOrder = (
+  choices: Choices,
+  example: string,
+  orders: readonly DateOrder[],
+): Question =>
+  ask(
+    choices,
+    'dateOrder',
+    `What comes first in the date ${example}?`,
+    orders.map(order => [order, ORDER_LABELS[order]]),
+  );
 
 export const askClock = (choices: Choices, example: string): Question =>
   ask(

@@ -4,9 +4,10 @@ import {readDate} from './dateCells';
 import type {Recipe} from './layout';
 import {readNote, shortenNote} from './noteCells';
 import type {Fault, UnusableRow} from './problems';
+import {quickZone} from './quickZone';
 import {dateOfRow, momentOfRow} from './rowMoment';
 import {weightOfRow} from './rowWeight';
-import {cellAt, type Row} from './table';
+import {cellAt, isFilled, type Row} from './table';
 import {isPlainlyTime} from './timeCells';
 
 export type Reading = Moment & {
@@ -31,6 +32,8 @@ type Pass = {
   now: number;
   /** From a date on a row of its own, until a row brings another. */
   dayAbove: Day | null;
+  /** If so, a date with no weight is a skipped day, and no heading for what follows. */
+  rowsHaveOwnDates: boolean;
   result: RowsRead;
 };
 
@@ -75,22 +78,26 @@ const readingOf = (row: Row, pass: Pass): Reading | Fault | null => {
   };
 };
 
-/** Any other text in the date column ends a date's run, so none takes a wrong day. */
-const dayAboveNext = (row: Row, {recipe, dayAbove}: Pass): Day | null => {
-  const isWeighed = cellAt(row, recipe.columns.weight) !== '';
-  if (isWeighed && dayAbove === null) {
-    return null;
-  }
-  const cell = cellAt(row, recipe.columns.date);
+/**
+ * Follows dates on rows of their own. Any other text in the date column ends a
+ * date's run, so that no row takes a wrong day.
+ */
+const followDates = (row: Row, pass: Pass): void => {
+  const {columns, dateOrder} = pass.recipe;
+  const cell = cellAt(row, columns.date);
   if (!cell || isPlainlyTime(cell)) {
-    return dayAbove;
+    return;
   }
-  return isWeighed ? null : (readDate(cell, recipe.dateOrder)?.day ?? null);
+  const day = readDate(cell, dateOrder)?.day ?? null;
+  pass.rowsHaveOwnDates = day !== null && isFilled(cellAt(row, columns.weight));
+  pass.dayAbove = pass.rowsHaveOwnDates ? null : day;
 };
 
 const takeRow = (row: Row, pass: Pass): void => {
   const outcome = readingOf(row, pass);
-  pass.dayAbove = dayAboveNext(row, pass);
+  if (!pass.rowsHaveOwnDates) {
+    followDates(row, pass);
+  }
   if (!outcome) {
     return;
   }
@@ -118,7 +125,14 @@ export function* readInSlices(
     text: '',
   }));
   const result: RowsRead = {readings: [], unusable, shortenedNotes: []};
-  const pass: Pass = {recipe, zone, now, dayAbove: null, result};
+  const pass: Pass = {
+    recipe,
+    zone: quickZone(zone),
+    now,
+    dayAbove: null,
+    rowsHaveOwnDates: false,
+    result,
+  };
   for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
     yield start / rows.length;
     rows

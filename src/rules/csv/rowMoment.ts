@@ -11,11 +11,11 @@ import {readDate, type DateAndTime} from './dateCells';
 import type {Recipe} from './layout';
 import type {Fault} from './problems';
 import {cellAt, isFilled, type Row} from './table';
-import {isPlainlyTime, readOffset, readTime} from './timeCells';
+import {isPlainlyTime, readOffset, readPlainTime, readTime} from './timeCells';
 
 /** Under a date on a row of its own, the date cell is empty or has just a time. */
 const dateUnder = (day: Day, cell: string): DateAndTime | null => {
-  const time = /[:m]/i.test(cell) ? readTime(cell) : null;
+  const time = readPlainTime(cell);
   return time || !cell ? {day, time} : null;
 };
 
@@ -33,7 +33,8 @@ export const dateOfRow = (
     const hasDate = isFilled(text) && !isPlainlyTime(text);
     return {problem: hasDate ? 'badDate' : 'noDate', text};
   }
-  const timeCell = cellAt(row, columns.time);
+  // Spreadsheets pad a bare date with midnight, so that yields to a time column.
+  const timeCell = date.time?.minute ? '' : cellAt(row, columns.time);
   const time = timeCell ? readTime(timeCell) : null;
   if (time) {
     return {day: date.day, time};

@@ -5,6 +5,8 @@ import {cellAt, isFilled, type Row} from './table';
 import {unitOfWord} from './vocabulary';
 import {DOTTED_STONE, kgOfAmount, readAmount} from './weightCells';
 
+const SPLIT_NUMBER = /^\d+,(?:[1-9]\d?|0[1-9])$/;
+
 /** Adds the pounds that follow the point or have a column. Null if they make no sense. */
 const kgOfStoneRow = (
   stone: number,
@@ -24,6 +26,18 @@ const kgOfStoneRow = (
     : null;
 };
 
+/** Whether an unquoted 82,4 has spilt its decimals into the next cell. */
+const isSplitByComma = (row: Row, {columns, table}: Recipe): boolean => {
+  const next = columns.weight + 1;
+  const spilt = cellAt(row, next);
+  return (
+    SPLIT_NUMBER.test(`${cellAt(row, columns.weight)},${spilt}`) &&
+    (cellAt(row, table.headings.length) !== '' ||
+      next === columns.note ||
+      (table.headings[next] === '' && spilt.length === 1))
+  );
+};
+
 /** A row's weight in kilograms, or null if it is empty or zero. */
 export const weightOfRow = (
   row: Row,
@@ -41,6 +55,9 @@ export const weightOfRow = (
   const unit = amount.unit ?? (unitCell ? unitOfWord(unitCell) : recipe.unit);
   if (!unit) {
     return {problem: 'badUnit', text: `${text} ${unitCell}`.trim()};
+  }
+  if (amount.value % 1 === 0 && unit !== 'st' && isSplitByComma(row, recipe)) {
+    return {problem: 'splitWeight', text};
   }
   const kg =
     unit === 'st'

@@ -50,20 +50,25 @@ const linesIn = (cells: string[]): number => {
   return text.includes('\n') ? text.split('\n').length : 1;
 };
 
-/** `unclosed` is a row in which a stray quote swallowed the lines below it. */
-export const splitRows = (fileText: string): {rows: Row[]; unclosed?: Row} => {
-  const text = fileText.split('\r\n').join('\n').split('\r').join('\n');
+/** The rows that aren't empty, unless a stray quote swallowed the lines below it. */
+export const splitRows = (
+  fileText: string,
+): {rows: Row[]} | {strayQuoteLine: number} => {
+  const text = fileText.replace(/\r\n?/g, '\n');
   const {data, errors} = parse(text, separatorOf(text));
   const hasQuotes = text.includes('"');
-  let nextLine = 1;
-  const rows = data.map(cells => {
-    const line = nextLine;
-    nextLine += hasQuotes ? linesIn(cells) : 1;
-    return {line, cells};
-  });
-  const misquoted = [...new Set(errors.map(error => rows[error.row ?? 0]))];
-  return {
-    rows: rows.filter(row => row.cells.some(Boolean)),
-    unclosed: misquoted.find(row => linesIn(row.cells) > 1),
-  };
+  const misquoted = new Set(errors.map(error => error.row));
+  const rows: Row[] = [];
+  for (let at = 0, line = 1; at < data.length; at++) {
+    const cells = data[at];
+    const lines = hasQuotes ? linesIn(cells) : 1;
+    if (lines > 1 && misquoted.has(at)) {
+      return {strayQuoteLine: line};
+    }
+    if (cells[0] || cells.some(Boolean)) {
+      rows.push({line, cells});
+    }
+    line += lines;
+  }
+  return {rows};
 };

@@ -4,8 +4,10 @@ export type Offset = number | 'utc';
 /** `minute` counts from midnight, with seconds as its fraction. */
 export type Time = {minute: number; offset: Offset | null};
 
+/** Its groups: hour, separator, minutes, seconds, A or P, and the rest. */
 const CLOCK =
-  /^(\d\d?)(?:[:.h]?(\d\d)(?:[:.]?(\d\d(?:\.\d+)?))?)?\s*(?:([aApP])\.?\s?[mM]\b\.?)?\s*(.*)$/;
+  /^(\d\d?)(?:([:.h]?)(\d\d)(?:\2(\d\d(?:\.\d+)?))?)?\s*(?:([aApP])\.?\s?[mM]\b\.?)?\s*(.*)$/;
+const COLON_OR_HALF = /[:mM]/;
 const OFFSET =
   /^(UTC|GMT)?\s?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?(?: \(.*\))?$/i;
 const UTC = /^(?:Z|UTC|GMT)$/i;
@@ -39,13 +41,13 @@ const hourOfDay = (hour: number, half: string | undefined): number => {
 /** Reads "19:30", "7:30:55 PM", "7pm" or "19:30:48.5+0100". */
 export const readTime = (text: string): Time | null => {
   const match = CLOCK.exec(text);
-  if (!match || !(match[2] || match[4])) {
+  if (!match || !(match[3] || match[5])) {
     return null;
   }
-  const hour = hourOfDay(Number(match[1]), match[4]);
-  const minutes = Number(match[2] ?? 0);
-  const seconds = Number(match[3] ?? 0);
-  const zone = match[5];
+  const hour = hourOfDay(Number(match[1]), match[5]);
+  const minutes = Number(match[3] ?? 0);
+  const seconds = Number(match[4] ?? 0);
+  const zone = match[6];
   const offset = zone ? readOffset(zone) : null;
   const zoneIsRead = !zone || offset !== null || ZONE_LETTERS.test(zone);
   return hour < 24 && minutes < 60 && seconds < 60 && zoneIsRead
@@ -53,6 +55,9 @@ export const readTime = (text: string): Time | null => {
     : null;
 };
 
-/** Whether a cell is a time even with no heading to say so, as "7.05" is not. */
+/** Reads only what is a time even with no heading to say so, as "7.05" is not. */
+export const readPlainTime = (cell: string): Time | null =>
+  COLON_OR_HALF.test(cell) ? readTime(cell) : null;
+
 export const isPlainlyTime = (cell: string): boolean =>
-  /[:m]/i.test(cell) && readTime(cell) !== null;
+  readPlainTime(cell) !== null;

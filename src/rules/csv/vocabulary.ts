@@ -26,13 +26,17 @@ const WEIGHT =
   'weight|bodyweight|weigh in|wt|body mass|' +
   'gewicht|poids|peso|vikt|vekt|vægt|paino|waga|вес|体重|체중';
 const DATE = 'date|datetime|day|timestamp|when|datum|fecha|dato|дата|日付|日期';
-const TIME = 'time|clock|hour|zeit|uhrzeit|heure|hora|ora|tijd|tid';
+const TIME = 'time|clock|zeit|uhrzeit|heure|hora|ora|tijd|tid';
 
 /** What a heading or a label can say, as patterns over its words. */
 const MEANINGS = {
   date: anyOf(DATE, TIME),
   dateAlone: onlyOf(DATE, TIME, 'start (?:date|time)|of measurement'),
-  time: onlyOf(TIME, 'of|day|measurement|start|local|utc|weigh|in|h|hh|mm|ss'),
+  time: anyOf(TIME),
+  timeAlone: onlyOf(
+    TIME,
+    'of|day|measurement|start|local|utc|weigh|in|h|hh|mm|ss',
+  ),
   /** A date or time other than that of the reading. */
   otherDate: anyOf(
     'birth|birthday|dob|goal|target|end|created?|updated?|modified|creation',

@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import {layoutOf} from '../../../src/rules/csv/layout';
+import {openTable, refusalOfSize} from '../../../src/rules/csv/openTable';
+import {csv, faults, open, shown} from './reading';
+
+const FILE = csv('Date,Weight (kg),Note', '2026-03-14,82.4,tea');
+const encoded = (text, encoding) =>
+  Buffer.from(text, encoding).toString('latin1');
+
+test.each([
+  ['UTF-16', encoded(`\uFEFF${FILE}`, 'utf16le'), /UTF-8/],
+  ['unmarked UTF-16', encoded(FILE, 'utf16le'), /UTF-8/],
+  ['Latin-1', `${FILE} au café`, /UTF-8/],
+  ['a zip or .xlsx', 'PK\x03\x04\x14\0', /workbook or a zip/],
+  ['an .xls', '\xD0\xCF\x11\xE0\xA1', /workbook/],
+  ['an empty file', ' \n', /empty/],
+  ['a header alone', 'Date,Weight\n', /No weights/],
+  ['a file of steps', 'Date,Steps\n2026-03-14,8123', /No weights/],
+  ['an empty weight column', 'Date,Weight,BMI\n2026-03-14,,26', /No weights/],
+  [
+    'a file of lean mass',
+    'Type,Date,Value\nLeanBodyMass,2026-03-14,61',
+    /No weights/,
+  ],
+  [
+    'a quote that swallows rows',
+    `${FILE}\n2026-03-15,82,"oh\n2026-03-16,81,`,
+    /line 3/,
+  ],
+])('%s is refused with its cause', (_, bytes, cause) => {
+  expect(openTable(bytes).refusal).toMatch(cause);
+});
+
+test('the size limit is 5 MB', () => {
+  expect(refusalOfSize(5 * 1024 * 1024)).toBeNull();
+  expect(refusalOfSize(5 * 1024 * 1024 + 1)).toMatch(/5 MB/);
+});
+
+test('the row limit is 100,000', () => {
+  const fileOf = rows => `Date,kg${'\n2026-03-14,82'.repeat(rows)}`;
+
+  expect(open(fileOf(100_000)).refusal).toBeUndefined();
+  expect(open(fileOf(100_001)).refusal).toMatch(/100,000 rows/);
+});
+
+test('tables of other things before and after the weights are passed over', () => {
+  const text = csv(
+    'Foods\nDate,Calories In\n2026-03-13,300\n',
+    'Body\nDate,Weight\n2026-03-14,82.4\n',
+    'Activities\nDate,Minutes\n2026-03-15,95',
+  );
+
+  expect(shown(text, {unit: 'kg'})).toEqual(['2026-03-14 00:00 82.4']);
+});
+
+test('a repeated header carries the table on', () => {
+  expect(shown(csv(FILE, FILE))).toHaveLength(2);
+});
+
+test('a remark between the rows does not end the table', () => {
+  expect(shown(csv(FILE, 'Rest day,,away', '2026-03-16,82,'))).toHaveLength(2);
+});
+
+test('a second table of weights with other columns is reported', () => {
+  const text = csv(FILE, 'Date,Weight (lb)', '2026-03-15,181');
+
+  expect(faults(text)).toEqual(['3 otherTable']);
+});
+
+test('any jumble of cells gives a refusal, a recipe or a question with options', () => {
+  const cell = fc.constantFrom(
+    ...'|Date|Weight|st|lb|Name|Type|"|82.4|12|0|7:05|3/4/26|2026-03-14'.split(
+      '|',
+    ),
+  );
+  const isAnswerable = ({questions, recipe}) =>
+    recipe !== null || questions.every(({options}) => options.length > 0);
+
+  fc.assert(
+    fc.property(fc.array(fc.array(cell, {maxLength: 4})), rows => {
+      const {table, refusal} = open(csv(...rows));
+      expect(refusal ?? isAnswerable(layoutOf(table, {}))).toBeTruthy();
+    }),
+    {seed: 9, numRuns: 1000},
+  );
+});
+
+test('a title that names dates and weights is not the header', () => {
+  expect(shown(csv('Weight by date,Mum', 'Height,178', FILE))).toHaveLength(1);
+});

@@ -1,0 +1,20 @@
+import {quickZone} from '../../../src/rules/csv/quickZone';
+import {systemZone} from '../../../src/rules/days';
+
+const HOURS_OF_2026 = Array.from({length: 8760}, (_, hour) =>
+  Date.UTC(2026, 0, 1, hour),
+);
+
+test('it agrees with the zone at every hour of a year with clock changes', () => {
+  expect(HOURS_OF_2026.map(quickZone(systemZone))).toEqual(
+    HOURS_OF_2026.map(systemZone),
+  );
+});
+
+test('it asks a steady zone about once a week', () => {
+  const zone = jest.fn(() => 540);
+
+  HOURS_OF_2026.forEach(quickZone(zone));
+
+  expect(zone.mock.calls.length).toBeLessThan(56);
+});
