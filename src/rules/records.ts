@@ -100,6 +100,17 @@ export type Records = {
   healthQueue: string[];
 };
 
+/** Just the records, out of something that holds more. */
+export const recordsIn = (holder: Records): Records => ({
+  goals: holder.goals,
+  checkpoints: holder.checkpoints,
+  weighIns: holder.weighIns,
+  photos: holder.photos,
+  settings: holder.settings,
+  overruledSamples: holder.overruledSamples,
+  healthQueue: holder.healthQueue,
+});
+
 export const emptyRecords = (defaultUnit: Unit): Records => ({
   goals: [],
   checkpoints: [],

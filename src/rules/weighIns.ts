@@ -33,6 +33,14 @@ export const latestBetween = (
 export const latestOn = (weighIns: WeighIn[], day: Day): WeighIn | undefined =>
   latestBetween(weighIns, day, day);
 
+export const weighInBefore = (
+  weighIns: WeighIn[],
+  weighIn: WeighIn,
+): WeighIn | undefined =>
+  weighIns[
+    weighIns.indexOf(weighIn, countBefore(weighIns, dayOf(weighIn))) - 1
+  ];
+
 /** A new list with `added`, in any order, put in their places. */
 export const mergeWeighIns = (
   weighIns: WeighIn[],
@@ -41,7 +49,10 @@ export const mergeWeighIns = (
   const merged: WeighIn[] = [];
   let copied = 0;
   for (const next of [...added].sort(compareWeighIns)) {
-    const place = countLeading(weighIns, old => compareWeighIns(old, next) <= 0);
+    const place = countLeading(
+      weighIns,
+      old => compareWeighIns(old, next) <= 0,
+    );
     while (copied < place) {
       merged.push(weighIns[copied++]);
     }

@@ -48,6 +48,19 @@ export const differenceText = (kg: number, notation: Notation): string =>
     ? smallWeightText(kg, notation)
     : weightText(Math.abs(kg), notation);
 
+/** "−1.1 kg/wk". The sign tells losing from gaining. */
+export const paceText = (
+  weeklyKg: number | null,
+  notation: Notation,
+): string => {
+  if (weeklyKg === null) {
+    return NO_FIGURE;
+  }
+  const isLevel = shownTenths(Math.abs(weeklyKg), notation.unit) === 0;
+  const sign = weeklyKg < 0 ? '−' : '+';
+  return `${isLevel ? '' : sign}${smallWeightText(weeklyKg, notation)}/wk`;
+};
+
 /** "90.0 to 80.0 kg". Stone names its units on both sides. */
 export const weightPairText = (
   firstKg: number,

@@ -1,4 +1,7 @@
+import {createCheckpoints, judgeCheckpoints} from '../../src/rules/checkpoints';
 import {calendarDay, momentOn} from '../../src/rules/days';
+import {goalReport} from '../../src/rules/goalReport';
+import {emptyRecords} from '../../src/rules/records';
 import {kgOf} from '../../src/rules/weights';
 
 /** Monday 4 January 2027. Builders count their days from here. */
@@ -52,3 +55,45 @@ export const weighInsOf = kgByDay =>
   Object.entries(kgByDay)
     .map(([day, weightKg]) => aWeighIn({day: Number(day), weightKg}))
     .sort((a, b) => a.takenAt - b.takenAt);
+
+export const aPhoto = ({day = 0, id = anId(), ...fields} = {}) => ({
+  id,
+  filePath: `${id}.jpg`,
+  ...aMoment(day),
+  weighInId: null,
+  width: 600,
+  height: 900,
+  ...fields,
+});
+
+/** JPEG's first bytes, a label, then every byte value. */
+export const jpegBytes = (label = '') =>
+  `\xff\xd8\xff${label}${String.fromCharCode(...Array(256).keys())}`;
+
+export const checkpointsOf = (goal, weighIns = [], today = 0) =>
+  judgeCheckpoints(
+    createCheckpoints(goal, anId),
+    [goal],
+    weighIns,
+    START + today,
+  );
+
+export const reportOf = (goal, weighIns = [], today = 0) =>
+  goalReport(
+    goal,
+    checkpointsOf(goal, weighIns, today),
+    weighIns,
+    START + today,
+  );
+
+export const someRecords = ({
+  goals = [],
+  settings = {},
+  ...collections
+} = {}) => ({
+  ...emptyRecords('kg'),
+  goals,
+  checkpoints: goals.flatMap(goal => createCheckpoints(goal, anId)),
+  settings: {...emptyRecords('kg').settings, ...settings},
+  ...collections,
+});

@@ -1,0 +1,59 @@
+import {nextCheckpoint} from './checkpoints';
+import {shortDate} from './dateText';
+import type {Day} from './days';
+import type {GoalReport} from './goalReport';
+import type {Checkpoint, CheckpointStatus} from './records';
+import {weightText, type Notation} from './weightText';
+
+export const STATUS_NAMES: Record<CheckpointStatus, string> = {
+  hit: 'Hit',
+  missed: 'Missed',
+  due: 'Due',
+  upcoming: 'Upcoming',
+};
+
+/** A goal's last checkpoint decides whether the goal as a whole was Hit or Missed. */
+export const finalResult = (checkpoints: Checkpoint[]): string =>
+  STATUS_NAMES[checkpoints[checkpoints.length - 1].status];
+
+/** "3 hit · 2 missed · 5 to come" */
+export const tallyText = (checkpoints: Checkpoint[]): string => {
+  const hit = checkpoints.filter(({status}) => status === 'hit').length;
+  const missed = checkpoints.filter(({status}) => status === 'missed').length;
+  const toCome = checkpoints.length - hit - missed;
+  const results = `${hit} hit · ${missed} missed`;
+  return toCome > 0 ? `${results} · ${toCome} to come` : results;
+};
+
+/** "Target 86.4 kg (was 84.0 kg) · weighed 86.1 kg" */
+export const checkpointDetail = (
+  {targetKg, originalTargetKg, actualKg, status}: Checkpoint,
+  notation: Notation,
+): string => {
+  const now = weightText(targetKg, notation);
+  const original = weightText(originalTargetKg, notation);
+  const target = `Target ${now}${now === original ? '' : ` (was ${original})`}`;
+  if (actualKg !== null) {
+    return `${target} · weighed ${weightText(actualKg, notation)}`;
+  }
+  return status === 'missed' ? `${target} · no weigh-in` : target;
+};
+
+/** What a weigh-in on `day` meant for a goal: its result, or else the next target. */
+export const resultLine = (
+  {goal, checkpoints}: GoalReport,
+  day: Day,
+  today: Day,
+  decimalMark: string,
+): string | null => {
+  const judged = checkpoints.find(({date}) => date === day);
+  if (judged) {
+    return `${goal.name}: ${STATUS_NAMES[judged.status]}`;
+  }
+  const next = nextCheckpoint(checkpoints);
+  if (!next) {
+    return null;
+  }
+  const target = weightText(next.targetKg, {unit: goal.unit, decimalMark});
+  return `${goal.name}: next target ${target} on ${shortDate(next.date, today)}`;
+};

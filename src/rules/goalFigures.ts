@@ -1,0 +1,47 @@
+import type {Day} from './days';
+import {clamp} from './numbers';
+import {actualPace, requiredPace} from './pace';
+import {marginKg} from './plan';
+import type {Plan, WeighIn} from './records';
+import {latestBetween} from './weighIns';
+
+export type GoalFigures = {
+  /** The last weigh-in within the goal's dates. */
+  latest: WeighIn | undefined;
+  /** Its weight, or else the start weight. */
+  currentKg: number;
+  percent: number;
+  isReached: boolean;
+  /** Negative once past the target. */
+  toGoKg: number;
+  daysLeft: number;
+  weeklyKg: number | null;
+  requiredWeeklyKg: number | null;
+};
+
+const percentOfTheWay = (plan: Plan, kg: number): number =>
+  Math.round(
+    ((plan.startWeightKg - kg) / (plan.startWeightKg - plan.targetWeightKg)) *
+      100,
+  );
+
+export const goalFigures = (
+  plan: Plan,
+  weighIns: WeighIn[],
+  today: Day,
+): GoalFigures => {
+  const latest = latestBetween(weighIns, plan.startDate, plan.targetDate);
+  const currentKg = latest?.weightKg ?? plan.startWeightKg;
+  const toGoKg = 0 - marginKg(plan, currentKg, plan.targetWeightKg);
+  const isReached = toGoKg <= 0;
+  return {
+    latest,
+    currentKg,
+    percent: isReached ? 100 : clamp(percentOfTheWay(plan, currentKg), 0, 99),
+    isReached,
+    toGoKg,
+    daysLeft: Math.max(0, plan.targetDate - today),
+    weeklyKg: actualPace(plan, weighIns, today),
+    requiredWeeklyKg: requiredPace(plan, currentKg, today),
+  };
+};

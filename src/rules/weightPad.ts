@@ -1,0 +1,53 @@
+import {
+  EMPTY_ENTRY,
+  withTyped,
+  type EntryField,
+  type WeightEntry,
+} from './weightEntry';
+import {HEAVIEST_KG, kgOfStone} from './weights';
+import type {Notation} from './weightText';
+
+/** What is on the number pad's display, and which field the keys go to. */
+export type Pad = {entry: WeightEntry; field: EntryField};
+
+/** A digit more than any weight has, so that 1854 is refused rather than cut to 185. */
+const ACCEPTABLE_TEXT = /^\d{1,4}([.,]\d?)?$/;
+
+const retyped = ({entry, field}: Pad, text: string): Pad => ({
+  entry: withTyped(entry, field, text),
+  field,
+});
+
+/** A weight that was filled in is typed over, as selected text would be. */
+const readyForTyping = (pad: Pad): Pad => {
+  if (pad.entry.exactKg === null) {
+    return pad;
+  }
+  return pad.field === 'main' ? {...pad, entry: EMPTY_ENTRY} : retyped(pad, '');
+};
+
+const appended = (pad: Pad, key: string): Pad => {
+  const text = `0${pad.entry[pad.field]}${key}`.replace(/^0+(?=\d)/, '');
+  return ACCEPTABLE_TEXT.test(text) ? retyped(pad, text) : pad;
+};
+
+/** The keys move on to the pounds once the stone can take no more digits. */
+const withStoneKey = (pad: Pad, key: string, decimalMark: string): Pad => {
+  if (key === decimalMark) {
+    return {...pad, field: 'pounds'};
+  }
+  const {entry} = appended(pad, key);
+  const isFull = kgOfStone(Number(entry.main) * 10, 0) > HEAVIEST_KG;
+  return {entry, field: isFull ? 'pounds' : 'main'};
+};
+
+/** `key` is a digit or the decimal mark. */
+export const pressKey = (pad: Pad, key: string, notation: Notation): Pad =>
+  notation.unit === 'st' && pad.field === 'main'
+    ? withStoneKey(readyForTyping(pad), key, notation.decimalMark)
+    : appended(readyForTyping(pad), key);
+
+export const pressBackspace = ({entry, field}: Pad): Pad => {
+  const filled = entry[field] === '' ? 'main' : field;
+  return retyped({entry, field: filled}, entry[filled].slice(0, -1));
+};

@@ -1,0 +1,43 @@
+import {dotsPath, linePath} from '../../../src/rules/chart/paths';
+import {plotOf} from '../../../src/rules/chart/plot';
+import {summarise} from '../../../src/rules/chart/series';
+import {spanFigures} from '../../../src/rules/chart/spanFigures';
+import {KG} from '../../support/builders';
+
+const SPAN = {from: 0, to: 3650};
+const plot = plotOf({width: 330, height: 200}, SPAN, [70, 95], KG);
+
+const tenYears = {
+  times: Array.from({length: 3650}, (_, day) => day + 0.3),
+  kgs: Array.from({length: 3650}, (_, day) => (day === 1234 ? 95 : 80)),
+};
+
+test('ten years are drawn with about a hundred marks', () => {
+  expect(dotsPath(tenYears, plot).match(/M/g).length).toBeLessThan(120);
+});
+
+test('thinning keeps a one-day spike', () => {
+  expect(dotsPath(tenYears, plot)).toContain(
+    ` ${Number(plot.yOf(95).toFixed(1))}h`,
+  );
+});
+
+test('the average counts every weigh-in in the span', () => {
+  expect(summarise(tenYears, SPAN).meanKg).toBeCloseTo(80 + 15 / 3650, 9);
+});
+
+test('an empty span has dashes for figures', () => {
+  const summary = summarise(tenYears, {from: -30, to: 0});
+
+  expect(spanFigures(tenYears, summary, KG)).toEqual({
+    high: '—',
+    low: '—',
+    average: '—',
+  });
+});
+
+test('a line breaks across a long gap', () => {
+  const series = {times: [100, 130, 900, 930], kgs: [80, 81, 85, 84]};
+
+  expect(linePath(series, plot).replace(/[^ML]/g, '')).toBe('MLML');
+});
