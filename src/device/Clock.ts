@@ -1,4 +1,4 @@
-import type {Zone} from '../rules/days';
+import {momentAt, type Moment, type Zone} from '../rules/days';
 import type {Unsubscribe} from './Unsubscribe';
 
 export type Clock = {
@@ -8,3 +8,6 @@ export type Clock = {
   /** Calls the listener as each minute begins. */
   onMinute: (listener: () => void) => Unsubscribe;
 };
+
+export const momentNow = (clock: Clock): Moment =>
+  momentAt(clock.now(), clock.zone);

@@ -30,6 +30,8 @@ export type Device = {
   hapticTick: () => void;
   /** Opens this app's page in the system's settings. */
   openSettings: () => void;
+  /** Makes the keyboard, pickers and other system views light or dark. */
+  matchSystemViewsTo: (scheme: 'light' | 'dark') => void;
   DatePicker: ComponentType<DatePickerProps>;
   Gradient: ComponentType<GradientProps>;
 };

@@ -1,6 +1,7 @@
 import type {Clock} from '../device/Clock';
 import type {Unsubscribe} from '../device/Unsubscribe';
-import {MINUTE_MS, systemZone} from '../rules/days';
+import {MINUTE_MS} from '../rules/days';
+import {phoneZone} from './phoneZone';
 
 const untilNextMinute = (): number => MINUTE_MS - (Date.now() % MINUTE_MS);
 
@@ -14,4 +15,4 @@ const onMinute = (listener: () => void): Unsubscribe => {
   return () => clearTimeout(timer);
 };
 
-export const clock: Clock = {now: () => Date.now(), zone: systemZone, onMinute};
+export const clock: Clock = {now: () => Date.now(), zone: phoneZone, onMinute};

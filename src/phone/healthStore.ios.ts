@@ -15,8 +15,8 @@ import {
 import type {HealthStore} from '../device/HealthStore';
 import type {Unsubscribe} from '../device/Unsubscribe';
 import type {Moment} from '../rules/days';
+import {accessOf} from '../rules/health/access';
 import type {HealthAccess, HealthSample} from '../rules/health/types';
-import {accessOf} from './healthAccess';
 import {offsetIn} from './namedZones';
 import {openOtherApp} from './otherApps';
 import {nextSampleVersion} from './sampleVersion';

@@ -1,3 +1,4 @@
+import {Appearance} from 'react-native';
 import type {Device} from '../device/Device';
 import {biometrics} from './biometrics';
 import {camera} from './camera';
@@ -31,6 +32,7 @@ export const phoneDevice: Device = {
   storage,
   hapticTick,
   openSettings: openAppSettings,
+  matchSystemViewsTo: scheme => Appearance.setColorScheme(scheme),
   DatePicker,
   Gradient,
 };

@@ -1,5 +1,7 @@
 import {clock} from '../../src/phone/clock';
 
+jest.mock('react-native-localize', () => ({getTimeZone: () => 'UTC'}));
+
 beforeEach(() => jest.useFakeTimers({now: Date.UTC(2027, 2, 8, 7, 0, 45)}));
 afterEach(() => jest.useRealTimers());
 

@@ -5,6 +5,7 @@ import {healthStore} from '../../src/phone/healthStore.android';
 import {aMoment} from '../support/builders';
 import {controlAppState} from './support/appState';
 
+jest.mock('react-native-localize', () => ({getTimeZone: () => 'UTC'}));
 jest.mock('react-native-health-connect');
 
 const READ = {accessType: 'read', recordType: 'Weight'};
