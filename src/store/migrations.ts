@@ -1,0 +1,28 @@
+import type {Records} from '../rules/records';
+import {Refusal} from '../rules/Refusal';
+import {soundRecords, type Unchecked} from '../rules/soundRecords';
+
+type Migration = (data: Unchecked) => Unchecked;
+
+/** The first turns version 1 into 2, and so on. Add to the end; never edit one. */
+const MIGRATIONS: Migration[] = [];
+
+export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+/** Brings stored data or a backup of any version up to date, and checks it. */
+export const upToDateRecords = (data: Unchecked, version: unknown): Records => {
+  if (
+    typeof version !== 'number' ||
+    !Number.isInteger(version) ||
+    version < 1
+  ) {
+    throw new Refusal('It has no valid format version.');
+  }
+  if (version > FORMAT_VERSION) {
+    throw new Refusal(
+      'It comes from a newer version of Weighstone. Update the app, then try again.',
+    );
+  }
+  const pending = MIGRATIONS.slice(version - 1);
+  return soundRecords(pending.reduce((old, migrate) => migrate(old), data));
+};

@@ -1,0 +1,53 @@
+import {combineReducers, type Reducer} from '@reduxjs/toolkit';
+import {REHYDRATE} from 'redux-persist';
+import {judgeCheckpoints} from '../rules/checkpoints';
+import {linkPhotos} from '../rules/photos';
+import {checkpointsReducer, goalsReducer} from './goals';
+import {healthQueueReducer, overruledSamplesReducer} from './healthRecords';
+import {photosReducer} from './photos';
+import {recordsReplaced, sessionReducer} from './session';
+import {settingsReducer} from './settings';
+import {weighInsReducer} from './weighIns';
+
+const slicesReducer = combineReducers({
+  goals: goalsReducer,
+  checkpoints: checkpointsReducer,
+  weighIns: weighInsReducer,
+  photos: photosReducer,
+  settings: settingsReducer,
+  overruledSamples: overruledSamplesReducer,
+  healthQueue: healthQueueReducer,
+  session: sessionReducer,
+});
+
+export type RootState = ReturnType<typeof slicesReducer>;
+
+const sourcesOf = (state?: RootState): unknown[] => [
+  state?.goals,
+  state?.checkpoints,
+  state?.weighIns,
+  state?.photos,
+  state?.session.today,
+];
+
+/** The one place where stored fields that follow from other records are set. */
+const withDerivedFields = (state: RootState): RootState => ({
+  ...state,
+  checkpoints: judgeCheckpoints(
+    state.checkpoints,
+    state.goals,
+    state.weighIns,
+    state.session.today,
+  ),
+  photos: linkPhotos(state.photos, state.weighIns),
+});
+
+export const rootReducer: Reducer<RootState> = (before, action) => {
+  let state = slicesReducer(before, action);
+  if (recordsReplaced.match(action) || action.type === REHYDRATE) {
+    state = Object.assign({}, state, action.payload);
+  }
+  const previous = sourcesOf(before);
+  const isSame = sourcesOf(state).every((source, i) => source === previous[i]);
+  return isSame ? state : withDerivedFields(state);
+};

@@ -1,0 +1,35 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {Day} from '../rules/days';
+import {goalReport, type GoalReport} from '../rules/goalReport';
+import type {Checkpoint, Goal, Settings, WeighIn} from '../rules/records';
+import type {RootState} from './rootReducer';
+
+export const selectToday = (state: RootState): Day => state.session.today;
+export const selectGoals = (state: RootState): Goal[] => state.goals;
+export const selectWeighIns = (state: RootState): WeighIn[] => state.weighIns;
+export const selectSettings = (state: RootState): Settings => state.settings;
+export const selectCheckpoints = (state: RootState): Checkpoint[] =>
+  state.checkpoints;
+
+export const selectWeighIn = (
+  state: RootState,
+  weighInId: string | undefined,
+): WeighIn | undefined =>
+  weighInId ? state.weighIns.find(({id}) => id === weighInId) : undefined;
+
+export const selectGoalReports = createSelector(
+  [selectGoals, selectCheckpoints, selectWeighIns, selectToday],
+  (goals, checkpoints, weighIns, today) =>
+    goals.map(goal => goalReport(goal, checkpoints, weighIns, today)),
+);
+
+export const selectActiveReports = createSelector(
+  [selectGoalReports],
+  reports => reports.filter(({goal}) => !goal.archived),
+);
+
+export const selectGoalReport = (
+  state: RootState,
+  goalId: string | undefined,
+): GoalReport | undefined =>
+  selectGoalReports(state).find(({goal}) => goal.id === goalId);

@@ -1,0 +1,53 @@
+import {checkpointsOfGoal, createCheckpoints} from '../rules/checkpoints';
+import {editedGoal, type GoalChoices} from '../rules/goalDraft';
+import type {Goal} from '../rules/records';
+import type {Task} from '../store/createAppStore';
+import {goalDeleted, goalSaved} from '../store/goals';
+import {selectToday} from '../store/selectors';
+import {save} from './save';
+
+const saveWithCheckpoints =
+  (goal: Goal): Task<Goal | null> =>
+  (dispatch, _getState, {device}) => {
+    const checkpoints = createCheckpoints(goal, device.random.uuid);
+    return dispatch(save(goalSaved({goal, checkpoints}))) ? goal : null;
+  };
+
+export const createGoal =
+  (choices: GoalChoices): Task<Goal | null> =>
+  (dispatch, _getState, {device}) =>
+    dispatch(
+      saveWithCheckpoints({
+        ...choices,
+        id: device.random.uuid(),
+        adaptiveSince: null,
+        archived: false,
+        createdAt: device.clock.now(),
+        updatedAt: device.clock.now(),
+      }),
+    );
+
+export const editGoal =
+  (goal: Goal, changes: Partial<GoalChoices>): Task<Goal | null> =>
+  (dispatch, getState, {device}) =>
+    dispatch(
+      saveWithCheckpoints({
+        ...editedGoal(goal, changes, selectToday(getState())),
+        updatedAt: device.clock.now(),
+      }),
+    );
+
+export const setArchived =
+  (goal: Goal, archived: boolean): Task<boolean> =>
+  (dispatch, getState, {device}) =>
+    dispatch(
+      save(
+        goalSaved({
+          goal: {...goal, archived, updatedAt: device.clock.now()},
+          checkpoints: checkpointsOfGoal(getState().checkpoints, goal.id),
+        }),
+      ),
+    );
+
+export const deleteGoal = (goal: Goal): Task<boolean> =>
+  save(goalDeleted(goal.id));

@@ -1,0 +1,26 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {recordsIn, type Settings} from '../rules/records';
+import type {Task} from '../store/createAppStore';
+import {recordsReplaced, saveFailed} from '../store/session';
+import {settingsChanged} from '../store/settings';
+
+/**
+ * Applies changes and writes them as one step. If the write fails they are
+ * taken back and the user is told, so the screen never shows unsaved data.
+ */
+export const save =
+  (...changes: UnknownAction[]): Task<boolean> =>
+  (dispatch, getState, {recordStorage, flush}) => {
+    const before = recordsIn(getState());
+    changes.forEach(change => dispatch(change));
+    flush();
+    if (recordStorage.holds(getState())) {
+      return true;
+    }
+    dispatch(recordsReplaced(before));
+    dispatch(saveFailed());
+    return false;
+  };
+
+export const saveSettings = (changes: Partial<Settings>): Task<boolean> =>
+  save(settingsChanged(changes));
