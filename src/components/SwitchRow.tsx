@@ -1,0 +1,38 @@
+import {Pressable, StyleSheet, Switch} from 'react-native';
+import {usePalette} from '../contexts/ThemeContext';
+import IconLabel, {type IconLabelProps} from './IconLabel';
+import Row from './Row';
+
+type SwitchRowProps = IconLabelProps & {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
+
+const SwitchRow = ({isOn, onChange, ...labelProps}: SwitchRowProps) => {
+  const palette = usePalette();
+  return (
+    <Row>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={styles.label}>
+        <IconLabel {...labelProps} />
+      </Pressable>
+      <Switch
+        aria-label={labelProps.label}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={palette.switchThumb}
+        trackColor={{true: palette.primary, false: palette.switchOff}}
+        ios_backgroundColor={palette.switchOff}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  label: {flex: 1},
+});
+
+export default SwitchRow;

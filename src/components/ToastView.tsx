@@ -1,0 +1,68 @@
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeInDown} from 'react-native-reanimated';
+import {useShowToast, useToast} from '../contexts/ToastContext';
+import {GAP, GUTTER} from '../theme/sizes';
+import AppText from './AppText';
+import Card from './Card';
+import Icon from './Icon';
+import Tappable from './Tappable';
+import {useAnnouncement} from './useAnnouncement';
+
+/** Floats just above its parent. */
+const ToastView = () => {
+  const toast = useToast();
+  const showToast = useShowToast();
+  const lines = toast?.lines ?? [];
+  useAnnouncement(toast && [toast.title, ...lines].join('. '));
+  if (!toast) {
+    return null;
+  }
+
+  const undo = (): void => {
+    showToast(null);
+    toast.onUndo?.();
+  };
+
+  return (
+    <Animated.View entering={FadeInDown} role="status" style={styles.above}>
+      <Card fill="text" style={styles.card}>
+        <Tappable
+          accessibilityHint="Dismisses this message"
+          onPress={() => showToast(null)}
+          style={styles.message}>
+          <Icon
+            name={toast.isProblem ? 'alert-circle' : 'checkmark-circle'}
+            color="card"
+          />
+          <View style={styles.lines}>
+            <AppText type="figure" color="card">
+              {toast.title}
+            </AppText>
+            {lines.map((line, index) => (
+              <AppText key={index} type="caption" color="card">
+                {line}
+              </AppText>
+            ))}
+          </View>
+        </Tappable>
+        {toast.onUndo && (
+          <Tappable onPress={undo} style={styles.undo}>
+            <AppText type="figure" color="card">
+              Undo
+            </AppText>
+          </Tappable>
+        )}
+      </Card>
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  above: {position: 'absolute', bottom: '100%', left: GUTTER, right: GUTTER},
+  card: {flexDirection: 'row', gap: GAP, paddingVertical: 8},
+  message: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP},
+  lines: {flex: 1},
+  undo: {alignItems: 'center', justifyContent: 'center'},
+});
+
+export default ToastView;

@@ -1,0 +1,36 @@
+import {G, Path, Text} from 'react-native-svg';
+import {usePalette} from '../../contexts/ThemeContext';
+import type {Plot} from '../../rules/chart/plot';
+import {FONTS} from '../../theme/typography';
+
+type AxesProps = {plot: Plot};
+
+const LABEL_SIZE = 11;
+
+const Axes = ({plot}: AxesProps) => {
+  const palette = usePalette();
+  const gridLines = plot.weightTicks.map(
+    ({kg}) => `M${plot.left} ${plot.yOf(kg)}H${plot.right}`,
+  );
+  return (
+    <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={LABEL_SIZE}>
+      <Path d={gridLines.join('')} stroke={palette.track} />
+      {plot.weightTicks.map(({kg, label}) => (
+        <Text key={kg} x={0} y={plot.yOf(kg) + LABEL_SIZE / 3}>
+          {label}
+        </Text>
+      ))}
+      {plot.dateTicks.map(({time, label}) => (
+        <Text
+          key={time}
+          x={plot.xOf(time)}
+          y={plot.height - LABEL_SIZE / 3}
+          textAnchor="middle">
+          {label}
+        </Text>
+      ))}
+    </G>
+  );
+};
+
+export default Axes;

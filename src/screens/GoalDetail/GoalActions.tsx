@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import IconButton from '../../components/IconButton';
+import {useAsk, type Choice} from '../../contexts/DialogContext';
+import type {Navigation} from '../../routes';
+import type {Goal} from '../../rules/records';
+import {useAppDispatch} from '../../store/hooks';
+import {deleteGoal} from '../../tasks/goals';
+import {useArchiveChoice} from './useArchiveChoice';
+
+type GoalActionsProps = {goal: Goal; onDeleted?: () => void};
+
+const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
+  const navigation = useNavigation<Navigation>();
+  const dispatch = useAppDispatch();
+  const ask = useAsk();
+  const archive = useArchiveChoice(goal);
+
+  const confirmDelete = (): void =>
+    ask({
+      title: `Delete “${goal.name}”?`,
+      message: 'Its checkpoints go with it. Your weigh-ins and photos stay.',
+      choices: [
+        {
+          label: 'Delete goal',
+          isDestructive: true,
+          onPress: () => dispatch(deleteGoal(goal)) && onDeleted?.(),
+        },
+      ],
+    });
+
+  const edit: Choice = {
+    label: 'Edit',
+    onPress: () => navigation.navigate('GoalEditor', {goalId: goal.id}),
+  };
+  const remove = {label: 'Delete', isDestructive: true, onPress: confirmDelete};
+  const choices = goal.archived ? [archive, remove] : [edit, archive, remove];
+
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label="Goal actions"
+      onPress={() => ask({title: goal.name, choices})}
+    />
+  );
+};
+
+export default GoalActions;

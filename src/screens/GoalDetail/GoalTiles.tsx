@@ -1,0 +1,37 @@
+import Columns from '../../components/Columns';
+import Tile from '../../components/Tile';
+import {trendIcon} from '../../components/trendIcon';
+import {useNotation} from '../../contexts/useNotation';
+import {useRoom} from '../../contexts/useRoom';
+import type {GoalReport} from '../../rules/goalReport';
+import {isLoss, plannedWeeklyKg} from '../../rules/plan';
+import {differenceText, paceText} from '../../rules/weightText';
+import {counted} from '../../rules/words';
+
+type GoalTilesProps = {report: GoalReport};
+
+const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
+  const notation = useNotation(goal.unit);
+  const stillTo = isLoss(goal) ? 'to lose' : 'to gain';
+  return (
+    <Columns stacked={useRoom().hasLargeText}>
+      <Tile
+        icon="flag"
+        value={differenceText(figures.toGoKg, notation)}
+        caption={figures.toGoKg < 0 ? 'past target' : stillTo}
+      />
+      <Tile
+        icon={trendIcon(figures.weeklyKg ?? plannedWeeklyKg(goal))}
+        value={paceText(figures.weeklyKg, notation)}
+        caption={`need ${paceText(figures.requiredWeeklyKg, notation)}`}
+      />
+      <Tile
+        icon="calendar"
+        value={counted(figures.daysLeft, 'day')}
+        caption="left"
+      />
+    </Columns>
+  );
+};
+
+export default GoalTiles;

@@ -1,0 +1,65 @@
+import {useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import Button from '../../components/Button';
+import Page from '../../components/Page';
+import ScrollBody from '../../components/ScrollBody';
+import SheetHeader from '../../components/SheetHeader';
+import {useNotation} from '../../contexts/useNotation';
+import type {ScreenProps} from '../../routes';
+import {choicesOf, draftOf, newDraft} from '../../rules/goalDraft';
+import {useAppSelector} from '../../store/hooks';
+import {selectGoalReport, selectToday} from '../../store/selectors';
+import GoalForm from './GoalForm';
+import PlanPreview from './PlanPreview';
+import {useSaveGoal} from './useSaveGoal';
+
+const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
+  const notation = useNotation();
+  const today = useAppSelector(selectToday);
+  const latestKg = useAppSelector(state => state.weighIns.at(-1)?.weightKg);
+  const edited = useAppSelector(state =>
+    selectGoalReport(state, route.params?.goalId),
+  );
+
+  const [firstDraft] = useState(() =>
+    edited
+      ? draftOf(edited.goal, notation.decimalMark)
+      : newDraft(notation, today, latestKg),
+  );
+  const [draft, setDraft] = useState(firstDraft);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const form = useRef<ScrollView>(null);
+  const saveGoal = useSaveGoal(edited, draft !== firstDraft);
+
+  const submit = (): void => {
+    const choices = choicesOf(draft);
+    if (choices) {
+      saveGoal(choices);
+    } else {
+      setHasTriedToSave(true);
+      form.current?.scrollTo({y: 0});
+    }
+  };
+
+  return (
+    <Page
+      header={
+        <SheetHeader
+          title={edited ? 'Edit goal' : 'New goal'}
+          onClose={navigation.goBack}
+        />
+      }
+      footer={<Button label="Save" onPress={submit} />}>
+      <ScrollBody ref={form}>
+        <GoalForm
+          draft={draft}
+          showsProblems={hasTriedToSave}
+          onChange={changes => setDraft(old => ({...old, ...changes}))}
+        />
+        <PlanPreview draft={draft} />
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default GoalEditor;

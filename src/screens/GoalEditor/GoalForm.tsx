@@ -1,0 +1,103 @@
+import Columns from '../../components/Columns';
+import DateField from '../../components/DateField';
+import Field from '../../components/Field';
+import Input from '../../components/Input';
+import OptionPills from '../../components/OptionPills';
+import type {Option} from '../../components/Pill';
+import RowGroup from '../../components/RowGroup';
+import SegmentedSwitch from '../../components/SegmentedSwitch';
+import SwitchRow from '../../components/SwitchRow';
+import {UNIT_OPTIONS} from '../../components/unitOptions';
+import {useRoom} from '../../contexts/useRoom';
+import {
+  draftInUnit,
+  draftProblems,
+  type GoalDraft,
+} from '../../rules/goalDraft';
+import {LONGEST_NAME, type Frequency} from '../../rules/records';
+import WeightField from './WeightField';
+
+type GoalFormProps = {
+  draft: GoalDraft;
+  /** Typed fields keep quiet until the first try at saving. */
+  showsProblems: boolean;
+  onChange: (changes: Partial<GoalDraft>) => void;
+};
+
+const FREQUENCY_OPTIONS: Option<Frequency>[] = [
+  {value: 'daily', label: 'Daily'},
+  {value: '3d', label: 'Every 3 days'},
+  {value: 'weekly', label: 'Weekly'},
+  {value: '2w', label: 'Fortnightly'},
+  {value: 'monthly', label: 'Monthly'},
+];
+
+const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
+  const {hasLargeText} = useRoom();
+  const problems = draftProblems(draft);
+  const typedProblems = showsProblems ? problems : undefined;
+  return (
+    <>
+      <Field label="Name" problem={typedProblems?.name}>
+        <Input
+          label="Name"
+          value={draft.name}
+          maxLength={LONGEST_NAME}
+          returnKeyType="done"
+          onChangeText={name => onChange({name})}
+        />
+      </Field>
+      <SegmentedSwitch
+        label="Unit"
+        options={UNIT_OPTIONS}
+        chosen={draft.unit}
+        onChoose={unit => onChange(draftInUnit(draft, unit))}
+      />
+      <Columns stacked={hasLargeText}>
+        <WeightField
+          label="Start weight"
+          unit={draft.unit}
+          entry={draft.startWeight}
+          problem={typedProblems?.startWeight}
+          onChange={startWeight => onChange({startWeight})}
+        />
+        <DateField
+          label="Start date"
+          day={draft.startDate}
+          onChange={startDate => onChange({startDate})}
+        />
+      </Columns>
+      <Columns stacked={hasLargeText}>
+        <WeightField
+          label="Target weight"
+          unit={draft.unit}
+          entry={draft.targetWeight}
+          problem={typedProblems?.targetWeight}
+          onChange={targetWeight => onChange({targetWeight})}
+        />
+        <DateField
+          label="Target date"
+          day={draft.targetDate}
+          problem={problems.targetDate}
+          onChange={targetDate => onChange({targetDate})}
+        />
+      </Columns>
+      <OptionPills
+        label="Checkpoints"
+        options={FREQUENCY_OPTIONS}
+        chosen={draft.frequency}
+        onChoose={frequency => onChange({frequency})}
+      />
+      <RowGroup>
+        <SwitchRow
+          label="Adaptive"
+          caption="Re-plan from each weigh-in, same end date"
+          isOn={draft.adaptive}
+          onChange={adaptive => onChange({adaptive})}
+        />
+      </RowGroup>
+    </>
+  );
+};
+
+export default GoalForm;

@@ -1,0 +1,39 @@
+import Field from '../../components/Field';
+import MeasureInput from '../../components/MeasureInput';
+import {withTyped, type WeightEntry} from '../../rules/weightEntry';
+import type {Unit} from '../../rules/weights';
+
+type WeightFieldProps = {
+  label: string;
+  unit: Unit;
+  entry: WeightEntry;
+  problem?: string | null;
+  onChange: (entry: WeightEntry) => void;
+};
+
+const WeightField = ({
+  label,
+  unit,
+  entry,
+  problem,
+  onChange,
+}: WeightFieldProps) => (
+  <Field label={label} problem={problem}>
+    <MeasureInput
+      label={unit === 'st' ? `${label}, stone` : label}
+      unit={unit}
+      value={entry.main}
+      onChangeText={text => onChange(withTyped(entry, 'main', text))}
+    />
+    {unit === 'st' && (
+      <MeasureInput
+        label={`${label}, pounds`}
+        unit="lb"
+        value={entry.pounds}
+        onChangeText={text => onChange(withTyped(entry, 'pounds', text))}
+      />
+    )}
+  </Field>
+);
+
+export default WeightField;

@@ -1,0 +1,94 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import {useDevice} from '../../contexts/DeviceContext';
+import {useNotation} from '../../contexts/useNotation';
+import {
+  daysOfMonth,
+  firstOfMonth,
+  movementOn,
+  weeksOfMonth,
+} from '../../rules/calendar';
+import {formatDay} from '../../rules/dateText';
+import {monthsAfter, type Day} from '../../rules/days';
+import {latestOn} from '../../rules/weighIns';
+import {useAppSelector} from '../../store/hooks';
+import {selectToday, selectWeighIns} from '../../store/selectors';
+import DaySquare from './DaySquare';
+import MonthKey from './MonthKey';
+
+type MonthCardProps = {chosenDay: Day; onChooseDay: (day: Day) => void};
+
+const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
+  const {unit} = useNotation();
+  const today = useAppSelector(selectToday);
+  const weighIns = useAppSelector(selectWeighIns);
+  const [month, setMonth] = useState(firstOfMonth(chosenDay));
+  const days = daysOfMonth(month);
+  const weeks = weeksOfMonth(month, useDevice().region.country);
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => setMonth(monthsAfter(month, -1))}
+        />
+        <AppText type="heading" role="heading" centered style={styles.cell}>
+          {formatDay(month, 'MMMM yyyy')}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={month >= firstOfMonth(today)}
+          onPress={() => setMonth(monthsAfter(month, 1))}
+        />
+      </Row>
+      <View aria-hidden style={styles.week}>
+        {weeks[0].map(day => (
+          <AppText
+            key={day}
+            type="caption"
+            color="muted"
+            centered
+            style={styles.cell}>
+            {formatDay(day, 'EEEEE')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} style={styles.week}>
+          {week.map(day => (
+            <View key={day} style={styles.cell}>
+              {days.includes(day) && (
+                <DaySquare
+                  day={day}
+                  today={today}
+                  movement={movementOn(weighIns, day, unit)}
+                  isChosen={day === chosenDay}
+                  onPress={() => onChooseDay(day)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+      <MonthKey
+        loggedDays={days.filter(day => latestOn(weighIns, day)).length}
+        days={days.length}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: 8, paddingTop: 4},
+  week: {flexDirection: 'row'},
+  cell: {flex: 1},
+});
+
+export default MonthCard;

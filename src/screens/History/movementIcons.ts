@@ -1,0 +1,8 @@
+import type {IconName} from '../../components/Icon';
+import type {Movement} from '../../rules/calendar';
+
+export const MOVEMENT_ICONS: Record<Movement, IconName> = {
+  down: 'caret-down',
+  up: 'caret-up',
+  level: 'remove',
+};

@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {useDevice} from '../../contexts/DeviceContext';
+import {useShowToast} from '../../contexts/ToastContext';
+import {useNotation} from '../../contexts/useNotation';
+import type {Navigation} from '../../routes';
+import type {WeighIn} from '../../rules/records';
+import {weightText} from '../../rules/weightText';
+import {useAppDispatch} from '../../store/hooks';
+import {deleteWeighIn} from '../../tasks/weighIns';
+
+export const useWeighInActions = (
+  weighIn: WeighIn,
+): {edit: () => void; remove: () => void} => {
+  const navigation = useNavigation<Navigation>();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const notation = useNotation();
+  const {health} = useDevice();
+
+  return {
+    edit: () => navigation.navigate('LogWeight', {weighInId: weighIn.id}),
+    remove: () => {
+      const undo = dispatch(deleteWeighIn(weighIn));
+      if (undo) {
+        showToast({
+          title: `Deleted ${weightText(weighIn.weightKg, notation)}`,
+          lines:
+            weighIn.source === 'health' ? [`It stays in ${health.name}.`] : [],
+          onUndo: () => dispatch(undo),
+        });
+      }
+    },
+  };
+};

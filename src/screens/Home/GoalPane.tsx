@@ -1,0 +1,23 @@
+import Pane from '../../components/Pane';
+import TabHeader from '../../components/TabHeader';
+import type {GoalReport} from '../../rules/goalReport';
+import GoalActions from '../GoalDetail/GoalActions';
+import GoalBody from '../GoalDetail/GoalBody';
+
+type GoalPaneProps = {report: GoalReport};
+
+/** A goal's detail, beside the list on a tablet. */
+const GoalPane = ({report}: GoalPaneProps) => (
+  <Pane
+    maxWidth="100%"
+    showsToast={false}
+    header={
+      <TabHeader title={report.goal.name}>
+        <GoalActions goal={report.goal} />
+      </TabHeader>
+    }>
+    <GoalBody report={report} />
+  </Pane>
+);
+
+export default GoalPane;

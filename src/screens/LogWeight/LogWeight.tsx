@@ -1,0 +1,104 @@
+import {useState} from 'react';
+import Button from '../../components/Button';
+import KeyPad from '../../components/KeyPad';
+import Page from '../../components/Page';
+import ScrollBody from '../../components/ScrollBody';
+import SheetHeader from '../../components/SheetHeader';
+import {useNotation} from '../../contexts/useNotation';
+import type {ScreenProps} from '../../routes';
+import {EMPTY_ENTRY, entryOf, readEntry} from '../../rules/weightEntry';
+import {pressBackspace, pressKey, type Pad} from '../../rules/weightPad';
+import {useAppSelector} from '../../store/hooks';
+import {selectGoalReport, selectWeighIn} from '../../store/selectors';
+import EntryHint from './EntryHint';
+import MomentFields from './MomentFields';
+import NearbyStrip from './NearbyStrip';
+import NoteField from './NoteField';
+import PadDisplay from './PadDisplay';
+import {useIsKeyboardShown} from './useIsKeyboardShown';
+import {useMomentChoice} from './useMomentChoice';
+import {useSaveWeighIn} from './useSaveWeighIn';
+
+const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
+  const {goalId, day, weighInId} = route.params ?? {};
+  const edited = useAppSelector(state => selectWeighIn(state, weighInId));
+  const report = useAppSelector(state => selectGoalReport(state, goalId));
+  const notation = useNotation(report?.goal.unit);
+  const isKeyboardShown = useIsKeyboardShown();
+
+  const firstEntry = edited ? entryOf(edited.weightKg, notation) : EMPTY_ENTRY;
+  const firstNote = edited?.note ?? '';
+  const [pad, setPad] = useState<Pad>({entry: firstEntry, field: 'main'});
+  const [note, setNote] = useState(firstNote);
+  const when = useMomentChoice(edited, day);
+
+  const reading = readEntry(pad.entry, notation);
+  const isRetyped =
+    pad.entry.main !== firstEntry.main ||
+    pad.entry.pounds !== firstEntry.pounds;
+  const saveWeighIn = useSaveWeighIn({
+    edited,
+    notation,
+    hasChanges: isRetyped || note !== firstNote || when.isChanged,
+  });
+
+  const type = (key: string): void =>
+    setPad(old => pressKey(old, key, notation));
+
+  const submit = (): void => {
+    if (reading.kg !== null) {
+      saveWeighIn({...when.current(), weightKg: reading.kg, note: note.trim()});
+    }
+  };
+
+  return (
+    <Page
+      header={
+        <SheetHeader
+          title={edited ? 'Edit weigh-in' : 'Log weight'}
+          onClose={navigation.goBack}
+        />
+      }
+      footer={
+        <>
+          {!isKeyboardShown && (
+            <KeyPad
+              onDigit={type}
+              onBackspace={() => setPad(pressBackspace)}
+              cornerKey={{
+                face: notation.decimalMark,
+                spokenLabel: 'Decimal point',
+                onPress: () => type(notation.decimalMark),
+              }}
+            />
+          )}
+          <Button
+            label="Save"
+            disabled={reading.kg === null || when.isInFuture}
+            onPress={submit}
+          />
+        </>
+      }>
+      <ScrollBody>
+        <PadDisplay pad={pad} unit={notation.unit} onChange={setPad} />
+        <EntryHint
+          reading={pad.entry.main === '' ? null : reading}
+          moment={when.current()}
+          editedId={edited?.id}
+          report={report}
+          notation={notation}
+        />
+        <NearbyStrip
+          aroundKg={edited?.weightKg}
+          chosenKg={reading.kg}
+          notation={notation}
+          onChoose={kg => setPad({entry: entryOf(kg, notation), field: 'main'})}
+        />
+        <MomentFields choice={when} />
+        <NoteField note={note} onChange={setNote} />
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default LogWeight;

@@ -1,0 +1,57 @@
+import {StyleSheet} from 'react-native';
+import Card from '../../components/Card';
+import Columns from '../../components/Columns';
+import DateInput from '../../components/DateInput';
+import ProblemText from '../../components/ProblemText';
+import {useDevice} from '../../contexts/DeviceContext';
+import {useRoom} from '../../contexts/useRoom';
+import {shortDate, timeOfDay} from '../../rules/dateText';
+import {dayOf, minuteOf} from '../../rules/days';
+import {useAppSelector} from '../../store/hooks';
+import {selectToday} from '../../store/selectors';
+import type {MomentChoice} from './useMomentChoice';
+
+type MomentFieldsProps = {choice: MomentChoice};
+
+const MomentFields = ({choice}: MomentFieldsProps) => {
+  const today = useAppSelector(selectToday);
+  const {uses24Hours} = useDevice().region;
+  const day = dayOf(choice.current());
+  const minute = minuteOf(choice.current());
+  return (
+    <>
+      <Columns stacked={useRoom().hasLargeText}>
+        <Card style={styles.card}>
+          <DateInput
+            mode="date"
+            label="Date"
+            icon="calendar-clear-outline"
+            value={day}
+            valueText={day === today ? 'Today' : shortDate(day, today)}
+            latest={today}
+            onChange={picked => choice.pick(picked, minute)}
+          />
+        </Card>
+        <Card style={styles.card}>
+          <DateInput
+            mode="time"
+            label="Time"
+            icon="time-outline"
+            value={minute}
+            valueText={timeOfDay(minute, uses24Hours)}
+            onChange={picked => choice.pick(day, picked)}
+          />
+        </Card>
+      </Columns>
+      {choice.isInFuture && (
+        <ProblemText problem="A weigh-in can’t be in the future" />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {flexGrow: 1, paddingVertical: 1},
+});
+
+export default MomentFields;

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import {useStore} from 'react-redux';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {useShowToast} from '../../contexts/ToastContext';
+import {resultLine} from '../../rules/checkpointText';
+import {dayOf, type Day} from '../../rules/days';
+import type {WeighIn} from '../../rules/records';
+import {weightText, type Notation} from '../../rules/weightText';
+import {useAppDispatch} from '../../store/hooks';
+import type {RootState} from '../../store/rootReducer';
+import {selectActiveReports, selectToday} from '../../store/selectors';
+import {
+  editWeighIn,
+  logWeighIn,
+  type WeighInDetails,
+} from '../../tasks/weighIns';
+
+type Form = {
+  edited: WeighIn | undefined;
+  notation: Notation;
+  hasChanges: boolean;
+};
+
+const resultLines = (
+  state: RootState,
+  day: Day,
+  decimalMark: string,
+): string[] =>
+  selectActiveReports(state).flatMap(
+    report => resultLine(report, day, selectToday(state), decimalMark) ?? [],
+  );
+
+/** Saves the weigh-in, says what it meant for each goal, and closes the screen. */
+export const useSaveWeighIn = ({
+  edited,
+  notation,
+  hasChanges,
+}: Form): ((details: WeighInDetails) => void) => {
+  const navigation = useNavigation();
+  const store = useStore<RootState>();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const guard = useDiscardGuard(hasChanges);
+
+  return details => {
+    const task = edited ? editWeighIn(edited, details) : logWeighIn(details);
+    const undo = !guard.isSaved() && dispatch(task);
+    if (!undo) {
+      return;
+    }
+    showToast({
+      title: `Saved ${weightText(details.weightKg, notation)}`,
+      lines: resultLines(
+        store.getState(),
+        dayOf(details),
+        notation.decimalMark,
+      ),
+      onUndo: () => dispatch(undo),
+    });
+    guard.markSaved();
+    navigation.goBack();
+  };
+};

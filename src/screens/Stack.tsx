@@ -1,0 +1,57 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {usePalette} from '../contexts/ThemeContext';
+import type {Routes} from '../routes';
+import {useAppSelector} from '../store/hooks';
+import GoalDetail from './GoalDetail/GoalDetail';
+import GoalEditor from './GoalEditor/GoalEditor';
+import History from './History/History';
+import Home from './Home/Home';
+import LogWeight from './LogWeight/LogWeight';
+import ScreenFrame from './ScreenFrame';
+import Settings from './Settings/Settings';
+import UnreadableData from './UnreadableData';
+
+const {Navigator, Group, Screen} = createNativeStackNavigator<Routes>();
+
+const TAB = {animation: 'none', gestureEnabled: false} as const;
+const SHEET = {presentation: 'modal', animation: 'slide_from_bottom'} as const;
+
+const framed = ({children}: {children: ReactElement}) => (
+  <ScreenFrame>{children}</ScreenFrame>
+);
+
+const Stack = () => {
+  const palette = usePalette();
+  const isUnreadable = useAppSelector(
+    ({session}) => session.data === 'unreadable',
+  );
+  const theme = {
+    ...DefaultTheme,
+    dark: palette.isDark,
+    colors: {...DefaultTheme.colors, background: palette.backdropStart},
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Navigator screenOptions={{headerShown: false}} screenLayout={framed}>
+        {isUnreadable ? (
+          <Screen name="UnreadableData" component={UnreadableData} />
+        ) : (
+          <Group screenOptions={TAB}>
+            <Screen name="Home" component={Home} />
+            <Screen name="History" component={History} />
+            <Screen name="Settings" component={Settings} />
+          </Group>
+        )}
+        <Screen name="GoalDetail" component={GoalDetail} />
+        <Group screenOptions={SHEET}>
+          <Screen name="GoalEditor" component={GoalEditor} />
+          <Screen name="LogWeight" component={LogWeight} />
+        </Group>
+      </Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Stack;

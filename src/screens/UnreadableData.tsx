@@ -1,0 +1,38 @@
+import Button from '../components/Button';
+import Page from '../components/Page';
+import Prompt from '../components/Prompt';
+import ScrollBody from '../components/ScrollBody';
+import {useShowToast} from '../contexts/ToastContext';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {readDataAgain} from '../tasks/recovery';
+
+const UnreadableData = () => {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const why = useAppSelector(state => state.session.whyUnreadable);
+
+  const tryAgain = async (): Promise<void> => {
+    if (!(await dispatch(readDataAgain()))) {
+      showToast({
+        title: 'It still could not be read',
+        lines: ['Restarting your phone may help.'],
+        isProblem: true,
+      });
+    }
+  };
+
+  return (
+    <Page>
+      <ScrollBody>
+        <Prompt
+          icon="alert-circle-outline"
+          title="Your data could not be read"
+          message={`${why} Nothing has been changed or erased.`.trim()}>
+          <Button label="Try again" onPress={tryAgain} />
+        </Prompt>
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default UnreadableData;

@@ -1,0 +1,21 @@
+import {render} from '@testing-library/react-native';
+import App from '../../src/App';
+import {shown, tap} from '../support/app';
+import {aGoal} from '../support/builders';
+import {aPhone} from '../support/phone';
+
+const BrokenPicker = () => {
+  throw new Error('The picker could not be drawn');
+};
+
+test('a render error shows a way back to Home', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  render(
+    <App device={{...aPhone({goals: [aGoal()]}), DatePicker: BrokenPicker}} />,
+  );
+  await tap('Log weight');
+
+  await tap('Back to Home');
+
+  expect(shown('Spring target')).toBe(true);
+});

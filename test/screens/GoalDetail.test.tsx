@@ -1,0 +1,99 @@
+import {screen} from '@testing-library/react-native';
+import {
+  checkpointRows,
+  choose,
+  goalAction,
+  launch,
+  openGoal,
+  shown,
+  tap,
+} from '../support/app';
+import {aGoal, weighInsOf} from '../support/builders';
+import {aPhone, storedOn} from '../support/phone';
+
+const showGoal = async (goal, day, kgByDay = {}) => {
+  const phone = await launch(
+    aPhone({day, goals: [goal], weighIns: weighInsOf(kgByDay)}),
+  );
+  await choose(goal.archived ? 'Archived' : 'Active');
+  await openGoal();
+  return phone;
+};
+
+test('the tiles give the weight to lose, both paces and the days left', async () => {
+  await showGoal(aGoal(), 35, {28: 86.1, 35: 85});
+
+  expect(screen.root).toHaveTextContent(
+    /5.0 kgto lose.−1.1 kg\/wkneed −1.0 kg\/wk.35 daysleft/,
+  );
+});
+
+test('a gain goal speaks of gaining', async () => {
+  await showGoal(aGoal({startWeightKg: 78}), 0);
+
+  expect(shown('to gain')).toBe(true);
+});
+
+test('past the target, the figure says so', async () => {
+  await showGoal(aGoal(), 49, {49: 78});
+
+  expect(screen.root).toHaveTextContent(/2.0 kgpast target/);
+});
+
+test('with no weigh-in, the ring’s weight is labelled as the start weight', async () => {
+  await showGoal(aGoal(), 0);
+
+  expect(shown('Start weight')).toBe(true);
+});
+
+describe('a long plan', () => {
+  beforeEach(() => showGoal(aGoal({frequency: 'daily', days: 730}), 300));
+
+  test('lists today’s checkpoint near the top', () => {
+    expect(checkpointRows()[1]).toHaveTextContent(/Today/);
+  });
+
+  test('unfolds its earlier checkpoints on request', async () => {
+    await tap('Show 298 earlier checkpoints');
+
+    expect(checkpointRows()[0]).toHaveTextContent(/Tue 5 Jan/);
+  });
+});
+
+describe('an ended goal', () => {
+  test('sums up how it went', async () => {
+    await showGoal(aGoal(), 71, {70: 79.8});
+
+    expect(shown('Final target: Hit')).toBe(true);
+    expect(shown('1 hit · 9 missed. Last weight 79.8 kg.')).toBe(true);
+  });
+
+  test('offers to be archived', async () => {
+    const phone = await showGoal(aGoal(), 71);
+
+    await tap('Archive');
+
+    expect((await storedOn(phone)).goals[0].archived).toBe(true);
+  });
+});
+
+test('an archived goal can’t be edited', async () => {
+  await showGoal(aGoal({archived: true}), 0);
+
+  await tap('Goal actions');
+
+  expect([shown('Unarchive'), shown('Edit')]).toEqual([true, false]);
+});
+
+test('deleting a goal takes its checkpoints and leaves the weigh-ins', async () => {
+  const phone = await showGoal(aGoal(), 7, {7: 89});
+
+  await goalAction('Delete');
+  await tap('Delete goal');
+
+  expect(await storedOn(phone)).toMatchObject({
+    goals: [],
+    checkpoints: [],
+    weighIns: [{weightKg: 89}],
+  });
+});

@@ -1,0 +1,138 @@
+import {screen} from '@testing-library/react-native';
+import {
+  choose,
+  fill,
+  goalAction,
+  happen,
+  launch,
+  openGoal,
+  pickDay,
+  shown,
+  tap,
+} from '../support/app';
+import {aGoal, lb, weighInsOf} from '../support/builders';
+import {aPhone, storedOn} from '../support/phone';
+import {resizeWindow} from '../support/window';
+
+const draftGoal = async (phone = aPhone()) => {
+  await launch(phone);
+  await tap('New goal');
+  fill('Name', 'Spring target');
+  fill('Start weight', '90');
+  fill('Target weight', '80');
+  pickDay('Target date', 70);
+  return phone;
+};
+
+const editGoal = async phone => {
+  await launch(phone);
+  await openGoal();
+  await goalAction('Edit');
+  return phone;
+};
+
+test('the plan is previewed as it is typed', async () => {
+  await draftGoal();
+
+  expect(shown('Lose 1.0 kg a week')).toBe(true);
+  expect(shown('10 checkpoints, on Mondays. First: 89.0 kg')).toBe(true);
+});
+
+test('a new goal starts from the latest weigh-in', async () => {
+  await launch(aPhone({weighIns: weighInsOf({0: 84.8})}));
+
+  await tap('New goal');
+
+  expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('84.8');
+});
+
+test('a plan faster than 1.5% a week gets a gentle note', async () => {
+  await draftGoal();
+
+  pickDay('Target date', 42);
+
+  expect(shown('That is a quick pace')).toBe(true);
+});
+
+test('saving an empty form names each missing field', async () => {
+  await launch();
+  await tap('New goal');
+
+  await tap('Save');
+
+  const problems = screen
+    .getAllByRole('alert')
+    .map(({props}) => props.children);
+  expect(problems).toEqual([
+    'Give this goal a name',
+    'Enter a weight',
+    'Enter a weight',
+  ]);
+});
+
+test('changing the unit converts what was typed', async () => {
+  await draftGoal();
+
+  await choose('lb, pounds');
+
+  expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('198.4');
+});
+
+test('closing asks first, and "Keep editing" keeps the form', async () => {
+  await draftGoal();
+
+  await tap('Close');
+  await tap('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Spring target');
+});
+
+test('"Discard" leaves with no goal saved', async () => {
+  await draftGoal();
+
+  await tap('Close');
+  await tap('Discard');
+
+  expect(shown('Create your first goal')).toBe(true);
+});
+
+test('a failed save says so and keeps the form', async () => {
+  const phone = await draftGoal();
+  phone.disk.isFull = true;
+
+  await tap('Save');
+
+  expect(shown('Could not save')).toBe(true);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Spring target');
+});
+
+test('growing to a tablet’s size loses nothing typed', async () => {
+  await draftGoal();
+
+  await happen(() => resizeWindow(1024, 768));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Spring target');
+});
+
+test('an edit that changes past results says how many', async () => {
+  await editGoal(
+    aPhone({day: 15, goals: [aGoal()], weighIns: weighInsOf({7: 89, 14: 88})}),
+  );
+
+  fill('Target weight', '75');
+  await tap('Save');
+
+  expect(shown('This changes 2 past results')).toBe(true);
+});
+
+test('renaming a goal leaves its unrounded weights alone', async () => {
+  const phone = await editGoal(
+    aPhone({goals: [aGoal({startWeightKg: lb(200)})]}),
+  );
+
+  fill('Name', 'Summer');
+  await tap('Save');
+
+  const {goals} = await storedOn(phone);
+  expect(goals).toMatchObject([{name: 'Summer', startWeightKg: lb(200)}]);
+});

@@ -1,0 +1,43 @@
+import {screen} from '@testing-library/react-native';
+import {button, choose, launch, leaveFor, shown, tap} from '../support/app';
+import {aGoal, weighInsOf} from '../support/builders';
+import {aPhone} from '../support/phone';
+import {resizeWindow} from '../support/window';
+
+test('a goal’s card gives its standing, progress, weight, next target and weight to go', async () => {
+  await launch(
+    aPhone({day: 35, goals: [aGoal()], weighIns: weighInsOf({35: 84.8})}),
+  );
+
+  expect(button(/Spring target/)).toHaveTextContent(
+    /On track52%Current84.8 kgNext, 15 Feb84.0 kgTo go4.8 kg/,
+  );
+});
+
+test('archived goals are listed apart from active ones', async () => {
+  await launch(
+    aPhone({goals: [aGoal(), aGoal({name: 'Old', archived: true})]}),
+  );
+
+  await choose('Archived');
+
+  expect([shown('Old'), shown('Spring target')]).toEqual([true, false]);
+});
+
+test('today moves on after a night in the background', async () => {
+  const phone = await launch();
+
+  await leaveFor(phone, 24 * 60 * 60);
+
+  expect(shown('Tuesday 5 January')).toBe(true);
+});
+
+test('a tablet shows the chosen goal beside the list', async () => {
+  resizeWindow(1024, 768);
+  await launch(aPhone({goals: [aGoal(), aGoal({name: 'Ski week'})]}));
+
+  await tap(/Ski week/);
+
+  expect(screen.getByRole('heading', {name: 'Ski week'})).toBeVisible();
+  expect(screen.getByRole('heading', {name: 'Your goals'})).toBeVisible();
+});

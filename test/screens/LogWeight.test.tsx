@@ -1,0 +1,142 @@
+import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {
+  button,
+  choose,
+  fill,
+  launch,
+  logWeight,
+  pickDay,
+  pickHour,
+  pressKeys,
+  shown,
+  tap,
+} from '../support/app';
+import {aGoal, aMoment, lb, weighInsOf} from '../support/builders';
+import {aPhone, storedOn} from '../support/phone';
+
+const storedWeighIns = async phone => (await storedOn(phone)).weighIns;
+
+test('a weight near the last one takes three taps', async () => {
+  const phone = await launch(aPhone({day: 1, weighIns: weighInsOf({0: 85.1})}));
+
+  await tap('Log weight');
+  await choose('84.8 kilograms');
+  await tap('Save');
+
+  expect((await storedWeighIns(phone))[1].weightKg).toBe(84.8);
+});
+
+test('the date, time and note are saved with the weight', async () => {
+  const phone = await launch(aPhone({day: 5}));
+  await tap('Log weight');
+
+  await pressKeys('80');
+  pickDay('Date', 3);
+  pickHour('Time', 19);
+  fill('Note', 'After dinner');
+  await tap('Save');
+
+  expect(await storedWeighIns(phone)).toMatchObject([
+    {...aMoment(3, 19), note: 'After dinner'},
+  ]);
+});
+
+test('the toast gives each goal’s result, or else its next target', async () => {
+  await launch(
+    aPhone({day: 7, goals: [aGoal(), aGoal({name: 'Ski week', day: 1})]}),
+  );
+
+  await logWeight('88.9');
+
+  expect(button(/Saved 88.9 kg/)).toHaveTextContent(
+    /Spring target: HitSki week: next target 89.0 kg on 12 Jan/,
+  );
+});
+
+test('a screen reader hears the saved weight in words', async () => {
+  await launch(aPhone({settings: {defaultUnit: 'st'}}));
+
+  await logWeight('123.4');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Saved 12 stone 3.4 pounds',
+  );
+});
+
+test('Undo takes the weigh-in away', async () => {
+  const phone = await launch();
+  await logWeight('88.9');
+
+  await tap('Undo');
+
+  expect(await storedWeighIns(phone)).toEqual([]);
+});
+
+test('each key gives a haptic tick', async () => {
+  const phone = await launch({...aPhone(), hapticTick: jest.fn()});
+  await tap('Log weight');
+
+  await pressKeys('88.9');
+
+  expect(phone.hapticTick).toHaveBeenCalledTimes(4);
+});
+
+test('a time later today can’t be saved', async () => {
+  await launch();
+  await tap('Log weight');
+  await pressKeys('80');
+
+  pickHour('Time', 13);
+
+  expect(shown('A weigh-in can’t be in the future')).toBe(true);
+  expect(button('Save')).toBeDisabled();
+});
+
+test('158.4 for 185.4 gets a question, and can still be saved', async () => {
+  await launch(
+    aPhone({
+      day: 1,
+      weighIns: weighInsOf({0: lb(185.4)}),
+      settings: {defaultUnit: 'lb'},
+    }),
+  );
+  await tap('Log weight');
+
+  await pressKeys('158.4');
+
+  expect(shown('That is 27.0 lb from 185.4 lb. Is it right?')).toBe(true);
+  expect(button('Save')).toBeEnabled();
+});
+
+test('the decimal mark follows the phone', async () => {
+  const phone = aPhone();
+  phone.region.decimalMark = ',';
+  await launch(phone);
+
+  await logWeight('93.5');
+
+  expect(shown('Saved 93,5 kg')).toBe(true);
+});
+
+describe('on a full disk', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launch();
+    phone.disk.isFull = true;
+    await logWeight('88.9');
+  });
+
+  test('the toast says "Could not save", and never "Saved"', () => {
+    expect([shown('Could not save'), shown(/^Saved/)]).toEqual([true, false]);
+  });
+
+  test('what was typed saves once, when there is room again', async () => {
+    phone.disk.isFull = false;
+
+    await tap('Save');
+
+    expect(await storedWeighIns(phone)).toMatchObject([{weightKg: 88.9}]);
+  });
+});
