@@ -1,0 +1,32 @@
+import type {UserFile} from '../fakes/FakeDocuments';
+
+export const chooseFiles = (options: {
+  accept?: string;
+  multiple?: boolean;
+}): Promise<File[]> =>
+  new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), options);
+    input.type = 'file';
+    input.onchange = () => resolve([...(input.files ?? [])]);
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+
+export const chooseUserFile = async (): Promise<UserFile | undefined> => {
+  const file = (await chooseFiles({})).at(0);
+  if (!file) {
+    return undefined;
+  }
+  const codes = new Uint8Array(await file.arrayBuffer());
+  const bytes = Array.from(codes, code => String.fromCharCode(code)).join('');
+  return {name: file.name, bytes};
+};
+
+export const download = ({name, bytes}: UserFile): boolean => {
+  const codes = Uint8Array.from(bytes, byte => byte.charCodeAt(0));
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([codes]));
+  link.download = name;
+  link.click();
+  return true;
+};

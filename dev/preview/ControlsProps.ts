@@ -1,0 +1,3 @@
+import type {FakeDevice} from '../fakes/fakeDevice';
+
+export type ControlsProps = {device: FakeDevice};

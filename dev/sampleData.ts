@@ -1,0 +1,93 @@
+import {momentNow} from '../src/device/Clock';
+import type {Device} from '../src/device/Device';
+import {createCheckpoints, judgeCheckpoints} from '../src/rules/checkpoints';
+import {dayOf, momentOn, type Day} from '../src/rules/days';
+import {
+  emptyRecords,
+  type Goal,
+  type Records,
+  type WeighIn,
+} from '../src/rules/records';
+
+/** Days are counted from today. */
+const SAMPLE_GOALS = [
+  {name: 'Spring target', from: -42, to: 42, toKg: 80, frequency: 'weekly'},
+  {name: 'Ski week', from: -21, to: 15, toKg: 81.5, frequency: '3d'},
+  {name: 'The long run', from: -365, to: 365, toKg: 76, frequency: 'daily'},
+  {name: 'Autumn reset', from: -150, to: -66, toKg: 88, frequency: '2w'},
+  {name: 'First steps', from: -330, to: -180, toKg: 88.5, frequency: 'monthly'},
+] as const;
+
+const NOTES = ['After a run', 'Birthday dinner last night', 'Slept badly'];
+const DIET_DAYS = 60;
+
+/** A wobble between -1 and 1 that is the same on every run. */
+const noise = (seed: number): number =>
+  (Math.sin(seed * 12.9898) * 43758.5453) % 1;
+
+/** Years of slow drift, then a diet of 0.6 kg a week. */
+const trueKg = (daysAgo: number): number => {
+  const daysBeforeDiet = Math.max(0, daysAgo - DIET_DAYS);
+  const drift =
+    3 * Math.sin(daysBeforeDiet / 300) + Math.sin(daysBeforeDiet / 45);
+  return 83.6 + Math.min(daysAgo, DIET_DAYS) * 0.085 + drift;
+};
+
+const toTenth = (kg: number): number => Math.round(kg * 10) / 10;
+
+const sampleGoals = ({clock, random}: Device, today: Day): Goal[] =>
+  SAMPLE_GOALS.map(({name, from, to, toKg, frequency}) => ({
+    id: random.uuid(),
+    name,
+    startWeightKg: toTenth(trueKg(-from)),
+    startDate: today + from,
+    targetWeightKg: toKg,
+    targetDate: today + to,
+    frequency,
+    unit: 'kg',
+    adaptive: frequency === 'daily',
+    adaptiveSince: null,
+    archived: to < 0,
+    createdAt: clock.now(),
+    updatedAt: clock.now(),
+  }));
+
+/** Most mornings up to yesterday, and several a day once ten years are full. */
+const sampleWeighIns = (
+  {clock, random}: Device,
+  today: Day,
+  count: number,
+): WeighIn[] => {
+  const perDay = Math.ceil(count / 3650);
+  return Array.from({length: count}, (_, index) => {
+    const loggedDaysAgo = Math.floor((count - 1 - index) / perDay);
+    const daysAgo = 1 + loggedDaysAgo + Math.floor(loggedDaysAgo / 20);
+    const minute = 430 + Math.round(25 * noise(-index)) + (index % perDay) * 60;
+    const moment = momentOn(today - daysAgo, minute, clock.zone);
+    return {
+      id: random.uuid(),
+      weightKg: toTenth(trueKg(daysAgo) + 0.55 * noise(count - index)),
+      ...moment,
+      source: 'manual',
+      healthSampleId: null,
+      note: NOTES[(daysAgo % 30) / 3 - 1] ?? '',
+      writtenToHealth: false,
+      enteredAt: moment.takenAt,
+    };
+  });
+};
+
+/** Five made-up goals and that many made-up weigh-ins, for the preview and the benchmark. */
+export const sampleRecords = (
+  device: Device,
+  weighInCount: number,
+): Records => {
+  const today = dayOf(momentNow(device.clock));
+  const goals = sampleGoals(device, today);
+  const weighIns = sampleWeighIns(device, today, weighInCount);
+  const planned = goals.flatMap(goal =>
+    createCheckpoints(goal, device.random.uuid),
+  );
+  const checkpoints = judgeCheckpoints(planned, goals, weighIns, today);
+  return {...emptyRecords('kg'), goals, weighIns, checkpoints};
+};

@@ -1,0 +1,2 @@
+export const TEST_PIN = '2580';
+export const TEST_PASSWORD = 'three stones';
