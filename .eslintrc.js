@@ -109,6 +109,7 @@ module.exports = {
         ],
       },
     },
+    {files: ['dev/**'], rules: {'no-alert': 'off'}},
     {files: ['test/**'], env: {jest: true, node: true}},
   ],
 };

@@ -9,6 +9,7 @@ export type Routes = {
   History: undefined;
   Settings: undefined;
   UnreadableData: undefined;
+  Health: undefined;
   GoalDetail: {goalId: string};
   GoalEditor: {goalId: string} | undefined;
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */

@@ -33,6 +33,20 @@ export const latestBetween = (
 export const latestOn = (weighIns: WeighIn[], day: Day): WeighIn | undefined =>
   latestBetween(weighIns, day, day);
 
+/** The latest weigh-in of the logged day nearest to `day`. Of two days as near, the earlier. */
+export const nearestTo = (
+  weighIns: WeighIn[],
+  day: Day,
+): WeighIn | undefined => {
+  const next = countBefore(weighIns, day);
+  const nearestDay = weighIns
+    .slice(Math.max(0, next - 1), next + 1)
+    .map(dayOf)
+    .sort((a, b) => Math.abs(a - day) - Math.abs(b - day) || a - b)
+    .at(0);
+  return nearestDay === undefined ? undefined : latestOn(weighIns, nearestDay);
+};
+
 export const weighInBefore = (
   weighIns: WeighIn[],
   weighIn: WeighIn,

@@ -1,14 +1,12 @@
-import {useEffect} from 'react';
 import Backdrop from '../components/Backdrop';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
-import {watchToday} from '../tasks/today';
+import {useAppSelector} from '../store/hooks';
 import Stack from './Stack';
+import {useBackgroundTasks} from './useBackgroundTasks';
 
 /** Holds the screens back until the stored data has been read. */
 const Gate = () => {
-  const dispatch = useAppDispatch();
+  useBackgroundTasks();
   const isLoading = useAppSelector(({session}) => session.data === 'loading');
-  useEffect(() => dispatch(watchToday()), [dispatch]);
   return isLoading ? <Backdrop /> : <Stack />;
 };
 

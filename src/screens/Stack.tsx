@@ -6,6 +6,7 @@ import type {Routes} from '../routes';
 import {useAppSelector} from '../store/hooks';
 import GoalDetail from './GoalDetail/GoalDetail';
 import GoalEditor from './GoalEditor/GoalEditor';
+import Health from './Health/Health';
 import History from './History/History';
 import Home from './Home/Home';
 import LogWeight from './LogWeight/LogWeight';
@@ -45,6 +46,7 @@ const Stack = () => {
           </Group>
         )}
         <Screen name="GoalDetail" component={GoalDetail} />
+        <Screen name="Health" component={Health} />
         <Group screenOptions={SHEET}>
           <Screen name="GoalEditor" component={GoalEditor} />
           <Screen name="LogWeight" component={LogWeight} />

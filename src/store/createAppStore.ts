@@ -14,6 +14,7 @@ import {usualUnitIn} from '../rules/weights';
 import {COLLECTIONS, RecordStorage} from './RecordStorage';
 import {rootReducer, type RootState} from './rootReducer';
 import {recordsReplaced, todayChanged} from './session';
+import {takeTurns, type InTurn} from './takeTurns';
 
 /** What every task is handed. */
 type Services = {
@@ -21,6 +22,7 @@ type Services = {
   recordStorage: RecordStorage;
   /** Tries to write pending changes before it returns. */
   flush: () => void;
+  turns: Record<'healthReads' | 'healthWrites' | 'reminders', InTurn>;
 };
 
 export type Task<Result = void> = ThunkAction<
@@ -61,6 +63,11 @@ export const createAppStore = (device: Device): AppStore => {
     device,
     recordStorage,
     flush: () => persistor.flush(),
+    turns: {
+      healthReads: takeTurns(),
+      healthWrites: takeTurns(),
+      reminders: takeTurns(),
+    },
   };
   const store = configureStore({
     reducer: persistReducer(persistConfig, rootReducer),

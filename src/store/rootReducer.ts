@@ -4,6 +4,7 @@ import {judgeCheckpoints} from '../rules/checkpoints';
 import {linkPhotos} from '../rules/photos';
 import {checkpointsReducer, goalsReducer} from './goals';
 import {healthQueueReducer, overruledSamplesReducer} from './healthRecords';
+import {healthStatusReducer} from './healthStatus';
 import {photosReducer} from './photos';
 import {recordsReplaced, sessionReducer} from './session';
 import {settingsReducer} from './settings';
@@ -18,6 +19,7 @@ const slicesReducer = combineReducers({
   overruledSamples: overruledSamplesReducer,
   healthQueue: healthQueueReducer,
   session: sessionReducer,
+  healthStatus: healthStatusReducer,
 });
 
 export type RootState = ReturnType<typeof slicesReducer>;

@@ -1,7 +1,16 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import type {Device} from '../device/Device';
 import type {Moment} from '../rules/days';
 import type {WeighIn} from '../rules/records';
 import type {Task} from '../store/createAppStore';
+import {selectWeighIn} from '../store/selectors';
 import {weighInEdited, weighInsAdded, weighInsDeleted} from '../store/weighIns';
+import {
+  isSharedWithHealth,
+  overruling,
+  queueing,
+} from './health/knockOnChanges';
+import {writeToHealth} from './health/writing';
 import {save} from './save';
 
 /** What the user enters for a weigh-in. */
@@ -10,32 +19,78 @@ export type WeighInDetails = Moment & Pick<WeighIn, 'weightKg' | 'note'>;
 /** A task that gives the task that undoes it, or null if it couldn't be saved. */
 export type Undoable = Task<Task<unknown> | null>;
 
+const detailsIn = (holder: WeighInDetails): WeighInDetails => ({
+  weightKg: holder.weightKg,
+  takenAt: holder.takenAt,
+  utcOffsetMinutes: holder.utcOffsetMinutes,
+  note: holder.note,
+});
+
+export const newWeighIn = (
+  details: WeighInDetails,
+  source: WeighIn['source'],
+  {clock, random}: Device,
+): WeighIn => ({
+  id: random.uuid(),
+  ...detailsIn(details),
+  source,
+  healthSampleId: null,
+  writtenToHealth: false,
+  enteredAt: clock.now(),
+});
+
+/** The health store hears of a change only once it is safely stored here. */
+const saveAndShare =
+  (...changes: UnknownAction[]): Task<boolean> =>
+  dispatch => {
+    const isSaved = dispatch(save(...changes));
+    dispatch(writeToHealth());
+    return isSaved;
+  };
+
+const add =
+  (weighIn: WeighIn, isShared: boolean): Task<boolean> =>
+  (dispatch, getState) => {
+    const queued = isShared ? queueing(weighIn, getState()) : [];
+    return dispatch(saveAndShare(weighInsAdded([weighIn]), ...queued));
+  };
+
 export const logWeighIn =
   (details: WeighInDetails): Undoable =>
   (dispatch, _getState, {device}) => {
-    const weighIn: WeighIn = {
-      ...details,
-      id: device.random.uuid(),
-      source: 'manual',
-      healthSampleId: null,
-      writtenToHealth: false,
-      enteredAt: device.clock.now(),
-    };
-    return dispatch(save(weighInsAdded([weighIn])))
-      ? deleteWeighIn(weighIn)
-      : null;
+    const weighIn = newWeighIn(details, 'manual', device);
+    return dispatch(add(weighIn, true)) ? deleteWeighIn(weighIn.id) : null;
   };
 
 export const editWeighIn =
-  (weighIn: WeighIn, details: WeighInDetails): Undoable =>
-  dispatch =>
-    dispatch(save(weighInEdited({...weighIn, ...details})))
-      ? save(weighInEdited(weighIn))
+  (id: string, details: WeighInDetails): Undoable =>
+  (dispatch, getState) => {
+    const state = getState();
+    const old = selectWeighIn(state, id);
+    if (!old) {
+      return null;
+    }
+    const edit = weighInEdited({
+      ...old,
+      ...detailsIn(details),
+      writtenToHealth: false,
+    });
+    const queued = isSharedWithHealth(old, state) ? queueing(old, state) : [];
+    return dispatch(saveAndShare(edit, ...queued, ...overruling(old, state)))
+      ? editWeighIn(id, old)
       : null;
+  };
 
 export const deleteWeighIn =
-  (weighIn: WeighIn): Undoable =>
-  dispatch =>
-    dispatch(save(weighInsDeleted([weighIn.id])))
-      ? save(weighInsAdded([weighIn]))
+  (id: string): Undoable =>
+  (dispatch, getState) => {
+    const state = getState();
+    const old = selectWeighIn(state, id);
+    if (!old) {
+      return null;
+    }
+    const knockOn = [...queueing(old, state), ...overruling(old, state)];
+    return dispatch(saveAndShare(weighInsDeleted([id]), ...knockOn))
+      ? add({...old, writtenToHealth: false}, isSharedWithHealth(old, state))
       : null;
+  };

@@ -48,7 +48,8 @@ export const openTab = name => tap(name, 'tab');
 
 export const flip = async name => {
   const toggle = screen.getByLabelText(name);
-  fireEvent(toggle, 'valueChange', !toggle.props.value);
+  // The native prop is `value` on iOS and `on` on Android.
+  fireEvent(toggle, 'valueChange', !(toggle.props.value ?? toggle.props.on));
   await happen();
 };
 

@@ -1,10 +1,10 @@
 import type {Day, Moment, Zone} from '../days';
+import {quickZone} from '../quickZone';
 import {LONGEST_NOTE} from '../records';
 import {readDate} from './dateCells';
 import type {Recipe} from './layout';
 import {readNote, shortenNote} from './noteCells';
 import type {Fault, UnusableRow} from './problems';
-import {quickZone} from './quickZone';
 import {dateOfRow, momentOfRow} from './rowMoment';
 import {weightOfRow} from './rowWeight';
 import {cellAt, isFilled, type Row} from './table';

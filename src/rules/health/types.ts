@@ -11,3 +11,12 @@ export type HealthSample = {
   /** Whether its source tag is this app's. */
   isOurs: boolean;
 };
+
+/** How sync has gone since launch. */
+export type HealthStatus = {
+  access: HealthAccess | null;
+  isReading: boolean;
+  /** "maybe-refused" is an empty answer from a store that hides refusals. */
+  lastRead: 'fine' | 'unanswered' | 'maybe-refused';
+  writeFailed: boolean;
+};

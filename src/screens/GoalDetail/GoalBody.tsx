@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -14,7 +14,7 @@ import {GAP, GUTTER} from '../../theme/sizes';
 import CheckpointRow from './CheckpointRow';
 import GoalOverview from './GoalOverview';
 
-type GoalBodyProps = {report: GoalReport};
+type GoalBodyProps = {report: GoalReport; banner?: ReactNode};
 
 const MOST_PAST_ROWS_UNFOLDED = 3;
 
@@ -24,7 +24,7 @@ const countFolded = (checkpoints: Checkpoint[], today: Day): number => {
   return past > MOST_PAST_ROWS_UNFOLDED ? past - 1 : 0;
 };
 
-const GoalBody = ({report}: GoalBodyProps) => {
+const GoalBody = ({report, banner}: GoalBodyProps) => {
   const {goal, checkpoints} = report;
   const today = useAppSelector(selectToday);
   const [showsAll, setShowsAll] = useState(false);
@@ -38,6 +38,7 @@ const GoalBody = ({report}: GoalBodyProps) => {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
+          {banner}
           <GoalOverview report={report} />
           <Row spread>
             <AppText type="heading" role="heading">

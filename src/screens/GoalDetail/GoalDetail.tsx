@@ -5,6 +5,7 @@ import PageHeader from '../../components/PageHeader';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport} from '../../store/selectors';
+import HealthBanner from '../Health/HealthBanner';
 import GoalActions from './GoalActions';
 import GoalBody from './GoalBody';
 
@@ -31,7 +32,7 @@ const GoalDetail = ({navigation, route}: ScreenProps<'GoalDetail'>) => {
           />
         )
       }>
-      <GoalBody report={report} />
+      <GoalBody report={report} banner={<HealthBanner />} />
     </Page>
   );
 };

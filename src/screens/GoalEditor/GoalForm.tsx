@@ -15,6 +15,7 @@ import {
   type GoalDraft,
 } from '../../rules/goalDraft';
 import {LONGEST_NAME, type Frequency} from '../../rules/records';
+import HealthHistoryLink from './HealthHistoryLink';
 import WeightField from './WeightField';
 
 type GoalFormProps = {
@@ -67,6 +68,10 @@ const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
           onChange={startDate => onChange({startDate})}
         />
       </Columns>
+      <HealthHistoryLink
+        draft={draft}
+        onFound={startWeight => onChange({startWeight})}
+      />
       <Columns stacked={hasLargeText}>
         <WeightField
           label="Target weight"

@@ -20,7 +20,7 @@ export const useWeighInActions = (
   return {
     edit: () => navigation.navigate('LogWeight', {weighInId: weighIn.id}),
     remove: () => {
-      const undo = dispatch(deleteWeighIn(weighIn));
+      const undo = dispatch(deleteWeighIn(weighIn.id));
       if (undo) {
         showToast({
           title: `Deleted ${weightText(weighIn.weightKg, notation)}`,

@@ -11,6 +11,7 @@ import type {ScreenProps} from '../../routes';
 import {longDate} from '../../rules/dateText';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReports, selectToday} from '../../store/selectors';
+import HealthBanner from '../Health/HealthBanner';
 import GoalCard from './GoalCard';
 import GoalPane from './GoalPane';
 import NoGoals from './NoGoals';
@@ -66,6 +67,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
           )
         }>
         <ScrollBody>
+          <HealthBanner />
           {hasGoals && (
             <SegmentedSwitch
               label="Goals to show"

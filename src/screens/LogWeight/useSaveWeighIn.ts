@@ -43,7 +43,7 @@ export const useSaveWeighIn = ({
   const guard = useDiscardGuard(hasChanges);
 
   return details => {
-    const task = edited ? editWeighIn(edited, details) : logWeighIn(details);
+    const task = edited ? editWeighIn(edited.id, details) : logWeighIn(details);
     const undo = !guard.isSaved() && dispatch(task);
     if (!undo) {
       return;

@@ -1,5 +1,5 @@
-import {quickZone} from '../../../src/rules/csv/quickZone';
-import {systemZone} from '../../../src/rules/days';
+import {systemZone} from '../../src/rules/days';
+import {quickZone} from '../../src/rules/quickZone';
 
 const HOURS_OF_2026 = Array.from({length: 8760}, (_, hour) =>
   Date.UTC(2026, 0, 1, hour),

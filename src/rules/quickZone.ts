@@ -1,10 +1,10 @@
-import {DAY_MS, WEEK_DAYS, type Zone} from '../days';
+import {DAY_MS, WEEK_DAYS, type Zone} from './days';
 
 const WEEK_MS = WEEK_DAYS * DAY_MS;
 
 /**
  * The same zone, asked only at the ends of each week unless the clocks change
- * in it. On Hermes, asking for every row costs five times all other reading.
+ * in it. On Hermes, asking for each of thousands of rows is slow.
  */
 export const quickZone = (zone: Zone): Zone => {
   const offsetByWeek = new Map<number, number>();

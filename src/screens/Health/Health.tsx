@@ -1,0 +1,46 @@
+import Button from '../../components/Button';
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import Prompt from '../../components/Prompt';
+import ScrollBody from '../../components/ScrollBody';
+import {useDevice} from '../../contexts/DeviceContext';
+import type {ScreenProps} from '../../routes';
+import {accessAdvice, readAdvice, syncAdvice} from '../../rules/health/advice';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectSettings} from '../../store/selectors';
+import {connectHealth} from '../../tasks/health/connection';
+import AdviceNotice from './AdviceNotice';
+import SyncRows from './SyncRows';
+
+const Health = ({navigation}: ScreenProps<'Health'>) => {
+  const dispatch = useAppDispatch();
+  const {name} = useDevice().health;
+  const status = useAppSelector(state => state.healthStatus);
+  const settings = useAppSelector(selectSettings);
+  const lackingAccess = status.access && accessAdvice(status.access, name);
+
+  return (
+    <Page header={<PageHeader title="Health" onBack={navigation.goBack} />}>
+      <ScrollBody>
+        <AdviceNotice
+          advice={lackingAccess ?? syncAdvice(status, settings, name)}
+        />
+        {settings.healthRead && (
+          <AdviceNotice advice={readAdvice(status, name)} />
+        )}
+        {settings.healthConnected ? (
+          <SyncRows />
+        ) : (
+          <Prompt
+            icon="heart"
+            title={`Sync with ${name}`}
+            message="Readings from your smart scale arrive by themselves, and the weights you log go out. Only weight is shared, and only once you connect.">
+            <Button label="Connect" onPress={() => dispatch(connectHealth())} />
+          </Prompt>
+        )}
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default Health;

@@ -1,0 +1,32 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {sampleBehind} from '../../rules/health/samples';
+import type {Records, WeighIn} from '../../rules/records';
+import {queuedForHealth, sampleOverruled} from '../../store/healthRecords';
+
+/** False for one logged while writing was off, which is never sent. */
+export const isSharedWithHealth = (
+  weighIn: WeighIn,
+  records: Records,
+): boolean =>
+  weighIn.source === 'manual' &&
+  (weighIn.healthSampleId !== null || records.healthQueue.includes(weighIn.id));
+
+export const queueing = (
+  weighIn: WeighIn,
+  records: Records,
+): UnknownAction[] =>
+  weighIn.source === 'manual' && records.settings.healthWrite
+    ? [queuedForHealth(weighIn.id)]
+    : [];
+
+/** Keeps the next read from bringing back a weigh-in that came from elsewhere. */
+export const overruling = (
+  weighIn: WeighIn,
+  records: Records,
+): UnknownAction[] => {
+  const sample = sampleBehind(weighIn);
+  const isKnown = records.overruledSamples.some(({id}) => id === sample.id);
+  return weighIn.source === 'manual' || isKnown
+    ? []
+    : [sampleOverruled(sample)];
+};

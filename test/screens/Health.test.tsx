@@ -1,0 +1,154 @@
+import {screen} from '@testing-library/react-native';
+import {
+  checkpointRows,
+  fill,
+  launch,
+  logWeight,
+  openTab,
+  pickDay,
+  screenReaderAction,
+  shown,
+  tap,
+  weighInRows,
+} from '../support/app';
+import {aMoment} from '../support/builders';
+import {aConnectedPhone} from '../support/health';
+import {aPhone, storedOn} from '../support/phone';
+
+const showHealth = async phone => {
+  await launch(phone);
+  await openTab('Settings');
+  await tap(/Health/);
+  return phone;
+};
+
+const connectAfter = async setUp => {
+  const phone = await showHealth(aPhone());
+  setUp(phone.health);
+  await tap('Connect');
+  return phone;
+};
+
+test('nothing is asked of the store before Connect', async () => {
+  const phone = await showHealth(aPhone());
+
+  expect(phone.health.calls).toBe(0);
+});
+
+test('a refusal links to the system’s settings', async () => {
+  const phone = await connectAfter(health => health.revoke());
+
+  await tap('Open settings');
+
+  expect(phone.health.settingsVisits).toBe(1);
+});
+
+describe('a grant to read but not to write', () => {
+  const refuseWrite = health => (health.state.refusesWrite = true);
+
+  test('switches on reading alone', async () => {
+    const phone = await connectAfter(refuseWrite);
+
+    expect((await storedOn(phone)).settings).toMatchObject({
+      healthRead: true,
+      healthWrite: false,
+    });
+  });
+
+  test('says what is missing', async () => {
+    await connectAfter(refuseWrite);
+
+    expect(shown(/isn’t allowed to write weights/)).toBe(true);
+  });
+});
+
+test.each([
+  ['missing', /doesn’t have Apple Health/],
+  ['needs-update', /needs installing or updating/],
+])('a store that is %s says so', async (reason, words) => {
+  await connectAfter(health => (health.unavailable = reason));
+
+  expect(shown(words)).toBe(true);
+});
+
+test('iOS’s silent refusal to read gets a hint', async () => {
+  await connectAfter(health => {
+    health.addScaleReading(80, aMoment().takenAt);
+    health.hidesReadRefusal = true;
+    health.state.refusesRead = true;
+  });
+
+  expect(shown('No weights found in Apple Health')).toBe(true);
+});
+
+test('the time of the last sync is shown', async () => {
+  await showHealth(aConnectedPhone());
+
+  expect(shown('Today, 12:00')).toBe(true);
+});
+
+test('"Sync now" finds a sample of any age', async () => {
+  const phone = await showHealth(aConnectedPhone());
+  phone.health.addScaleReading(91, aMoment(-900).takenAt);
+
+  await tap('Sync now');
+
+  expect((await storedOn(phone)).weighIns).toHaveLength(1);
+});
+
+test('a read that hangs doesn’t hold up the first screen', async () => {
+  const phone = aConnectedPhone();
+  phone.health.hangsReads = true;
+
+  await launch(phone);
+
+  expect(shown('Your goals')).toBe(true);
+  screen.unmount();
+  phone.health.answerHungReads();
+});
+
+test('a failed write shows the quiet banner', async () => {
+  const phone = await launch(aConnectedPhone());
+  phone.health.state.failsWrites = true;
+
+  await logWeight('80');
+
+  expect(shown('Not yet in Apple Health')).toBe(true);
+});
+
+test('deleting a health weigh-in says that it stays in Health', async () => {
+  const phone = aConnectedPhone();
+  phone.health.addScaleReading(80, aMoment().takenAt);
+  await launch(phone);
+  await openTab('History');
+
+  await screenReaderAction(weighInRows()[0], 'delete');
+
+  expect(shown('It stays in Apple Health.')).toBe(true);
+});
+
+describe('"Use health history"', () => {
+  beforeEach(async () => {
+    const phone = aPhone({day: 10});
+    phone.health.addScaleReading(90, aMoment(-2).takenAt);
+    phone.health.addScaleReading(88.5, aMoment(7).takenAt);
+    await launch(phone);
+    await tap('New goal');
+    pickDay('Start date', 0);
+    await tap('Use health history');
+    await tap('Connect');
+  });
+
+  test('fills in the sample nearest the start date, and gives its date', () => {
+    expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('90.0');
+    expect(shown('From 2 Jan 2027')).toBe(true);
+  });
+
+  test('backfills the new goal’s checkpoints', async () => {
+    fill('Name', 'Spring target');
+    fill('Target weight', '80');
+    await tap('Save');
+
+    expect(checkpointRows()[0]).toHaveTextContent(/weighed 88.5 kg.*Hit/);
+  });
+});

@@ -1,0 +1,154 @@
+import {disconnectHealth} from '../../../src/tasks/health/connection';
+import {readFromHealth} from '../../../src/tasks/health/reading';
+import {watchHealth} from '../../../src/tasks/health/sync';
+import {
+  deleteWeighIn,
+  editWeighIn,
+  logWeighIn,
+} from '../../../src/tasks/weighIns';
+import {aMoment, aWeighIn} from '../../support/builders';
+import {aConnectedPhone, kgsInHealth} from '../../support/health';
+import {openStore, settled} from '../../support/phone';
+
+let phone;
+let store;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  phone = aConnectedPhone();
+  store = await openStore(phone);
+});
+
+const weigh = (kg, day = 0) =>
+  phone.health.addScaleReading(kg, aMoment(day).takenAt);
+const read = (depth = 'everything') => store.dispatch(readFromHealth(depth));
+const weighIns = () => store.getState().weighIns;
+const kgsInApp = () => weighIns().map(({weightKg}) => weightKg);
+
+test('a hint from the store brings its new sample in', async () => {
+  store.dispatch(watchHealth());
+  await settled();
+
+  weigh(75);
+  phone.health.hint();
+  await settled();
+
+  expect(kgsInApp()).toEqual([75]);
+});
+
+test('a recent read finds a sample that the scale uploaded weeks late', async () => {
+  await read();
+
+  weigh(75, -29);
+  await read('recent');
+
+  expect(kgsInApp()).toEqual([75]);
+});
+
+test('weights outside 20 to 400 kg are skipped', async () => {
+  weigh(4.5);
+  weigh(750);
+
+  await read();
+
+  expect(kgsInApp()).toEqual([]);
+});
+
+test('a reading that two apps both stored comes in once', async () => {
+  weigh(75);
+  weigh(75.0000001);
+
+  await read();
+
+  expect(kgsInApp()).toEqual([75]);
+});
+
+test('the app’s own sample never comes back as a weigh-in', async () => {
+  const undo = store.dispatch(logWeighIn(aWeighIn()));
+  await settled();
+  phone.health.state.failsWrites = true;
+  store.dispatch(undo);
+
+  await read();
+
+  expect(kgsInApp()).toEqual([]);
+});
+
+describe('a weigh-in from Health', () => {
+  beforeEach(() => {
+    weigh(75);
+    return read();
+  });
+
+  test('stays deleted, even when its sample gets a new id', async () => {
+    store.dispatch(deleteWeighIn(weighIns()[0].id));
+    phone.health.state.samples[0].id = 'on-a-new-phone';
+
+    await read();
+
+    expect(kgsInApp()).toEqual([]);
+  });
+
+  test('is deleted only in the app', async () => {
+    store.dispatch(deleteWeighIn(weighIns()[0].id));
+    await settled();
+
+    expect(kgsInHealth(phone)).toEqual([75]);
+  });
+
+  test('stays edited, even when its sample gets a new id', async () => {
+    store.dispatch(editWeighIn(weighIns()[0].id, aWeighIn({weightKg: 74})));
+    phone.health.state.samples[0].id = 'on-a-new-phone';
+
+    await read();
+
+    expect(kgsInApp()).toEqual([74]);
+  });
+
+  test('stays when its sample is missing from a read', async () => {
+    phone.health.state.samples = [];
+
+    await read();
+
+    expect(kgsInApp()).toEqual([75]);
+  });
+
+  test('stays after Disconnect', () => {
+    store.dispatch(disconnectHealth());
+
+    expect(kgsInApp()).toEqual([75]);
+  });
+});
+
+describe('a read that hangs', () => {
+  beforeEach(async () => {
+    await read();
+    weigh(75);
+    phone.health.hangsReads = true;
+    read('recent');
+    await jest.advanceTimersByTimeAsync(10_000);
+  });
+
+  test('is given up after ten seconds', () => {
+    expect(store.getState().healthStatus).toMatchObject({
+      isReading: false,
+      lastRead: 'unanswered',
+    });
+  });
+
+  test('is still used if it answers late', async () => {
+    phone.health.answerHungReads();
+    await settled();
+
+    expect(kgsInApp()).toEqual([75]);
+  });
+
+  test('is ignored if it answers after Disconnect', async () => {
+    store.dispatch(disconnectHealth());
+
+    phone.health.answerHungReads();
+    await settled();
+
+    expect(kgsInApp()).toEqual([]);
+  });
+});
