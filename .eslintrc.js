@@ -64,7 +64,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build', 'android', 'ios', '!.*.js'],
+  ignorePatterns: ['/build', '/android', '/ios', '!.*.js'],
   settings: {
     'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx', '.ios.ts']}},
   },

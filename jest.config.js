@@ -9,7 +9,7 @@ const UNCOMPILED_PACKAGES = [
   'uuid',
 ];
 
-const onPlatform = (platform, testMatch) => ({
+const onPlatform = (platform, folders) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
@@ -20,8 +20,7 @@ const onPlatform = (platform, testMatch) => ({
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],
-  testMatch,
-  testPathIgnorePatterns: ['<rootDir>/test/rules/'],
+  testMatch: [`<rootDir>/test/${folders}/**/*.test.ts?(x)`],
 });
 
 const rulesInZone = timeZone => ({
@@ -36,7 +35,7 @@ module.exports = {
   projects: [
     rulesInZone('Pacific/Auckland'),
     rulesInZone('America/Los_Angeles'),
-    onPlatform('ios', ['<rootDir>/test/**/*.test.ts?(x)']),
-    onPlatform('android', ['<rootDir>/test/acceptance/*.test.tsx']),
+    onPlatform('ios', '!(rules|android)'),
+    onPlatform('android', '@(acceptance|android)'),
   ],
 };

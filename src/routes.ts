@@ -7,16 +7,34 @@ export type Routes = {
   /** `goalId` is the goal shown beside the list on a tablet. */
   Home: {goalId: string} | undefined;
   History: undefined;
+  Photos: undefined;
   Settings: undefined;
   UnreadableData: undefined;
   Health: undefined;
+  LockSettings: undefined;
+  /** The change to make. A `lockMode` other than "off" takes a new secret. */
+  ChangeLock: {
+    lockMode?: 'off' | 'pin' | 'password';
+    photoLock?: boolean;
+    biometricEnabled?: boolean;
+  };
+  AboutPrivacy: undefined;
+  PhotoView: {photoId: string};
+  BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
   GoalEditor: {goalId: string} | undefined;
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */
   LogWeight: {goalId?: string; day?: number; weighInId?: string} | undefined;
 };
 
-export type Tab = 'Home' | 'History' | 'Settings';
+/** The screens that the photo lock guards. */
+export const VAULT_ROUTES: (keyof Routes)[] = [
+  'Photos',
+  'PhotoView',
+  'BeforeAfter',
+];
+
+export type Tab = 'Home' | 'History' | 'Photos' | 'Settings';
 
 export type Navigation = NativeStackNavigationProp<Routes>;
 

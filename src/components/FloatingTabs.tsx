@@ -12,6 +12,7 @@ type FloatingTabsProps = {chosen: Tab};
 const TABS = [
   {tab: 'Home', icon: 'home'},
   {tab: 'History', icon: 'analytics'},
+  {tab: 'Photos', icon: 'images'},
   {tab: 'Settings', icon: 'settings'},
 ] as const;
 

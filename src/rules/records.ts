@@ -111,6 +111,9 @@ export const recordsIn = (holder: Records): Records => ({
   healthQueue: holder.healthQueue,
 });
 
+export const hasEntries = ({goals, weighIns, photos}: Records): boolean =>
+  goals.length + weighIns.length + photos.length > 0;
+
 export const emptyRecords = (defaultUnit: Unit): Records => ({
   goals: [],
   checkpoints: [],

@@ -1,13 +1,30 @@
+import {ErrorBoundary} from 'react-error-boundary';
 import Backdrop from '../components/Backdrop';
+import {ToastProvider} from '../contexts/ToastContext';
 import {useAppSelector} from '../store/hooks';
+import Crashed from './Crashed';
 import Stack from './Stack';
 import {useBackgroundTasks} from './useBackgroundTasks';
 
-/** Holds the screens back until the stored data has been read. */
+/** Holds the screens back until it is known what is stored, and whether it is locked. */
 const Gate = () => {
   useBackgroundTasks();
-  const isLoading = useAppSelector(({session}) => session.data === 'loading');
-  return isLoading ? <Backdrop /> : <Stack />;
+  const isKnown = useAppSelector(
+    ({session, locks}) =>
+      session.data !== 'loading' && locks.secret !== 'unchecked',
+  );
+  // A reset starts the screens afresh, so no form or Undo still holds erased data.
+  const resets = useAppSelector(({session}) => session.resets);
+  if (!isKnown) {
+    return <Backdrop />;
+  }
+  return (
+    <ToastProvider key={resets}>
+      <ErrorBoundary FallbackComponent={Crashed}>
+        <Stack />
+      </ErrorBoundary>
+    </ToastProvider>
+  );
 };
 
 export default Gate;

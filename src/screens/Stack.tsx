@@ -4,12 +4,18 @@ import type {ReactElement} from 'react';
 import {usePalette} from '../contexts/ThemeContext';
 import type {Routes} from '../routes';
 import {useAppSelector} from '../store/hooks';
+import AboutPrivacy from './AboutPrivacy';
 import GoalDetail from './GoalDetail/GoalDetail';
 import GoalEditor from './GoalEditor/GoalEditor';
 import Health from './Health/Health';
 import History from './History/History';
 import Home from './Home/Home';
+import ChangeLock from './LockSettings/ChangeLock';
+import LockSettings from './LockSettings/LockSettings';
 import LogWeight from './LogWeight/LogWeight';
+import BeforeAfter from './Photos/BeforeAfter';
+import Photos from './Photos/Photos';
+import PhotoView from './Photos/PhotoView';
 import ScreenFrame from './ScreenFrame';
 import Settings from './Settings/Settings';
 import UnreadableData from './UnreadableData';
@@ -17,6 +23,7 @@ import UnreadableData from './UnreadableData';
 const {Navigator, Group, Screen} = createNativeStackNavigator<Routes>();
 
 const TAB = {animation: 'none', gestureEnabled: false} as const;
+const FULL_SHEET = {animation: 'slide_from_bottom'} as const;
 const SHEET = {presentation: 'modal', animation: 'slide_from_bottom'} as const;
 
 const framed = ({children}: {children: ReactElement}) => (
@@ -42,12 +49,20 @@ const Stack = () => {
           <Group screenOptions={TAB}>
             <Screen name="Home" component={Home} />
             <Screen name="History" component={History} />
+            <Screen name="Photos" component={Photos} />
             <Screen name="Settings" component={Settings} />
           </Group>
         )}
         <Screen name="GoalDetail" component={GoalDetail} />
         <Screen name="Health" component={Health} />
+        <Screen name="LockSettings" component={LockSettings} />
+        <Screen name="AboutPrivacy" component={AboutPrivacy} />
+        <Group screenOptions={FULL_SHEET}>
+          <Screen name="PhotoView" component={PhotoView} />
+          <Screen name="BeforeAfter" component={BeforeAfter} />
+        </Group>
         <Group screenOptions={SHEET}>
+          <Screen name="ChangeLock" component={ChangeLock} />
           <Screen name="GoalEditor" component={GoalEditor} />
           <Screen name="LogWeight" component={LogWeight} />
         </Group>

@@ -3,6 +3,9 @@ import type {Unsubscribe} from '../device/Unsubscribe';
 import type {Task} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {watchHealth} from '../tasks/health/sync';
+import {tidyAtLaunch} from '../tasks/launch';
+import {watchAbsence} from '../tasks/locks/absence';
+import {inspectLocks} from '../tasks/locks/secret';
 import {watchToday} from '../tasks/today';
 
 const useWatcher = (watch: () => Task<Unsubscribe>, isWanted = true): void => {
@@ -13,9 +16,22 @@ const useWatcher = (watch: () => Task<Unsubscribe>, isWanted = true): void => {
   );
 };
 
+const useOnce = (task: () => Task<unknown>, isDue = true): void => {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (isDue) {
+      dispatch(task());
+    }
+  }, [dispatch, task, isDue]);
+};
+
 /** The work that goes on whichever screen is showing. */
 export const useBackgroundTasks = (): void => {
   const isConnected = useAppSelector(state => state.settings.healthConnected);
+  const hasLoaded = useAppSelector(state => state.session.data !== 'loading');
+  useOnce(inspectLocks);
+  useOnce(tidyAtLaunch, hasLoaded);
+  useWatcher(watchAbsence);
   useWatcher(watchToday);
   useWatcher(watchHealth, isConnected);
 };

@@ -5,6 +5,7 @@ import {linkPhotos} from '../rules/photos';
 import {checkpointsReducer, goalsReducer} from './goals';
 import {healthQueueReducer, overruledSamplesReducer} from './healthRecords';
 import {healthStatusReducer} from './healthStatus';
+import {locksReducer} from './locks';
 import {photosReducer} from './photos';
 import {recordsReplaced, sessionReducer} from './session';
 import {settingsReducer} from './settings';
@@ -19,6 +20,7 @@ const slicesReducer = combineReducers({
   overruledSamples: overruledSamplesReducer,
   healthQueue: healthQueueReducer,
   session: sessionReducer,
+  locks: locksReducer,
   healthStatus: healthStatusReducer,
 });
 

@@ -15,6 +15,7 @@ type Session = {
   whyUnreadable: string;
   today: Day;
   failedSaves: number;
+  resets: number;
 };
 
 export const recordsReplaced =
@@ -25,6 +26,7 @@ const initialState: Session = {
   whyUnreadable: '',
   today: 0,
   failedSaves: 0,
+  resets: 0,
 };
 
 const slice = createSlice({
@@ -36,6 +38,10 @@ const slice = createSlice({
     },
     saveFailed: session => {
       session.failedSaves += 1;
+    },
+    appWasReset: session => {
+      session.resets += 1;
+      session.failedSaves = 0;
     },
     dataRecovered: session => {
       session.data = 'loaded';
@@ -52,5 +58,6 @@ const slice = createSlice({
     }),
 });
 
-export const {todayChanged, saveFailed, dataRecovered} = slice.actions;
+export const {todayChanged, saveFailed, appWasReset, dataRecovered} =
+  slice.actions;
 export const sessionReducer = slice.reducer;

@@ -1,5 +1,13 @@
+import {emptyRecords, type Records} from '../rules/records';
+import {usualUnitIn} from '../rules/weights';
 import type {Task} from '../store/createAppStore';
-import {dataRecovered, recordsReplaced} from '../store/session';
+import {
+  healthStatusChanged,
+  UNKNOWN_HEALTH_STATUS,
+} from '../store/healthStatus';
+import {appWasReset, dataRecovered, recordsReplaced} from '../store/session';
+import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
+import {forgetSecret} from './locks/secret';
 
 /** Tries again to read data that was unreadable at launch. */
 export const readDataAgain =
@@ -12,4 +20,30 @@ export const readDataAgain =
     } catch {
       return false;
     }
+  };
+
+/** Swaps every record in one step, even over unreadable ones. Throws if it changed nothing. */
+export const replaceRecords =
+  (records: Records): Task =>
+  (dispatch, _getState, {recordStorage}) => {
+    recordStorage.overwrite(records);
+    dispatch(recordsReplaced(records));
+    dispatch(dataRecovered());
+  };
+
+/** The lock goes last, so a reset that is cut short leaves nothing unguarded. */
+export const resetApp =
+  (): Task<Promise<boolean>> =>
+  async (dispatch, _getState, {device: {files, region}}) => {
+    try {
+      await removeTemporaryFiles(files);
+      await removePhotoFilesExcept(files, []);
+      dispatch(replaceRecords(emptyRecords(usualUnitIn(region.country))));
+    } catch {
+      return false;
+    }
+    dispatch(appWasReset());
+    dispatch(healthStatusChanged(UNKNOWN_HEALTH_STATUS));
+    await dispatch(forgetSecret());
+    return true;
   };

@@ -36,11 +36,18 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
   const choices = goal.archived ? [archive, remove] : [edit, archive, remove];
 
   return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label="Goal actions"
-      onPress={() => ask({title: goal.name, choices})}
-    />
+    <>
+      <IconButton
+        icon="images-outline"
+        label="Photos"
+        onPress={() => navigation.navigate('Photos')}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Goal actions"
+        onPress={() => ask({title: goal.name, choices})}
+      />
+    </>
   );
 };
 

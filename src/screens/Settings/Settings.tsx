@@ -2,6 +2,7 @@ import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import TabHeader from '../../components/TabHeader';
 import DisplayRows from './DisplayRows';
+import PrivacyRows from './PrivacyRows';
 import WeighInRows from './WeighInRows';
 
 const Settings = () => (
@@ -9,6 +10,7 @@ const Settings = () => (
     <ScrollBody>
       <DisplayRows />
       <WeighInRows />
+      <PrivacyRows />
     </ScrollBody>
   </Page>
 );

@@ -1,0 +1,19 @@
+import type {Settings} from '../records';
+
+export type Tries = Pick<Settings, 'failedAttempts' | 'lockoutUntil'>;
+
+export const NO_WRONG_TRIES: Tries = {failedAttempts: 0, lockoutUntil: null};
+
+const TRIES_BEFORE_WAIT = 5;
+const WAIT_MS = 30_000;
+
+export const afterWrongTry = ({failedAttempts}: Tries, now: number): Tries =>
+  failedAttempts + 1 < TRIES_BEFORE_WAIT
+    ? {failedAttempts: failedAttempts + 1, lockoutUntil: null}
+    : {failedAttempts: 0, lockoutUntil: now + WAIT_MS};
+
+/** When the wait ends, if it is still on. Setting the clock back never stretches it. */
+export const endOfWait = ({lockoutUntil}: Tries, now: number): number | null =>
+  lockoutUntil !== null && lockoutUntil > now
+    ? Math.min(lockoutUntil, now + WAIT_MS)
+    : null;

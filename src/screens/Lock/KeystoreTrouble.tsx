@@ -1,0 +1,28 @@
+import type {ReactNode} from 'react';
+import Button from '../../components/Button';
+import Page from '../../components/Page';
+import Prompt from '../../components/Prompt';
+import ScrollBody from '../../components/ScrollBody';
+import {useAppDispatch} from '../../store/hooks';
+import {inspectLocks} from '../../tasks/locks/secret';
+
+type KeystoreTroubleProps = {header: ReactNode; onReset: () => void};
+
+const KeystoreTrouble = ({header, onReset}: KeystoreTroubleProps) => {
+  const dispatch = useAppDispatch();
+  return (
+    <Page header={header}>
+      <ScrollBody>
+        <Prompt
+          icon="lock-closed"
+          title="The lock can’t be checked"
+          message="Your phone’s secure keystore could not be read, so Weighstone stays locked. Restarting the phone often helps.">
+          <Button label="Try again" onPress={() => dispatch(inspectLocks())} />
+          <Button look="link" label="Reset Weighstone" onPress={onReset} />
+        </Prompt>
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default KeystoreTrouble;

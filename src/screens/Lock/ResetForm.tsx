@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Field from '../../components/Field';
+import Input from '../../components/Input';
+import Page from '../../components/Page';
+import ScrollBody from '../../components/ScrollBody';
+import SheetHeader from '../../components/SheetHeader';
+import {useBackButton} from '../../components/useBackButton';
+import {useAppDispatch} from '../../store/hooks';
+import {resetApp} from '../../tasks/recovery';
+
+type ResetFormProps = {onClose: () => void};
+
+const CONFIRMATION = 'ERASE';
+const LABEL = `Type ${CONFIRMATION} to confirm`;
+
+const ResetForm = ({onClose}: ResetFormProps) => {
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+  useBackButton(onClose);
+
+  const reset = async (): Promise<void> => {
+    if (!(await dispatch(resetApp()))) {
+      setProblem(
+        'The reset could not finish. Restart your phone and try again.',
+      );
+    }
+  };
+
+  return (
+    <Page
+      header={<SheetHeader title="Reset Weighstone" onClose={onClose} />}
+      footer={
+        <Button
+          look="destructive"
+          label="Erase everything"
+          disabled={typed.trim().toUpperCase() !== CONFIRMATION}
+          onPress={reset}
+        />
+      }>
+      <ScrollBody>
+        <AppText>
+          This erases every goal, weigh-in and photo in Weighstone, and removes
+          the lock. It is the only way past a forgotten PIN or password, and it
+          can’t be undone.
+        </AppText>
+        <AppText color="muted">
+          Your health app and your backup files are left alone, so you can
+          restore a backup afterwards.
+        </AppText>
+        <Field label={LABEL} problem={problem}>
+          <Input
+            label={LABEL}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        </Field>
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default ResetForm;

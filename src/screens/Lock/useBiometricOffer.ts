@@ -1,0 +1,35 @@
+import {useEffect, useRef} from 'react';
+import type {BiometricMethod} from '../../device/Biometrics';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectIsAway} from '../../store/lockSelectors';
+import {tryBiometrics} from '../../tasks/locks/unlocking';
+
+export type BiometricOffer = {method: BiometricMethod; prompt: () => void};
+
+/** Face or finger unlock, where it is on. It prompts once by itself. */
+export const useBiometricOffer = (
+  isAllowed: boolean,
+  onRecognised: () => void,
+): BiometricOffer | undefined => {
+  const dispatch = useAppDispatch();
+  const isAway = useAppSelector(selectIsAway);
+  const method = useAppSelector(({locks, settings}) =>
+    isAllowed && settings.biometricEnabled ? locks.biometricMethod : null,
+  );
+  const hasPrompted = useRef(false);
+
+  const prompt = async (): Promise<void> => {
+    hasPrompted.current = true;
+    if (await dispatch(tryBiometrics())) {
+      onRecognised();
+    }
+  };
+
+  useEffect(() => {
+    if (method && !isAway && !hasPrompted.current) {
+      prompt();
+    }
+  });
+
+  return method ? {method, prompt} : undefined;
+};

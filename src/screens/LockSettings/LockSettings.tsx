@@ -1,0 +1,69 @@
+import Footnote from '../../components/Footnote';
+import LinkRow from '../../components/LinkRow';
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import type {Option} from '../../components/Pill';
+import RowGroup from '../../components/RowGroup';
+import ScrollBody from '../../components/ScrollBody';
+import SegmentedSwitch from '../../components/SegmentedSwitch';
+import SwitchRow from '../../components/SwitchRow';
+import type {Routes, ScreenProps} from '../../routes';
+import {hasAnyLock} from '../../rules/locks/lockChoices';
+import {SECRET_NAMES} from '../../rules/locks/secret';
+import type {LockMode} from '../../rules/records';
+import {useAppSelector} from '../../store/hooks';
+import {selectSettings} from '../../store/selectors';
+import {biometricIcon} from '../Lock/biometricIcon';
+
+const MODE_OPTIONS: Option<LockMode>[] = [
+  {value: 'off', label: 'Off'},
+  {value: 'pin', label: 'PIN'},
+  {value: 'password', label: 'Password'},
+];
+
+const LockSettings = ({navigation}: ScreenProps<'LockSettings'>) => {
+  const settings = useAppSelector(selectSettings);
+  const method = useAppSelector(state => state.locks.biometricMethod);
+  const {lockMode} = settings;
+  const change = (changes: Routes['ChangeLock']): void =>
+    navigation.navigate('ChangeLock', changes);
+
+  return (
+    <Page header={<PageHeader title="App lock" onBack={navigation.goBack} />}>
+      <ScrollBody>
+        <SegmentedSwitch
+          label="Lock with"
+          options={MODE_OPTIONS}
+          chosen={lockMode}
+          onChoose={mode => mode !== lockMode && change({lockMode: mode})}
+        />
+        <Footnote>
+          The lock shows when Weighstone opens, and after a minute in the
+          background. It shares its PIN or password with the photo lock.
+        </Footnote>
+        {method && hasAnyLock(settings) && (
+          <RowGroup>
+            <SwitchRow
+              icon={biometricIcon(method)}
+              label={method}
+              caption="Unlock without typing"
+              isOn={settings.biometricEnabled}
+              onChange={biometricEnabled => change({biometricEnabled})}
+            />
+          </RowGroup>
+        )}
+        {lockMode !== 'off' && (
+          <RowGroup>
+            <LinkRow
+              icon="key"
+              label={`Change ${SECRET_NAMES[lockMode]}`}
+              onPress={() => change({lockMode})}
+            />
+          </RowGroup>
+        )}
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default LockSettings;

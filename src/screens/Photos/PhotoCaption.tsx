@@ -1,0 +1,27 @@
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import {shortDate} from '../../rules/dateText';
+import {dayOf} from '../../rules/days';
+import type {Photo} from '../../rules/records';
+import {useAppSelector} from '../../store/hooks';
+import {selectToday} from '../../store/selectors';
+import {usePhotoWeightText} from './usePhotoWeightText';
+
+type PhotoCaptionProps = {photo: Photo};
+
+const PhotoCaption = ({photo}: PhotoCaptionProps) => (
+  <>
+    <AppText type="figure" centered style={styles.weight}>
+      {usePhotoWeightText(photo)}
+    </AppText>
+    <AppText type="caption" color="muted" centered>
+      {shortDate(dayOf(photo), useAppSelector(selectToday))}
+    </AppText>
+  </>
+);
+
+const styles = StyleSheet.create({
+  weight: {marginTop: 6},
+});
+
+export default PhotoCaption;

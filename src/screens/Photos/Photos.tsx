@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Page from '../../components/Page';
+import Prompt from '../../components/Prompt';
+import ScrollBody from '../../components/ScrollBody';
+import TabHeader from '../../components/TabHeader';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import type {ScreenProps} from '../../routes';
+import {useAppSelector} from '../../store/hooks';
+import {GAP} from '../../theme/sizes';
+import {useVaultVisit} from '../Lock/useVaultVisit';
+import AddPhotoButtons from './AddPhotoButtons';
+import PhotoGrid from './PhotoGrid';
+import {useAddPhotos} from './useAddPhotos';
+
+const PICKING_PROMPTS = ['Pick two photos', 'Pick one more'];
+
+const Photos = ({navigation}: ScreenProps<'Photos'>) => {
+  useVaultVisit();
+  const count = useAppSelector(state => state.photos.length);
+  const hasLock = useAppSelector(state => state.settings.photoLock);
+  const addPhotos = useAddPhotos();
+  /** Null unless the user is picking photos to compare. */
+  const [pickedIds, setPickedIds] = useState<string[] | null>(null);
+  const pickingPrompt = pickedIds && PICKING_PROMPTS[pickedIds.length];
+  useAnnouncement(pickingPrompt);
+
+  const press = (photoId: string): void => {
+    if (!pickedIds) {
+      navigation.navigate('PhotoView', {photoId});
+    } else if (pickedIds.length === 0) {
+      setPickedIds([photoId]);
+    } else if (pickedIds.includes(photoId)) {
+      setPickedIds([]);
+    } else {
+      setPickedIds(null);
+      navigation.navigate('BeforeAfter', {photoIds: [...pickedIds, photoId]});
+    }
+  };
+
+  const compareButton = pickingPrompt ? (
+    <>
+      <AppText type="label" centered>
+        {pickingPrompt}
+      </AppText>
+      <Button
+        look="secondary"
+        label="Cancel"
+        onPress={() => setPickedIds(null)}
+      />
+    </>
+  ) : (
+    <Button label="Compare" onPress={() => setPickedIds([])} />
+  );
+
+  const top = (
+    <View style={styles.top}>
+      <AppText type="caption" color="muted">
+        Weighstone adds nothing to your camera roll
+      </AppText>
+      <AddPhotoButtons onAdd={addPhotos} />
+    </View>
+  );
+
+  return (
+    <Page
+      tab="Photos"
+      maxWidth="100%"
+      header={
+        <TabHeader title="Photos">
+          {hasLock && <Icon name="lock-closed" />}
+        </TabHeader>
+      }
+      footer={count > 1 && compareButton}>
+      {count > 0 ? (
+        <PhotoGrid top={top} pickedIds={pickedIds} onPress={press} />
+      ) : (
+        <ScrollBody>
+          {top}
+          <Prompt
+            icon="images-outline"
+            title="No photos yet"
+            message="A photo every few weeks shows what the scale can’t."
+          />
+        </ScrollBody>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: {gap: GAP},
+});
+
+export default Photos;

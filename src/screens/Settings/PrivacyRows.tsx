@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import LinkRow from '../../components/LinkRow';
+import RowGroup from '../../components/RowGroup';
+import SwitchRow from '../../components/SwitchRow';
+import type {Navigation} from '../../routes';
+import {SECRET_NAMES} from '../../rules/locks/secret';
+import {useAppSelector} from '../../store/hooks';
+import type {RootState} from '../../store/rootReducer';
+
+const MODE_NAMES = {off: 'Off', pin: 'PIN', password: 'Password'};
+
+const selectLockSummary = ({
+  settings: {lockMode, biometricEnabled},
+  locks,
+}: RootState): string =>
+  lockMode !== 'off' && biometricEnabled && locks.biometricMethod
+    ? `${locks.biometricMethod} and ${SECRET_NAMES[lockMode]}`
+    : MODE_NAMES[lockMode];
+
+const PrivacyRows = () => {
+  const navigation = useNavigation<Navigation>();
+  return (
+    <RowGroup title="Privacy">
+      <LinkRow
+        icon="lock-closed"
+        label="App lock"
+        value={useAppSelector(selectLockSummary)}
+        onPress={() => navigation.navigate('LockSettings')}
+      />
+      <SwitchRow
+        icon="images"
+        label="Photo lock"
+        isOn={useAppSelector(state => state.settings.photoLock)}
+        onChange={photoLock => navigation.navigate('ChangeLock', {photoLock})}
+      />
+      <LinkRow
+        icon="shield-checkmark"
+        label="About privacy"
+        onPress={() => navigation.navigate('AboutPrivacy')}
+      />
+    </RowGroup>
+  );
+};
+
+export default PrivacyRows;

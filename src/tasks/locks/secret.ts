@@ -1,0 +1,77 @@
+import type {Keystore} from '../../device/Keystore';
+import {hasAnyLock, type LockChoices} from '../../rules/locks/lockChoices';
+import {
+  hashSecret,
+  isHashedSecret,
+  SALT_BYTES,
+  type HashedSecret,
+  type SecretKind,
+} from '../../rules/locks/secret';
+import type {Task} from '../../store/createAppStore';
+import {locksChanged} from '../../store/locks';
+import {bestEffort} from '../bestEffort';
+import {saveSettings} from '../save';
+
+export const readSecret = async (
+  keystore: Keystore,
+): Promise<HashedSecret | 'none' | 'unreadable'> => {
+  try {
+    const text = await keystore.read();
+    if (text === null) {
+      return 'none';
+    }
+    const secret: unknown = JSON.parse(text);
+    return isHashedSecret(secret) ? secret : 'unreadable';
+  } catch {
+    return 'unreadable';
+  }
+};
+
+/** Finds out what a prompt should offer. The hash stays out of the state. */
+export const inspectLocks =
+  (): Task<Promise<void>> =>
+  async (dispatch, _getState, {device}) => {
+    const [found, biometricMethod] = await Promise.all([
+      readSecret(device.keystore),
+      device.biometrics.method(),
+    ]);
+    const secret =
+      typeof found === 'string'
+        ? found
+        : {kind: found.kind, pinLength: found.pinLength};
+    dispatch(locksChanged({secret, biometricMethod}));
+  };
+
+/** A secret that is left behind guards nothing, and the next lock replaces it. */
+export const forgetSecret =
+  (): Task<Promise<void>> =>
+  async (dispatch, _getState, {device}) => {
+    await bestEffort(device.keystore.clear());
+    await dispatch(inspectLocks());
+  };
+
+/** Rejects if the keystore refuses. It must come before a lock is switched on. */
+export const storeSecret =
+  (kind: SecretKind, text: string): Task<Promise<void>> =>
+  async (dispatch, _getState, {device: {keystore, random}}) => {
+    const secret = hashSecret(kind, text, random.bytes(SALT_BYTES));
+    await keystore.write(JSON.stringify(secret));
+    await dispatch(inspectLocks());
+  };
+
+/** For a user who has just proved, or chosen, the secret. */
+export const changeLocks =
+  (changes: Partial<LockChoices>): Task<boolean> =>
+  (dispatch, getState) => {
+    dispatch(locksChanged({isAppOpen: true}));
+    if (hasAnyLock({...getState().settings, ...changes})) {
+      return dispatch(saveSettings(changes));
+    }
+    const isSaved = dispatch(
+      saveSettings({...changes, biometricEnabled: false}),
+    );
+    if (isSaved) {
+      dispatch(forgetSecret());
+    }
+    return isSaved;
+  };

@@ -1,0 +1,151 @@
+import {TEST_PASSWORD} from '../../dev/testSecrets';
+import {
+  choose,
+  fill,
+  flip,
+  launch,
+  leaveFor,
+  openTab,
+  pressKeys,
+  restart,
+  shown,
+  tap,
+} from '../support/app';
+import {
+  aLockedPhone,
+  asksForPin,
+  choosePin,
+  enterPin,
+  enterWrongPins,
+} from '../support/locks';
+import {aPhone, storedOn} from '../support/phone';
+
+const showLockSettings = async (phone = aPhone()) => {
+  await launch(phone);
+  if (asksForPin()) {
+    await enterPin();
+  }
+  await openTab('Settings');
+  await tap(/App lock/);
+  return phone;
+};
+
+const enterPassword = async () => {
+  fill('Password', TEST_PASSWORD);
+  await tap('Continue');
+};
+
+describe('a new password', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await showLockSettings();
+    await choose('Password');
+    await enterPassword();
+    await enterPassword();
+  });
+
+  test('opens the app after a restart', async () => {
+    await restart(phone);
+
+    await enterPassword();
+
+    expect(shown('Your goals')).toBe(true);
+  });
+
+  test('is stored nowhere as text', () => {
+    const stored = [
+      ...phone.storage.texts.values(),
+      ...phone.keystore.entries.values(),
+    ];
+
+    expect(stored.join()).not.toContain(TEST_PASSWORD);
+  });
+});
+
+test('a PIN of three digits is refused', async () => {
+  await showLockSettings();
+  await choose('PIN');
+
+  await pressKeys('123');
+  await tap('Continue');
+
+  expect(shown('That is too short')).toBe(true);
+});
+
+test('two PINs that differ start again', async () => {
+  await showLockSettings();
+  await choose('PIN');
+
+  await choosePin('1234', '1235');
+
+  expect(shown('Those didn’t match. Start again.')).toBe(true);
+});
+
+test('the lock stays off if the keystore refuses the PIN', async () => {
+  const phone = await showLockSettings();
+  phone.keystore.isBroken = true;
+
+  await choose('PIN');
+  await choosePin();
+
+  expect((await storedOn(phone)).settings.lockMode).toBe('off');
+});
+
+test('turning the app lock off needs the PIN', async () => {
+  const phone = await showLockSettings(aLockedPhone());
+
+  await choose('Off');
+  await enterWrongPins(1);
+  await restart(phone);
+
+  expect(asksForPin()).toBe(true);
+});
+
+test('turning the photo lock off needs the PIN, and a face won’t do', async () => {
+  const phone = await launch(
+    aLockedPhone({settings: {photoLock: true, biometricEnabled: true}}),
+  );
+  phone.biometrics.recognises = true;
+  await openTab('Settings');
+
+  await flip('Photo lock');
+
+  expect(asksForPin()).toBe(true);
+});
+
+test.each([
+  ['goes with the last lock', false, 0],
+  ['stays for the photo lock', true, 1],
+])('the secret %s', async (_, photoLock, secrets) => {
+  const phone = await showLockSettings(
+    aLockedPhone({settings: {lockMode: 'pin', photoLock}}),
+  );
+
+  await choose('Off');
+  await enterPin();
+
+  expect(phone.keystore.entries.size).toBe(secrets);
+});
+
+test('a changed PIN is the one that opens the app', async () => {
+  const phone = await showLockSettings(aLockedPhone());
+  await tap('Change PIN');
+  await enterPin();
+  await choosePin('135790');
+
+  await restart(phone);
+  await pressKeys('135790');
+
+  expect(shown('Your goals')).toBe(true);
+});
+
+test('leaving the app part way through a change asks for the old PIN again', async () => {
+  const phone = await showLockSettings(aLockedPhone());
+  await tap('Change PIN');
+  await enterPin();
+
+  await leaveFor(phone, 1);
+
+  expect(asksForPin()).toBe(true);
+});

@@ -1,0 +1,180 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {
+  happen,
+  launch,
+  leaveFor,
+  openGoal,
+  openTab,
+  pickDay,
+  shown,
+  tap,
+} from '../support/app';
+import {aGoal, aPhoto, jpegBytes, weighInsOf} from '../support/builders';
+import {aLockedPhone, asksForPin, choosePin, enterPin} from '../support/locks';
+import {aPhone, storedOn} from '../support/phone';
+
+const A_PICTURE = {bytes: jpegBytes(), width: 3, height: 4};
+
+const pictures = () => screen.queryAllByLabelText('Progress photo');
+
+const showVault = async (phone = aPhone()) => {
+  phone.camera.choose = async () => [A_PICTURE];
+  await launch(phone);
+  await openTab('Photos');
+  return phone;
+};
+
+const twoPhotos = () =>
+  aPhone({
+    day: 35,
+    photos: [aPhoto({day: 35}), aPhoto()],
+    weighIns: weighInsOf({0: 90, 35: 84.8}),
+  });
+
+test('importing several says that the originals are still in the library', async () => {
+  const phone = await showVault(twoPhotos());
+  phone.camera.choose = async () => [A_PICTURE, A_PICTURE];
+
+  await tap('Import');
+
+  expect(pictures()).toHaveLength(4);
+  expect(shown('The originals are still in your library.')).toBe(true);
+});
+
+test('the first photo brings an offer that turns the lock on', async () => {
+  const phone = await showVault();
+  await tap('Take photo');
+
+  await tap('Turn on photo lock');
+  await choosePin();
+
+  expect((await storedOn(phone)).settings.photoLock).toBe(true);
+});
+
+test('a refused camera links to the system’s settings', async () => {
+  const phone = await showVault({...aPhone(), openSettings: jest.fn()});
+  phone.camera.isDenied = true;
+
+  await tap('Take photo');
+  await tap('Open settings');
+
+  expect(phone.openSettings).toHaveBeenCalled();
+});
+
+test('an unreadable image says so', async () => {
+  const phone = await showVault();
+  phone.camera.choose = () => Promise.reject(new Error());
+
+  await tap('Import');
+
+  expect(shown('That image could not be read')).toBe(true);
+});
+
+test('a full disk says so, and leaves no file behind', async () => {
+  const phone = await showVault();
+  phone.disk.isFull = true;
+
+  await tap('Import');
+
+  expect(shown('Could not save the photo')).toBe(true);
+  expect(phone.files.contents.size).toBe(0);
+});
+
+test('a missing file shows a placeholder', async () => {
+  await showVault(twoPhotos());
+
+  fireEvent(pictures()[0], 'error');
+
+  expect(shown('File missing')).toBe(true);
+});
+
+test('only the first tiles of 2,000 photos are drawn', async () => {
+  await showVault(aPhone({photos: Array.from({length: 2000}, () => aPhoto())}));
+
+  expect(pictures().length).toBeLessThan(30);
+});
+
+test('picking two opens them side by side, the earlier first, with what changed', async () => {
+  await showVault(twoPhotos());
+
+  await tap('Compare');
+  await tap(/84.8 kg/, 'checkbox');
+  await tap(/90.0 kg/, 'checkbox');
+
+  expect(screen.root).toHaveTextContent(
+    /90.0 kg4 Jan84.8 kg8 Feb.5.2 kglost.35 daysapart/,
+  );
+});
+
+test('a photo’s weight follows a change of its date', async () => {
+  await showVault(twoPhotos());
+  await tap(/84.8 kg/);
+
+  pickDay('Date', 2);
+
+  expect(shown('≈ 90.0 kg')).toBe(true);
+});
+
+test('deleting a photo removes its file', async () => {
+  const phone = await showVault(twoPhotos());
+  await tap(/84.8 kg/);
+
+  await tap('Delete');
+  await tap('Delete photo');
+
+  expect(phone.files.contents.size).toBe(1);
+});
+
+describe('with the photo lock on', () => {
+  const lockedVault = () =>
+    aLockedPhone({
+      settings: {photoLock: true},
+      goals: [aGoal()],
+      photos: [aPhoto()],
+    });
+
+  test('the way in from a goal asks too', async () => {
+    await launch(lockedVault());
+    await openGoal();
+
+    await tap('Photos');
+
+    expect(asksForPin()).toBe(true);
+  });
+
+  test('a moment in the background hides a full-screen photo', async () => {
+    const phone = await showVault(lockedVault());
+    await enterPin();
+    await tap(/4 Jan/);
+
+    await leaveFor(phone, 1);
+
+    expect(pictures()).toEqual([]);
+  });
+
+  describe('a trip to the camera', () => {
+    const tripOf = async seconds => {
+      const phone = await showVault(lockedVault());
+      await enterPin();
+      let finish;
+      phone.camera.choose = () => new Promise(resolve => (finish = resolve));
+      await tap('Take photo');
+      await leaveFor(phone, seconds);
+      await happen(() => finish([A_PICTURE]));
+    };
+
+    test('of under a minute leaves the vault open', async () => {
+      await tripOf(59);
+
+      expect(asksForPin()).toBe(false);
+    });
+
+    test('of a minute shuts it, and the photo is kept', async () => {
+      await tripOf(60);
+
+      await enterPin();
+
+      expect(pictures()).toHaveLength(2);
+    });
+  });
+});
