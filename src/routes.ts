@@ -19,6 +19,8 @@ export type Routes = {
     biometricEnabled?: boolean;
   };
   AboutPrivacy: undefined;
+  Backup: undefined;
+  Restore: undefined;
   PhotoView: {photoId: string};
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
@@ -27,11 +29,13 @@ export type Routes = {
   LogWeight: {goalId?: string; day?: number; weighInId?: string} | undefined;
 };
 
-/** The screens that the photo lock guards. */
+/** The screens that the photo lock guards. Backup and Restore would lead round it. */
 export const VAULT_ROUTES: (keyof Routes)[] = [
   'Photos',
   'PhotoView',
   'BeforeAfter',
+  'Backup',
+  'Restore',
 ];
 
 export type Tab = 'Home' | 'History' | 'Photos' | 'Settings';

@@ -8,11 +8,11 @@ import {
 } from 'react-native-image-picker';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import type {Camera, ImagePick, PickedImage} from '../device/Camera';
+import {isJpeg} from '../rules/photos';
 import {files} from './files';
 import {pathOfUri} from './paths';
 
 const LONGEST_SIDE = 2048;
-const JPEG_START_BASE64 = '/9j/';
 
 /** iOS decodes all the chosen photos at once, at full size. */
 const MOST_AT_ONCE = 10;
@@ -28,10 +28,6 @@ const AS_PRIVATE_JPEG: OptionsCommon = {
 
 const unreadable = (): ImagePick => ({outcome: 'unreadable'});
 
-/** The picker's type labels can be wrong, and on iOS a GIF stays a GIF. */
-const isJpeg = async (path: string): Promise<boolean> =>
-  (await files.readBase64(path, 0, 3)) === JPEG_START_BASE64;
-
 const imageOf = async ({
   uri,
   width,
@@ -42,7 +38,10 @@ const imageOf = async ({
     return null;
   }
   const path = pathOfUri(uri);
-  return (await isJpeg(path)) ? {path, width, height} : null;
+  // The picker's type labels can be wrong.
+  return isJpeg(await files.readBase64(path, 0, 3))
+    ? {path, width, height}
+    : null;
 };
 
 const pickOf = async (response: ImagePickerResponse): Promise<ImagePick> => {

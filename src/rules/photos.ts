@@ -10,6 +10,9 @@ const NEAR_ENOUGH_DAYS = 3;
 
 export const photoFileName = (uuid: string): string => `${uuid}.jpg`;
 
+/** Whether a file's base64 starts with JPEG's three bytes. */
+export const isJpeg = (base64: string): boolean => base64.startsWith('/9j/');
+
 /** Links each photo to its day's latest weigh-in, or to none. */
 export const linkPhotos = (photos: Photo[], weighIns: WeighIn[]): Photo[] =>
   mapIfChanged(photos, photo => {

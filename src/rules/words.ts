@@ -16,3 +16,9 @@ export const spoken = (text: string): string =>
       (_, digit: string, unit: string) => `${digit} ${UNIT_WORDS[unit]}`,
     )
     .replace(/\/wk\b/g, ' a week');
+
+/** "a, b and c" */
+export const listed = (phrases: string[]): string =>
+  [phrases.slice(0, -1).join(', '), phrases.at(-1)]
+    .filter(Boolean)
+    .join(' and ');

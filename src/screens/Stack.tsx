@@ -5,6 +5,8 @@ import {usePalette} from '../contexts/ThemeContext';
 import type {Routes} from '../routes';
 import {useAppSelector} from '../store/hooks';
 import AboutPrivacy from './AboutPrivacy';
+import Backup from './Backup/Backup';
+import Restore from './Backup/Restore';
 import GoalDetail from './GoalDetail/GoalDetail';
 import GoalEditor from './GoalEditor/GoalEditor';
 import Health from './Health/Health';
@@ -58,6 +60,8 @@ const Stack = () => {
         <Screen name="LockSettings" component={LockSettings} />
         <Screen name="AboutPrivacy" component={AboutPrivacy} />
         <Group screenOptions={FULL_SHEET}>
+          <Screen name="Backup" component={Backup} />
+          <Screen name="Restore" component={Restore} />
           <Screen name="PhotoView" component={PhotoView} />
           <Screen name="BeforeAfter" component={BeforeAfter} />
         </Group>

@@ -1,12 +1,20 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {isBackupOverdue} from '../rules/backup/nudge';
 import type {Day} from '../rules/days';
 import {goalReport, type GoalReport} from '../rules/goalReport';
-import type {Checkpoint, Goal, Settings, WeighIn} from '../rules/records';
+import type {
+  Checkpoint,
+  Goal,
+  Photo,
+  Settings,
+  WeighIn,
+} from '../rules/records';
 import type {RootState} from './rootReducer';
 
 export const selectToday = (state: RootState): Day => state.session.today;
 export const selectGoals = (state: RootState): Goal[] => state.goals;
 export const selectWeighIns = (state: RootState): WeighIn[] => state.weighIns;
+export const selectPhotos = (state: RootState): Photo[] => state.photos;
 export const selectSettings = (state: RootState): Settings => state.settings;
 export const selectCheckpoints = (state: RootState): Checkpoint[] =>
   state.checkpoints;
@@ -16,6 +24,11 @@ export const selectWeighIn = (
   weighInId: string | undefined,
 ): WeighIn | undefined =>
   weighInId ? state.weighIns.find(({id}) => id === weighInId) : undefined;
+
+export const selectIsBackupOverdue = createSelector(
+  [selectWeighIns, selectPhotos, selectSettings, selectToday],
+  isBackupOverdue,
+);
 
 export const selectGoalReports = createSelector(
   [selectGoals, selectCheckpoints, selectWeighIns, selectToday],

@@ -12,6 +12,7 @@ import {longDate} from '../../rules/dateText';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReports, selectToday} from '../../store/selectors';
 import HealthBanner from '../Health/HealthBanner';
+import BackupNudge from './BackupNudge';
 import GoalCard from './GoalCard';
 import GoalPane from './GoalPane';
 import NoGoals from './NoGoals';
@@ -91,6 +92,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
               onAddGoal={addGoal}
             />
           )}
+          <BackupNudge />
         </ScrollBody>
       </Pane>
       {beside && <GoalPane key={beside.goal.id} report={beside} />}

@@ -26,11 +26,18 @@ const NoGoals = ({isFirst, showsArchived, onAddGoal}: NoGoalsProps) => {
       message="Pick a weight and a date. Weighstone gives you a target for every weigh-in on the way.">
       <Button label="New goal" onPress={onAddGoal} />
       {isFirst && (
-        <Button
-          label="Log weight"
-          look="link"
-          onPress={() => navigation.navigate('LogWeight')}
-        />
+        <>
+          <Button
+            label="Log weight"
+            look="link"
+            onPress={() => navigation.navigate('LogWeight')}
+          />
+          <Button
+            label="Restore a backup"
+            look="link"
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
       )}
     </Prompt>
   );

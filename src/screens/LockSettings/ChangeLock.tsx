@@ -25,7 +25,7 @@ const ChangeLock = ({
   }
 
   const newKind = changes.lockMode === 'off' ? undefined : changes.lockMode;
-  const title = 'photoLock' in changes ? 'Photo lock' : 'App lock';
+  const title = 'photoLock' in changes && !newKind ? 'Photo lock' : 'App lock';
   const header = <SheetHeader title={title} onClose={navigation.goBack} />;
 
   const finish = (): void => {

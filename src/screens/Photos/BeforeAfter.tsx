@@ -9,6 +9,7 @@ import {dayOf} from '../../rules/days';
 import {oldestFirst} from '../../rules/photos';
 import {counted} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
+import {selectPhotos} from '../../store/selectors';
 import {CORNER, GUTTER} from '../../theme/sizes';
 import PhotoCaption from './PhotoCaption';
 import VaultImage from './VaultImage';
@@ -17,7 +18,7 @@ import WeightChangeTile from './WeightChangeTile';
 const WIDEST = 760;
 
 const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
-  const photos = useAppSelector(state => state.photos);
+  const photos = useAppSelector(selectPhotos);
   const pair = oldestFirst(
     photos.filter(({id}) => route.params.photoIds.includes(id)),
   );

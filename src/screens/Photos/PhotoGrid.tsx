@@ -5,6 +5,7 @@ import {usePalette} from '../../contexts/ThemeContext';
 import {useRoom} from '../../contexts/useRoom';
 import {oldestFirst} from '../../rules/photos';
 import {useAppSelector} from '../../store/hooks';
+import {selectPhotos} from '../../store/selectors';
 import {CORNER, GAP, GUTTER} from '../../theme/sizes';
 import PhotoCaption from './PhotoCaption';
 import VaultImage from './VaultImage';
@@ -20,7 +21,7 @@ const WIDEST_TILE = 190;
 
 const PhotoGrid = ({top, pickedIds, onPress}: PhotoGridProps) => {
   const palette = usePalette();
-  const photos = useAppSelector(state => state.photos);
+  const photos = useAppSelector(selectPhotos);
   const newestFirst = useMemo(() => oldestFirst(photos).reverse(), [photos]);
   const {width, isCramped} = useRoom();
   const columns = Math.max(isCramped ? 2 : 3, Math.ceil(width / WIDEST_TILE));

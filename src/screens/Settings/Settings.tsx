@@ -1,6 +1,7 @@
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import TabHeader from '../../components/TabHeader';
+import DataRows from './DataRows';
 import DisplayRows from './DisplayRows';
 import PrivacyRows from './PrivacyRows';
 import WeighInRows from './WeighInRows';
@@ -11,6 +12,7 @@ const Settings = () => (
       <DisplayRows />
       <WeighInRows />
       <PrivacyRows />
+      <DataRows />
     </ScrollBody>
   </Page>
 );

@@ -1,0 +1,64 @@
+import {checkpointsOfGoal} from '../checkpoints';
+import {choicesOf, draftOf} from '../goalDraft';
+import {checkpointDates, plannedKgOn} from '../plan';
+import type {Checkpoint, Goal, Records} from '../records';
+import {Refusal} from '../Refusal';
+import {compareWeighIns} from '../weighIns';
+
+const SAME_TARGET_KG = 0.001;
+
+const checkUnique = (values: string[], noun: string): void => {
+  if (new Set(values).size < values.length) {
+    throw new Refusal(`Two of its ${noun} share an id.`);
+  }
+};
+
+const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);
+
+const followsPlan = (checkpoints: Checkpoint[], goal: Goal): boolean =>
+  checkpoints.map(({date}) => date).join() === checkpointDates(goal).join() &&
+  checkpoints.every(
+    ({date, originalTargetKg}) =>
+      Math.abs(originalTargetKg - plannedKgOn(goal, date)) < SAME_TARGET_KG,
+  );
+
+const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
+  const couldBeSaved = choicesOf(draftOf(goal, '.')) !== null;
+  if (
+    !couldBeSaved ||
+    !followsPlan(checkpointsOfGoal(checkpoints, goal.id), goal)
+  ) {
+    throw new Refusal(`The plan of its goal “${goal.name}” doesn’t add up.`);
+  }
+};
+
+const checkPhotoLinks = ({photos, weighIns}: Records): void => {
+  const weighInIds = new Set(idsOf(weighIns));
+  if (
+    photos.some(
+      ({weighInId}) => weighInId !== null && !weighInIds.has(weighInId),
+    )
+  ) {
+    throw new Refusal('It has a photo of a weigh-in that isn’t in it.');
+  }
+};
+
+/** Checks what the app guarantees of its own data but an edited file might not, and puts rows in order. */
+export const consistentRecords = (records: Records): Records => {
+  const checkpoints = [...records.checkpoints].sort((a, b) => a.date - b.date);
+  checkUnique(idsOf(records.goals), 'goals');
+  checkUnique(idsOf(checkpoints), 'checkpoints');
+  checkUnique(idsOf(records.weighIns), 'weigh-ins');
+  checkUnique(idsOf(records.photos), 'photos');
+  checkUnique(
+    records.photos.map(({filePath}) => filePath),
+    'photos',
+  );
+  records.goals.forEach(goal => checkGoal(goal, checkpoints));
+  checkPhotoLinks(records);
+  return {
+    ...records,
+    checkpoints,
+    weighIns: [...records.weighIns].sort(compareWeighIns),
+  };
+};

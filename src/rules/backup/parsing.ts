@@ -1,0 +1,99 @@
+import {isJpeg} from '../photos';
+import {Refusal} from '../Refusal';
+import {isObject, type Unchecked} from '../soundRecords';
+import {textOfBytes} from '../utf8';
+import {LARGEST_BACKUP_BYTES} from './format';
+
+// Each of these throws a Refusal that names what is wrong with the file.
+
+const FOREIGN = 'It isn’t a Weighstone backup.';
+const CUT_SHORT = 'It is cut short or damaged. Try another copy.';
+const DAMAGED_PHOTO = 'One of its photos is damaged.';
+const NOT_UTF8 =
+  'Its text isn’t UTF-8. Use the original file, or save it again as UTF-8.';
+
+/** Over ten times the records of a century, or the largest photo. */
+const MOST_HELD_BYTES = 100_000_000;
+
+export const checkSize = (bytes: number): void => {
+  if (bytes > LARGEST_BACKUP_BYTES) {
+    throw new Refusal('It is over 2 GB, which is more than a backup can hold.');
+  }
+};
+
+export const checkHeld = (bytes: number): void => {
+  if (bytes > MOST_HELD_BYTES) {
+    throw new Refusal('It has over 100 MB of records, or a photo that large.');
+  }
+};
+
+/** Turns away a video or a spreadsheet without reading it all. */
+export const checkFirstBytes = (bytes: string): void => {
+  const start = bytes.replace(/^\xEF\xBB\xBF/, '').trimStart();
+  if (start === '') {
+    throw new Refusal('It is empty.');
+  }
+  if (!start.startsWith('{')) {
+    throw new Refusal(
+      'It isn’t a Weighstone backup, which is JSON saved as UTF-8.',
+    );
+  }
+};
+
+const parsed = (json: string): unknown => {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new Refusal(CUT_SHORT);
+  }
+};
+
+export const photoBase64 = (jsonString: string): string => {
+  const base64 = String(parsed(jsonString));
+  const padding = base64.indexOf('=');
+  const isBase64 =
+    base64.length % 4 === 0 &&
+    !/[^A-Za-z0-9+/=]/.test(base64) &&
+    (padding < 0 || /^==?$/.test(base64.slice(padding)));
+  if (!isBase64 || !isJpeg(base64)) {
+    throw new Refusal(DAMAGED_PHOTO);
+  }
+  return base64;
+};
+
+/** A photo's path is the file that the app made for it, never one written in the backup. */
+const withFile = (photo: unknown, photoFiles: string[]): Unchecked => {
+  const {base64: place, ...details} = isObject(photo) ? photo : {base64: null};
+  if (typeof place !== 'number') {
+    throw new Refusal(DAMAGED_PHOTO);
+  }
+  return {...details, filePath: photoFiles[place]};
+};
+
+/** The backup's contents, from what `PhotoLifter` left and the files made of what it lifted. */
+export const parseRemainder = (
+  bytes: string,
+  photoFiles: string[],
+): Unchecked => {
+  const text = textOfBytes(bytes);
+  if (text === null) {
+    throw new Refusal(bytes.trimEnd().endsWith('}') ? NOT_UTF8 : CUT_SHORT);
+  }
+  // Trimming also drops a byte-order mark.
+  const backup = parsed(text.trim());
+  if (!isObject(backup) || !('formatVersion' in backup)) {
+    throw new Refusal(FOREIGN);
+  }
+  const photos =
+    Array.isArray(backup.photos) &&
+    backup.photos.map(photo => withFile(photo, photoFiles));
+  return {...backup, photos, healthQueue: []};
+};
+
+export const exportTime = ({exportedAt}: Unchecked): number => {
+  const time = typeof exportedAt === 'string' ? Date.parse(exportedAt) : NaN;
+  if (Number.isNaN(time)) {
+    throw new Refusal('It has no valid “exportedAt”.');
+  }
+  return time;
+};

@@ -1,0 +1,42 @@
+import IconLabel from '../../components/IconLabel';
+import Notice from '../../components/Notice';
+import RowGroup from '../../components/RowGroup';
+import {useDevice} from '../../contexts/DeviceContext';
+import {contentsText, losses, type Backup} from '../../rules/backup/restoring';
+import {fullDate} from '../../rules/dateText';
+import {dayOf, momentAt} from '../../rules/days';
+import {listed} from '../../rules/words';
+import {useAppSelector} from '../../store/hooks';
+
+type RestoreWarningProps = {backup: Backup};
+
+const RestoreWarning = ({backup}: RestoreWarningProps) => {
+  const made = fullDate(
+    dayOf(momentAt(backup.exportedAt, useDevice().clock.zone)),
+  );
+  const lost = useAppSelector(state => listed(losses(backup, state)));
+  return (
+    <>
+      <RowGroup>
+        <IconLabel
+          icon="document"
+          label={`Backup of ${made}`}
+          caption={contentsText(backup.records)}
+        />
+        <IconLabel
+          icon="lock-closed"
+          label="Your locks and Health"
+          caption="These stay as they are on this phone."
+        />
+      </RowGroup>
+      <Notice
+        icon="warning"
+        tone="caution"
+        title="This replaces all your current data"
+        message={`${lost && `You will lose ${lost}. `}It can’t be undone.`}
+      />
+    </>
+  );
+};
+
+export default RestoreWarning;

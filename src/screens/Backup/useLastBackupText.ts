@@ -1,0 +1,16 @@
+import {useDevice} from '../../contexts/DeviceContext';
+import {dayOf, momentAt} from '../../rules/days';
+import {counted} from '../../rules/words';
+import {useAppSelector} from '../../store/hooks';
+import {selectToday} from '../../store/selectors';
+
+export const useLastBackupText = (): string => {
+  const {clock} = useDevice();
+  const today = useAppSelector(selectToday);
+  const lastBackupAt = useAppSelector(state => state.settings.lastBackupAt);
+  if (lastBackupAt === null) {
+    return 'None yet';
+  }
+  const days = today - dayOf(momentAt(lastBackupAt, clock.zone));
+  return days > 0 ? `${counted(days, 'day')} ago` : 'Today';
+};

@@ -1,0 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
+import LinkRow from '../../components/LinkRow';
+import RowGroup from '../../components/RowGroup';
+import type {Navigation} from '../../routes';
+import {useLastBackupText} from '../Backup/useLastBackupText';
+
+const DataRows = () => {
+  const navigation = useNavigation<Navigation>();
+  return (
+    <RowGroup title="Your data">
+      <LinkRow
+        icon="save"
+        label="Backup now"
+        value={useLastBackupText()}
+        onPress={() => navigation.navigate('Backup')}
+      />
+      <LinkRow
+        icon="refresh"
+        label="Restore"
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </RowGroup>
+  );
+};
+
+export default DataRows;

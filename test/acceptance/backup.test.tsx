@@ -1,0 +1,49 @@
+import {
+  goalAction,
+  launch,
+  openGoal,
+  openTab,
+  shown,
+  tap,
+} from '../support/app';
+import {aUsedPhone, dataOn} from '../support/backups';
+
+describe('11. After a backup, and deleting all goals', () => {
+  let phone;
+  let original;
+
+  beforeEach(async () => {
+    phone = await launch(aUsedPhone());
+    original = await dataOn(phone);
+    await openTab('Settings');
+    await tap(/Backup now/);
+    await tap('Save to a file');
+    await tap('Close');
+    await openTab('Home');
+    await openGoal();
+    await goalAction('Delete');
+    await tap('Delete goal');
+  });
+
+  test('restoring brings back goals, weigh-ins and photos, byte for byte', async () => {
+    await tap('Restore a backup');
+    await tap('Replace my data');
+
+    expect(shown('1 goal, 2 weigh-ins and 2 photos.')).toBe(true);
+    expect(await dataOn(phone)).toEqual(original);
+  });
+
+  test('a truncated file is rejected, with no changes', async () => {
+    const [file] = phone.documents.kept;
+    file.bytes = file.bytes.slice(0, -100);
+
+    await tap('Restore a backup');
+
+    expect(shown('Backup file could not be read')).toBe(true);
+    expect(await dataOn(phone)).toEqual({
+      ...original,
+      goals: [],
+      checkpoints: [],
+    });
+  });
+});

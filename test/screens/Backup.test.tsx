@@ -1,0 +1,135 @@
+import {
+  button,
+  launch,
+  openTab,
+  passDays,
+  restart,
+  shown,
+  tap,
+} from '../support/app';
+import {aUsedPhone, backupOf} from '../support/backups';
+import {aWeighIn, weighInsOf} from '../support/builders';
+import {aLockedPhone, asksForPin, choosePin, enterPin} from '../support/locks';
+import {aPhone, damageWeighIns} from '../support/phone';
+
+const openSetting = async (phone, name) => {
+  await launch(phone);
+  await openTab('Settings');
+  await tap(name);
+  return phone;
+};
+
+const givenBackup = async (phone, source = aUsedPhone()) => {
+  phone.documents.kept.push({
+    name: 'backup.json',
+    bytes: await backupOf(source),
+  });
+  return phone;
+};
+
+test('Settings says when the last backup was made', async () => {
+  const phone = await openSetting(aUsedPhone(), /Backup now/);
+  await tap('Share');
+  await tap('Close');
+
+  await passDays(phone, 3);
+
+  expect(button(/Backup now/)).toHaveTextContent(/3 days ago/);
+});
+
+test('a full disk is an error, never a success', async () => {
+  const phone = await openSetting(aUsedPhone(), /Backup now/);
+  phone.disk.isFull = true;
+
+  await tap('Save to a file');
+
+  expect([
+    shown('The backup could not be made'),
+    shown('Backup saved'),
+  ]).toEqual([true, false]);
+});
+
+test.each([/Backup now/, /Restore/])(
+  'with the photo lock on, %s needs the PIN',
+  async name => {
+    await openSetting(aLockedPhone({settings: {photoLock: true}}), name);
+
+    expect(asksForPin()).toBe(true);
+  },
+);
+
+describe('the nudge on Home', () => {
+  test.each([
+    [29, false],
+    [30, true],
+  ])('after %d days with no backup shows: %s', async (day, isShown) => {
+    await launch(aPhone({day, weighIns: [aWeighIn()]}));
+
+    expect(shown('Time for a backup')).toBe(isShown);
+  });
+
+  test('stays dismissed', async () => {
+    const phone = await launch(aPhone({day: 30, weighIns: [aWeighIn()]}));
+
+    await tap('Dismiss');
+    await restart(phone);
+
+    expect(shown('Time for a backup')).toBe(false);
+  });
+});
+
+test('the warning says what would be lost', async () => {
+  await openSetting(
+    await givenBackup(aPhone({day: 2, weighIns: weighInsOf({1: 80, 2: 80})})),
+    /Restore/,
+  );
+
+  expect(shown(/You will lose 2 weigh-ins newer than this backup/)).toBe(true);
+});
+
+test('closing at the warning leaves no staged photo behind', async () => {
+  const phone = await openSetting(await givenBackup(aPhone()), /Restore/);
+
+  await tap('Close');
+
+  expect(phone.files.contents.size).toBe(0);
+});
+
+test('a backup that had a lock offers to set one', async () => {
+  const phone = await openSetting(
+    await givenBackup(aPhone(), aLockedPhone()),
+    /Restore/,
+  );
+  await tap('Replace my data');
+
+  await tap('Set a lock');
+  await choosePin();
+  await restart(phone);
+
+  expect(asksForPin()).toBe(true);
+});
+
+describe('restoring over unreadable data', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await givenBackup(aLockedPhone());
+    damageWeighIns(phone);
+    await launch(phone);
+    await enterPin();
+    await tap('Restore a backup');
+    await tap('Replace my data');
+  });
+
+  test('opens the app', async () => {
+    await tap('Done');
+
+    expect(shown('Spring target')).toBe(true);
+  });
+
+  test('keeps the lock', async () => {
+    await restart(phone);
+
+    expect(asksForPin()).toBe(true);
+  });
+});

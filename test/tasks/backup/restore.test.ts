@@ -1,0 +1,163 @@
+import {readBackup} from '../../../src/tasks/backup/readBackup';
+import {
+  aJob,
+  aUsedPhone,
+  backupOf,
+  dataOn,
+  restoreOn,
+} from '../../support/backups';
+import {aPhone, openStore, storedOn} from '../../support/phone';
+
+let source;
+let bytes;
+
+beforeAll(async () => {
+  source = aUsedPhone({
+    overruledSamples: [{id: 'deleted', takenAt: 1, weightKg: 80}],
+    settings: {theme: 'pink', lockMode: 'pin', healthConnected: true},
+  });
+  bytes = await backupOf(source);
+});
+
+const edited = edit => {
+  const backup = JSON.parse(bytes);
+  edit(backup);
+  return JSON.stringify(backup);
+};
+
+const withKeysSorted = (_, value) =>
+  value?.constructor === Object
+    ? Object.fromEntries(Object.entries(value).sort())
+    : value;
+
+test('a restore stopped at any write relaunches to all old or all new, photos included', async () => {
+  const outcomes = new Set();
+  for (let changes = 0, wasKilled = true; wasKilled; changes++) {
+    const phone = aUsedPhone();
+    const choices = [await dataOn(phone), await dataOn(source)];
+    phone.disk.changesUntilKill = changes;
+
+    await Promise.allSettled([restoreOn(phone, bytes)]);
+
+    wasKilled = phone.disk.wasKilled;
+    const data = await dataOn(phone);
+    expect(choices).toContainEqual(data);
+    outcomes.add(data.goals[0].id === choices[0].goals[0].id ? 'old' : 'new');
+  }
+  expect([...outcomes]).toEqual(['old', 'new']);
+});
+
+test('only the new photos’ files are left afterwards', async () => {
+  const phone = await restoreOn(aUsedPhone(), bytes);
+
+  const paths = (await storedOn(phone)).photos.map(
+    ({filePath}) => `/vault/${filePath}`,
+  );
+  expect([...phone.files.contents.keys()]).toEqual(paths);
+});
+
+test('preferences come from the backup, but the lock and Health stay this phone’s', async () => {
+  const phone = await restoreOn(aPhone(), bytes);
+
+  expect((await storedOn(phone)).settings).toMatchObject({
+    theme: 'pink',
+    lockMode: 'off',
+    healthConnected: false,
+  });
+});
+
+test('deleted health samples are still remembered on the new phone', async () => {
+  const phone = await restoreOn(aPhone(), bytes);
+
+  expect((await storedOn(phone)).overruledSamples).toMatchObject([
+    {id: 'deleted'},
+  ]);
+});
+
+test('a file name in the backup is never used', async () => {
+  const phone = await restoreOn(
+    aPhone(),
+    edited(({photos}) => (photos[0].filePath = '../records')),
+  );
+
+  expect((await storedOn(phone)).photos[0].filePath).toMatch(/^[\d-]+\.jpg$/);
+});
+
+test.each([
+  ['indented', () => JSON.stringify(JSON.parse(bytes), null, 2)],
+  [
+    'with its keys reordered',
+    () => JSON.stringify(JSON.parse(bytes), withKeysSorted),
+  ],
+  ['with a byte-order mark', () => `\xEF\xBB\xBF${bytes}`],
+  [
+    'with CRLF',
+    () =>
+      JSON.stringify(JSON.parse(bytes), null, '\t').replaceAll('\n', '\r\n'),
+  ],
+  ['with escaped slashes', () => bytes.replaceAll('/', '\\/')],
+  [
+    'with its weigh-ins reordered',
+    () => edited(({weighIns}) => weighIns.reverse()),
+  ],
+])('a file saved again %s restores', async (_, resaved) => {
+  const phone = await restoreOn(aPhone(), resaved());
+
+  expect(await dataOn(phone)).toEqual(await dataOn(source));
+});
+
+test.each([
+  ['It is empty', () => ''],
+  ['cut short', () => bytes.slice(0, 300)],
+  ['isn’t a Weighstone backup', () => 'Date,Weight\n2027-01-04,80'],
+  ['isn’t a Weighstone backup', () => '{"name": "another app"}'],
+  ['isn’t UTF-8', () => bytes.replace('Spring', 'Fr\xfchling')],
+  ['Update the app', () => edited(backup => (backup.formatVersion = 999))],
+  [
+    'weigh-in record 2 has no valid “weightKg”',
+    () => edited(({weighIns}) => (weighIns[1].weightKg = 5)),
+  ],
+  ['photo records are missing', () => edited(backup => delete backup.photos)],
+  [
+    'weigh-ins share an id',
+    () => edited(({weighIns}) => weighIns.push(weighIns[0])),
+  ],
+  [
+    'checkpoints of a goal that isn’t in it',
+    () => edited(({goals}) => goals.pop()),
+  ],
+  ['doesn’t add up', () => edited(({checkpoints}) => checkpoints.pop())],
+  [
+    'photo of a weigh-in that isn’t in it',
+    () => edited(({weighIns}) => weighIns.pop()),
+  ],
+  [
+    'photos is damaged',
+    () => edited(({photos}) => (photos[1].base64 += '!!!!')),
+  ],
+  ['photos is damaged', () => edited(({photos}) => delete photos[1].base64)],
+])(
+  'a bad file is refused with "%s", and changes nothing',
+  async (cause, badFile) => {
+    const phone = aUsedPhone();
+    const before = [
+      new Map(phone.storage.texts),
+      new Map(phone.files.contents),
+    ];
+
+    await expect(restoreOn(phone, badFile())).rejects.toThrow(cause);
+
+    expect([phone.storage.texts, phone.files.contents]).toEqual(before);
+  },
+);
+
+test('a file over 2 GB is refused before it is copied', async () => {
+  const store = await openStore(aPhone());
+  const document = {name: 'film.mov', size: 2_000_000_001, copyIn: jest.fn()};
+
+  await expect(store.dispatch(readBackup(document, aJob()))).rejects.toThrow(
+    'over 2 GB',
+  );
+
+  expect(document.copyIn).not.toHaveBeenCalled();
+});
