@@ -10,6 +10,7 @@ export type Routes = {
   Photos: undefined;
   Settings: undefined;
   UnreadableData: undefined;
+  Height: undefined;
   Health: undefined;
   LockSettings: undefined;
   /** The change to make. A `lockMode` other than "off" takes a new secret. */
@@ -24,7 +25,8 @@ export type Routes = {
   PhotoView: {photoId: string};
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
-  GoalEditor: {goalId: string} | undefined;
+  /** `targetDate` is one to propose in place of the goal's own. */
+  GoalEditor: {goalId: string; targetDate?: number} | undefined;
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */
   LogWeight: {goalId?: string; day?: number; weighInId?: string} | undefined;
 };

@@ -1,7 +1,3 @@
-import {nextCheckpoint} from './checkpoints';
-import {shortDate} from './dateText';
-import type {Day} from './days';
-import type {GoalReport} from './goalReport';
 import type {Checkpoint, CheckpointStatus} from './records';
 import {weightText, type Notation} from './weightText';
 
@@ -37,23 +33,4 @@ export const checkpointDetail = (
     return `${target} · weighed ${weightText(actualKg, notation)}`;
   }
   return status === 'missed' ? `${target} · no weigh-in` : target;
-};
-
-/** What a weigh-in on `day` meant for a goal: its result, or else the next target. */
-export const resultLine = (
-  {goal, checkpoints}: GoalReport,
-  day: Day,
-  today: Day,
-  decimalMark: string,
-): string | null => {
-  const judged = checkpoints.find(({date}) => date === day);
-  if (judged) {
-    return `${goal.name}: ${STATUS_NAMES[judged.status]}`;
-  }
-  const next = nextCheckpoint(checkpoints);
-  if (!next) {
-    return null;
-  }
-  const target = weightText(next.targetKg, {unit: goal.unit, decimalMark});
-  return `${goal.name}: next target ${target} on ${shortDate(next.date, today)}`;
 };

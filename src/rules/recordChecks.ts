@@ -1,5 +1,6 @@
 import {THEME_NAMES} from '../theme/palettes';
 import {DAY_MS} from './days';
+import {isValidHeight} from './height';
 import {
   FREQUENCIES,
   LOCK_MODES,
@@ -109,6 +110,7 @@ export const OVERRULED_SAMPLE_CHECKS: Checks<OverruledSample> = {
 export const SETTINGS_CHECKS: Checks<Settings> = {
   defaultUnit: oneOf(UNITS),
   theme: oneOf(THEME_NAMES),
+  heightCm: orNull(value => typeof value === 'number' && isValidHeight(value)),
   lockMode: oneOf(LOCK_MODES),
   biometricEnabled: isFlag,
   photoLock: isFlag,

@@ -70,6 +70,7 @@ export type LockMode = (typeof LOCK_MODES)[number];
 export type Settings = {
   defaultUnit: Unit;
   theme: ThemeName;
+  heightCm: number | null;
   lockMode: LockMode;
   biometricEnabled: boolean;
   photoLock: boolean;
@@ -124,6 +125,7 @@ export const emptyRecords = (defaultUnit: Unit): Records => ({
   settings: {
     defaultUnit,
     theme: 'light',
+    heightCm: null,
     lockMode: 'off',
     biometricEnabled: false,
     photoLock: false,

@@ -10,6 +10,7 @@ import Restore from './Backup/Restore';
 import GoalDetail from './GoalDetail/GoalDetail';
 import GoalEditor from './GoalEditor/GoalEditor';
 import Health from './Health/Health';
+import Height from './Height';
 import History from './History/History';
 import Home from './Home/Home';
 import ChangeLock from './LockSettings/ChangeLock';
@@ -68,6 +69,7 @@ const Stack = () => {
         <Group screenOptions={SHEET}>
           <Screen name="ChangeLock" component={ChangeLock} />
           <Screen name="GoalEditor" component={GoalEditor} />
+          <Screen name="Height" component={Height} />
           <Screen name="LogWeight" component={LogWeight} />
         </Group>
       </Navigator>

@@ -1,11 +1,21 @@
 import type {Records} from '../rules/records';
 import {Refusal} from '../rules/Refusal';
-import {soundRecords, type Unchecked} from '../rules/soundRecords';
+import {isObject, soundRecords, type Unchecked} from '../rules/soundRecords';
 
 type Migration = (data: Unchecked) => Unchecked;
 
+const addSettings =
+  (added: Unchecked): Migration =>
+  data => ({
+    ...data,
+    settings: isObject(data.settings) && {...data.settings, ...added},
+  });
+
 /** The first turns version 1 into 2, and so on. Add to the end; never edit one. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [
+  // 2: an optional height.
+  addSettings({heightCm: null}),
+];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

@@ -97,3 +97,9 @@ export const someRecords = ({
   settings: {...emptyRecords('kg').settings, ...settings},
   ...collections,
 });
+
+/** A weigh-in a day, from 90 kg on day 0 through `lastDay`. */
+export const steadyLog = (lastDay, weeklyKg) =>
+  Array.from({length: lastDay + 1}, (_, day) =>
+    aWeighIn({day, weightKg: 90 + (weeklyKg * day) / 7}),
+  );

@@ -1,60 +1,34 @@
-import {View} from 'react-native';
-import {Path} from 'react-native-svg';
+import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
-import WeightChart from '../../components/chart/WeightChart';
-import {useMeasuredWidth} from '../../components/useMeasuredWidth';
-import {usePalette} from '../../contexts/ThemeContext';
+import TitledText from '../../components/TitledText';
 import {useNotation} from '../../contexts/useNotation';
-import {outlinePath} from '../../rules/chart/paths';
-import {plotOf} from '../../rules/chart/plot';
-import {seriesOfReadings, summarise} from '../../rules/chart/series';
-import type {GoalReport} from '../../rules/goalReport';
-import {selectWeighInSeries} from '../../store/chartSelectors';
+import type {Outlook} from '../../rules/outlook';
+import {outlookText} from '../../rules/outlookText';
+import type {Goal} from '../../rules/records';
 import {useAppSelector} from '../../store/hooks';
+import {selectToday} from '../../store/selectors';
+import GoalChart from './GoalChart';
 
-type GoalChartCardProps = {report: GoalReport};
+/** A goal that isn't under way has no outlook. */
+type GoalChartCardProps = {goal: Goal; outlook: Outlook | null};
 
-const HEIGHT = 170;
-
-const GoalChartCard = ({report: {goal}}: GoalChartCardProps) => {
-  const palette = usePalette();
+const GoalChartCard = ({goal, outlook}: GoalChartCardProps) => {
   const notation = useNotation(goal.unit);
-  const weighIns = useAppSelector(selectWeighInSeries);
-  const [width, onLayout] = useMeasuredWidth();
-
-  const span = {from: goal.startDate, to: goal.targetDate + 1};
-  const plan = seriesOfReadings([
-    {day: goal.startDate, kg: goal.startWeightKg},
-    {day: goal.targetDate, kg: goal.targetWeightKg},
-  ]);
-  const seen = summarise(weighIns, span);
-  const seenKgs = seen ? [weighIns.kgs[seen.low], weighIns.kgs[seen.high]] : [];
-  const plot = plotOf(
-    {width, height: HEIGHT},
-    span,
-    [...plan.kgs, ...seenKgs],
-    notation,
-  );
-
+  const today = useAppSelector(selectToday);
+  const text = outlook && outlookText(outlook, goal, today, notation);
   return (
-    <Card fill="tintedCard">
-      <View
-        accessible
-        role="img"
-        aria-label="Chart of your weigh-ins against the plan"
-        onLayout={onLayout}>
-        <WeightChart plot={plot}>
-          <Path
-            d={outlinePath(plan, plot)}
-            fill="none"
-            stroke={palette.planLine}
-            strokeWidth={2}
-            strokeDasharray={[6, 4]}
-          />
-        </WeightChart>
-      </View>
+    <Card fill="tintedCard" style={styles.card}>
+      {text && <TitledText title={text.title} captions={text.lines} />}
+      <GoalChart
+        goal={goal}
+        band={outlook?.kind === 'known' ? outlook.band : null}
+      />
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  card: {paddingBottom: 8},
+});
 
 export default GoalChartCard;

@@ -1,31 +1,48 @@
+import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
 import StandingChip from '../../components/StandingChip';
 import {useNotation} from '../../contexts/useNotation';
 import type {GoalReport} from '../../rules/goalReport';
+import {outlookOf} from '../../rules/outlook';
 import {standingReason} from '../../rules/standingText';
+import {useAppSelector} from '../../store/hooks';
+import {selectToday, selectWeighIns} from '../../store/selectors';
 import ClosingNotices from './ClosingNotices';
 import GoalChartCard from './GoalChartCard';
 import GoalRing from './GoalRing';
 import GoalTiles from './GoalTiles';
+import WaysOut from './WaysOut';
 
 type GoalOverviewProps = {report: GoalReport};
 
 const GoalOverview = ({report}: GoalOverviewProps) => {
-  const notation = useNotation(report.goal.unit);
+  const {goal, standing} = report;
+  const notation = useNotation(goal.unit);
+  const today = useAppSelector(selectToday);
+  const weighIns = useAppSelector(selectWeighIns);
+  const isUnderWay = standing.kind !== 'waiting' && standing.kind !== 'ended';
+  const outlook = useMemo(
+    () => (isUnderWay ? outlookOf(goal, weighIns, today) : null),
+    [isUnderWay, goal, weighIns, today],
+  );
+
   return (
     <>
       <GoalRing report={report} />
       <Row spread style={styles.standing}>
-        <StandingChip standing={report.standing} />
+        <StandingChip standing={standing} />
         <AppText type="caption" color="muted" centered>
-          {standingReason(report.standing, notation)}
+          {standingReason(standing, notation)}
         </AppText>
       </Row>
       <ClosingNotices report={report} />
       <GoalTiles report={report} />
-      <GoalChartCard report={report} />
+      <GoalChartCard goal={goal} outlook={outlook} />
+      {standing.kind === 'behind' && outlook && (
+        <WaysOut goal={goal} outlook={outlook} />
+      )}
     </>
   );
 };

@@ -10,6 +10,7 @@ import {weightParts, weightText} from '../../rules/weightText';
 import {spoken} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/selectors';
+import Confetti from './Confetti';
 import Ring from './Ring';
 
 type GoalRingProps = {report: GoalReport};
@@ -19,7 +20,7 @@ const SIZE = 192;
 /** The ring and its text grow only as far as a small phone's width allows. */
 const MOST_GROWTH = 1.4;
 
-const GoalRing = ({report: {goal, figures}}: GoalRingProps) => {
+const GoalRing = ({report: {goal, figures, standing}}: GoalRingProps) => {
   const {percent, currentKg, latest} = figures;
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
@@ -55,6 +56,7 @@ const GoalRing = ({report: {goal, figures}}: GoalRingProps) => {
         {...capped}>
         {when}
       </AppText>
+      {standing.kind === 'reached' && <Confetti />}
     </Ring>
   );
 };

@@ -26,7 +26,10 @@ const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
       ? draftOf(edited.goal, notation.decimalMark)
       : newDraft(notation, today, latestKg),
   );
-  const [draft, setDraft] = useState(firstDraft);
+  const targetDate = route.params?.targetDate;
+  const [draft, setDraft] = useState(
+    targetDate ? {...firstDraft, targetDate} : firstDraft,
+  );
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const form = useRef<ScrollView>(null);
   const saveGoal = useSaveGoal(edited, draft !== firstDraft);

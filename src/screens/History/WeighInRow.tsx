@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
@@ -8,6 +8,7 @@ import {useDevice} from '../../contexts/DeviceContext';
 import {useNotation} from '../../contexts/useNotation';
 import {useRoom} from '../../contexts/useRoom';
 import {momentName} from '../../rules/dateText';
+import {bmiText} from '../../rules/height';
 import type {WeighIn} from '../../rules/records';
 import {weighInBefore} from '../../rules/weighIns';
 import {weighInDetail} from '../../rules/weighInText';
@@ -23,6 +24,7 @@ const WeighInRow = ({weighIn}: WeighInRowProps) => {
   const notation = useNotation();
   const {uses24Hours} = useDevice().region;
   const today = useAppSelector(selectToday);
+  const heightCm = useAppSelector(state => state.settings.heightCm);
   const previous = useAppSelector(state =>
     weighInBefore(state.weighIns, weighIn),
   );
@@ -38,9 +40,16 @@ const WeighInRow = ({weighIn}: WeighInRowProps) => {
               weighIn.note,
             ]}
           />
-          <AppText type="figure" style={styles.weight}>
-            {weightText(weighIn.weightKg, notation)}
-          </AppText>
+          <View style={styles.weight}>
+            <AppText type="figure">
+              {weightText(weighIn.weightKg, notation)}
+            </AppText>
+            {heightCm !== null && (
+              <AppText type="caption" color="muted">
+                {`BMI ${bmiText(weighIn.weightKg, heightCm, notation.decimalMark)}`}
+              </AppText>
+            )}
+          </View>
         </Row>
       </Card>
     </SwipeRow>
@@ -49,7 +58,7 @@ const WeighInRow = ({weighIn}: WeighInRowProps) => {
 
 const styles = StyleSheet.create({
   card: {minHeight: 62, justifyContent: 'center'},
-  weight: {flexShrink: 0},
+  weight: {alignItems: 'flex-end'},
 });
 
 export default memo(WeighInRow);

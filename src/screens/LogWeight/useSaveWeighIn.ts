@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'react-redux';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useShowToast} from '../../contexts/ToastContext';
-import {resultLine} from '../../rules/checkpointText';
 import {dayOf, type Day} from '../../rules/days';
 import type {WeighIn} from '../../rules/records';
+import {resultLine} from '../../rules/resultLine';
 import {weightText, type Notation} from '../../rules/weightText';
 import {useAppDispatch} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
@@ -27,7 +27,12 @@ const resultLines = (
   decimalMark: string,
 ): string[] =>
   selectActiveReports(state).flatMap(
-    report => resultLine(report, day, selectToday(state), decimalMark) ?? [],
+    report =>
+      resultLine(report, day, {
+        weighIns: state.weighIns,
+        today: selectToday(state),
+        decimalMark,
+      }) ?? [],
   );
 
 /** Saves the weigh-in, says what it meant for each goal, and closes the screen. */

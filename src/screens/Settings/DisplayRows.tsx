@@ -1,6 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
+import LinkRow from '../../components/LinkRow';
 import type {Option} from '../../components/Pill';
 import RowGroup from '../../components/RowGroup';
 import {UNIT_OPTIONS} from '../../components/unitOptions';
+import {useNotation} from '../../contexts/useNotation';
+import type {Navigation} from '../../routes';
+import {heightText} from '../../rules/height';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
 import {saveSettings} from '../../tasks/save';
@@ -14,6 +19,8 @@ const THEME_OPTIONS: Option<ThemeName>[] = [
 ];
 
 const DisplayRows = () => {
+  const navigation = useNavigation<Navigation>();
+  const notation = useNotation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   return (
@@ -31,6 +38,16 @@ const DisplayRows = () => {
         options={THEME_OPTIONS}
         chosen={settings.theme}
         onChoose={theme => dispatch(saveSettings({theme}))}
+      />
+      <LinkRow
+        icon="body"
+        label="Height"
+        value={
+          settings.heightCm === null
+            ? 'Not set'
+            : heightText(settings.heightCm, notation)
+        }
+        onPress={() => navigation.navigate('Height')}
       />
     </RowGroup>
   );

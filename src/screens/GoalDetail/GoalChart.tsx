@@ -1,0 +1,71 @@
+import {StyleSheet, View} from 'react-native';
+import {Path} from 'react-native-svg';
+import WeightChart from '../../components/chart/WeightChart';
+import {useMeasuredWidth} from '../../components/useMeasuredWidth';
+import {usePalette} from '../../contexts/ThemeContext';
+import {useNotation} from '../../contexts/useNotation';
+import {outlinePath} from '../../rules/chart/paths';
+import {plotOf} from '../../rules/chart/plot';
+import {
+  seriesOfReadings,
+  summarise,
+  type Series,
+} from '../../rules/chart/series';
+import type {Goal} from '../../rules/records';
+import {selectWeighInSeries} from '../../store/chartSelectors';
+import {useAppSelector} from '../../store/hooks';
+import {GAP} from '../../theme/sizes';
+
+/** `band` outlines the forecast's likely range. */
+type GoalChartProps = {goal: Goal; band: Series | null};
+
+const HEIGHT = 176;
+
+const GoalChart = ({goal, band}: GoalChartProps) => {
+  const palette = usePalette();
+  const notation = useNotation(goal.unit);
+  const weighIns = useAppSelector(selectWeighInSeries);
+  const [width, onLayout] = useMeasuredWidth();
+
+  const span = {from: goal.startDate, to: goal.targetDate + 1};
+  const plan = seriesOfReadings([
+    {day: goal.startDate, kg: goal.startWeightKg},
+    {day: goal.targetDate, kg: goal.targetWeightKg},
+  ]);
+  const seen = summarise(weighIns, span);
+  const seenKgs = seen ? [weighIns.kgs[seen.low], weighIns.kgs[seen.high]] : [];
+  const kgs = [...plan.kgs, ...seenKgs, ...(band?.kgs ?? [])];
+  const plot = plotOf({width, height: HEIGHT}, span, kgs, notation);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Chart of your weigh-ins and trend against the plan"
+      onLayout={onLayout}
+      style={styles.chart}>
+      <WeightChart plot={plot}>
+        {band && (
+          <Path
+            d={outlinePath(band, plot)}
+            fill={palette.primary}
+            fillOpacity={0.15}
+          />
+        )}
+        <Path
+          d={outlinePath(plan, plot)}
+          fill="none"
+          stroke={palette.planLine}
+          strokeWidth={2}
+          strokeDasharray={[6, 4]}
+        />
+      </WeightChart>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: {marginRight: -GAP},
+});
+
+export default GoalChart;

@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import Button from '../components/Button';
+import Field from '../components/Field';
+import Footnote from '../components/Footnote';
+import MeasureInput from '../components/MeasureInput';
+import Page from '../components/Page';
+import type {Option} from '../components/Pill';
+import ScrollBody from '../components/ScrollBody';
+import SegmentedSwitch from '../components/SegmentedSwitch';
+import SheetHeader from '../components/SheetHeader';
+import {useDiscardGuard} from '../components/useDiscardGuard';
+import {useNotation} from '../contexts/useNotation';
+import type {ScreenProps} from '../routes';
+import {
+  HEIGHT_RULES,
+  heightEntryOf,
+  heightUnitFor,
+  readHeight,
+  type HeightUnit,
+} from '../rules/height';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {saveSettings} from '../tasks/save';
+
+const UNIT_OPTIONS: Option<HeightUnit>[] = [
+  {value: 'cm', label: 'cm'},
+  {value: 'ft', label: 'Feet and inches'},
+];
+
+const Height = ({navigation}: ScreenProps<'Height'>) => {
+  const dispatch = useAppDispatch();
+  const notation = useNotation();
+  const storedCm = useAppSelector(state => state.settings.heightCm);
+  const [firstEntry] = useState(
+    heightEntryOf(storedCm, heightUnitFor(notation), notation.decimalMark),
+  );
+  const [entry, setEntry] = useState(firstEntry);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const guard = useDiscardGuard(entry !== firstEntry);
+  const typedCm = readHeight(entry);
+
+  const saveHeight = (heightCm: number | null): void => {
+    if (!guard.isSaved() && dispatch(saveSettings({heightCm}))) {
+      guard.markSaved();
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <Page
+      header={<SheetHeader title="Height" onClose={navigation.goBack} />}
+      footer={
+        <Button
+          label="Save"
+          onPress={() =>
+            typedCm === null ? setHasTriedToSave(true) : saveHeight(typedCm)
+          }
+        />
+      }>
+      <ScrollBody>
+        <SegmentedSwitch
+          label="Unit"
+          options={UNIT_OPTIONS}
+          chosen={entry.unit}
+          onChoose={unit =>
+            setEntry(heightEntryOf(typedCm, unit, notation.decimalMark))
+          }
+        />
+        <Field
+          label="Height"
+          problem={
+            hasTriedToSave && typedCm === null ? HEIGHT_RULES[entry.unit] : null
+          }>
+          <MeasureInput
+            label={entry.unit === 'cm' ? 'Height, centimetres' : 'Height, feet'}
+            unit={entry.unit}
+            value={entry.main}
+            onChangeText={main => setEntry({...entry, main})}
+          />
+          {entry.unit === 'ft' && (
+            <MeasureInput
+              label="Height, inches"
+              unit="in"
+              value={entry.inches}
+              onChangeText={inches => setEntry({...entry, inches})}
+            />
+          )}
+        </Field>
+        <Footnote>
+          Your height is optional. It adds your BMI to History.
+        </Footnote>
+        {storedCm !== null && (
+          <Button
+            look="link"
+            label="Remove height"
+            onPress={() => saveHeight(null)}
+          />
+        )}
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default Height;
