@@ -1,20 +1,21 @@
 import {restoredSettings, type Backup} from '../../rules/backup/restoring';
-import type {Settings} from '../../rules/records';
 import type {Task} from '../../store/createAppStore';
+import {locksChanged} from '../../store/locks';
 import {selectSecretShape} from '../../store/lockSelectors';
-import type {RootState} from '../../store/rootReducer';
+import {settingsChanged} from '../../store/settings';
 import {bestEffort} from '../bestEffort';
 import {removePhotoFilesExcept, scratchPath, vaultPath} from '../files';
 import {carryOn, type Job} from '../Job';
 import {replaceRecords} from '../recovery';
 import {discardStaged} from './readBackup';
 
-/** If the settings were lost but a secret wasn't, it may have guarded either lock, so it keeps both. */
-const phoneSettings = (state: RootState): Settings => {
-  const secret = selectSecretShape(state);
-  return state.session.data === 'unreadable' && secret
-    ? {...state.settings, lockMode: secret.kind, photoLock: true}
-    : state.settings;
+/** If the settings were lost but a secret wasn't, it may have guarded either lock, so both go on. */
+const recoverLocks = (): Task => (dispatch, getState) => {
+  const secret = selectSecretShape(getState());
+  if (secret && getState().session.data === 'unreadable') {
+    dispatch(locksChanged({isVaultOpen: true}));
+    dispatch(settingsChanged({lockMode: secret.kind, photoLock: true}));
+  }
 };
 
 /** New photos go in first and old ones go last, so the records on disk always have theirs. */
@@ -30,7 +31,8 @@ export const restore =
         );
         carryOn(job, (index + 1) / photos.length);
       }
-      const settings = restoredSettings(backup, phoneSettings(getState()));
+      dispatch(recoverLocks());
+      const settings = restoredSettings(backup, getState().settings);
       dispatch(replaceRecords({...backup.records, settings}));
     } catch (error) {
       await bestEffort(
