@@ -5,6 +5,7 @@ import {Provider} from 'react-redux';
 import {DeviceContext} from './contexts/DeviceContext';
 import {ThemeProvider} from './contexts/ThemeContext';
 import type {Device} from './device/Device';
+import BackgroundTasks from './screens/BackgroundTasks';
 import Gate from './screens/Gate';
 import {createAppStore} from './store/createAppStore';
 
@@ -18,6 +19,7 @@ const App = ({device}: AppProps) => {
         <DeviceContext value={device}>
           <Provider store={store}>
             <ThemeProvider>
+              <BackgroundTasks />
               <Gate />
             </ThemeProvider>
           </Provider>

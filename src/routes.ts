@@ -12,6 +12,7 @@ export type Routes = {
   UnreadableData: undefined;
   Height: undefined;
   Health: undefined;
+  Reminders: undefined;
   LockSettings: undefined;
   /** The change to make. A `lockMode` other than "off" takes a new secret. */
   ChangeLock: {

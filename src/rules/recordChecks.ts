@@ -4,6 +4,7 @@ import {isValidHeight} from './height';
 import {
   FREQUENCIES,
   LOCK_MODES,
+  REMINDER_MODES,
   SOURCES,
   STATUSES,
   type Checkpoint,
@@ -25,6 +26,7 @@ type Checks<Row> = Record<keyof Row, Check>;
 
 /** Some 2,700 years either side of 1970, well within what `Date` can hold. */
 const FARTHEST_DAY = 1_000_000;
+const DAY_MINUTES = 24 * 60;
 
 const numberUpTo =
   (limit: number): Check =>
@@ -46,7 +48,7 @@ export const isInstant = numberUpTo(FARTHEST_DAY * DAY_MS);
 const isText: Check = value => typeof value === 'string';
 const isFlag: Check = value => typeof value === 'boolean';
 const isCount: Check = value => Number.isInteger(value) && Number(value) >= 0;
-const isOffset = numberUpTo(24 * 60);
+const isOffset = numberUpTo(DAY_MINUTES);
 const isDay: Check = value =>
   Number.isInteger(value) && Math.abs(Number(value)) <= FARTHEST_DAY;
 const isNumber = numberUpTo(Number.MAX_VALUE);
@@ -122,4 +124,7 @@ export const SETTINGS_CHECKS: Checks<Settings> = {
   lastHealthSyncAt: orNull(isInstant),
   lastBackupAt: orNull(isInstant),
   backupNudgeDismissedAt: orNull(isInstant),
+  reminderMode: oneOf(REMINDER_MODES),
+  reminderMinute: value => isCount(value) && Number(value) < DAY_MINUTES,
+  remindersOffered: isFlag,
 };

@@ -67,6 +67,9 @@ export type Photo = Moment & {
 export const LOCK_MODES = ['off', 'pin', 'password'] as const;
 export type LockMode = (typeof LOCK_MODES)[number];
 
+export const REMINDER_MODES = ['off', 'checkpoints', 'daily'] as const;
+export type ReminderMode = (typeof REMINDER_MODES)[number];
+
 export type Settings = {
   defaultUnit: Unit;
   theme: ThemeName;
@@ -82,6 +85,10 @@ export type Settings = {
   lastHealthSyncAt: number | null;
   lastBackupAt: number | null;
   backupNudgeDismissedAt: number | null;
+  reminderMode: ReminderMode;
+  /** Minutes after local midnight. */
+  reminderMinute: number;
+  remindersOffered: boolean;
 };
 
 /** A health sample that was edited or deleted here, and must not come back. */
@@ -137,5 +144,8 @@ export const emptyRecords = (defaultUnit: Unit): Records => ({
     lastHealthSyncAt: null,
     lastBackupAt: null,
     backupNudgeDismissedAt: null,
+    reminderMode: 'off',
+    reminderMinute: 7 * 60,
+    remindersOffered: false,
   },
 });

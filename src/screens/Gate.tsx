@@ -4,11 +4,9 @@ import {ToastProvider} from '../contexts/ToastContext';
 import {useAppSelector} from '../store/hooks';
 import Crashed from './Crashed';
 import Stack from './Stack';
-import {useBackgroundTasks} from './useBackgroundTasks';
 
 /** Holds the screens back until it is known what is stored, and whether it is locked. */
 const Gate = () => {
-  useBackgroundTasks();
   const isKnown = useAppSelector(
     ({session, locks}) =>
       session.data !== 'loading' && locks.secret !== 'unchecked',

@@ -1,6 +1,10 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {usePalette} from '../contexts/ThemeContext';
 import type {Routes} from '../routes';
 import {useAppSelector} from '../store/hooks';
@@ -19,9 +23,11 @@ import LogWeight from './LogWeight/LogWeight';
 import BeforeAfter from './Photos/BeforeAfter';
 import Photos from './Photos/Photos';
 import PhotoView from './Photos/PhotoView';
+import Reminders from './Reminders/Reminders';
 import ScreenFrame from './ScreenFrame';
 import Settings from './Settings/Settings';
 import UnreadableData from './UnreadableData';
+import {useReminderTap} from './useReminderTap';
 
 const {Navigator, Group, Screen} = createNativeStackNavigator<Routes>();
 
@@ -38,13 +44,21 @@ const Stack = () => {
   const isUnreadable = useAppSelector(
     ({session}) => session.data === 'unreadable',
   );
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setIsReady] = useState(false);
+  useReminderTap(navigation, isReady);
+
   const theme = {
     ...DefaultTheme,
     dark: palette.isDark,
     colors: {...DefaultTheme.colors, background: palette.backdropStart},
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      documentTitle={{enabled: false}}>
       <Navigator screenOptions={{headerShown: false}} screenLayout={framed}>
         {isUnreadable ? (
           <Screen name="UnreadableData" component={UnreadableData} />
@@ -58,6 +72,7 @@ const Stack = () => {
         )}
         <Screen name="GoalDetail" component={GoalDetail} />
         <Screen name="Health" component={Health} />
+        <Screen name="Reminders" component={Reminders} />
         <Screen name="LockSettings" component={LockSettings} />
         <Screen name="AboutPrivacy" component={AboutPrivacy} />
         <Group screenOptions={FULL_SHEET}>

@@ -15,6 +15,12 @@ const addSettings =
 const MIGRATIONS: Migration[] = [
   // 2: an optional height.
   addSettings({heightCm: null}),
+  // 3: reminders.
+  addSettings({
+    reminderMode: 'off',
+    reminderMinute: 420,
+    remindersOffered: false,
+  }),
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;

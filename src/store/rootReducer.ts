@@ -7,6 +7,7 @@ import {healthQueueReducer, overruledSamplesReducer} from './healthRecords';
 import {healthStatusReducer} from './healthStatus';
 import {locksReducer} from './locks';
 import {photosReducer} from './photos';
+import {remindersReducer} from './reminders';
 import {recordsReplaced, sessionReducer} from './session';
 import {settingsReducer} from './settings';
 import {weighInsReducer} from './weighIns';
@@ -19,9 +20,11 @@ const slicesReducer = combineReducers({
   settings: settingsReducer,
   overruledSamples: overruledSamplesReducer,
   healthQueue: healthQueueReducer,
+  // The rest last only as long as the app runs.
   session: sessionReducer,
   locks: locksReducer,
   healthStatus: healthStatusReducer,
+  reminders: remindersReducer,
 });
 
 export type RootState = ReturnType<typeof slicesReducer>;

@@ -1,3 +1,3 @@
-/** For tidying up, where a failure harms nothing and the user could do nothing about it. */
+/** For a chore whose failure loses nothing, and which the user could do nothing about. */
 export const bestEffort = (chore: Promise<unknown>): Promise<unknown> =>
   chore.catch(() => undefined);

@@ -6,6 +6,7 @@ import {
   UNKNOWN_HEALTH_STATUS,
 } from '../store/healthStatus';
 import {appWasReset, dataRecovered, recordsReplaced} from '../store/session';
+import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
 import {forgetSecret} from './locks/secret';
 
@@ -34,7 +35,7 @@ export const replaceRecords =
 /** The lock goes last, so a reset that is cut short leaves nothing unguarded. */
 export const resetApp =
   (): Task<Promise<boolean>> =>
-  async (dispatch, _getState, {device: {files, region}}) => {
+  async (dispatch, _getState, {device: {files, notifications, region}}) => {
     try {
       await removeTemporaryFiles(files);
       await removePhotoFilesExcept(files, []);
@@ -45,5 +46,6 @@ export const resetApp =
     dispatch(appWasReset());
     dispatch(healthStatusChanged(UNKNOWN_HEALTH_STATUS));
     await dispatch(forgetSecret());
+    await bestEffort(notifications.dismissShown());
     return true;
   };

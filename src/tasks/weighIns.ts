@@ -5,6 +5,7 @@ import type {WeighIn} from '../rules/records';
 import type {Task} from '../store/createAppStore';
 import {selectWeighIn} from '../store/selectors';
 import {weighInEdited, weighInsAdded, weighInsDeleted} from '../store/weighIns';
+import {bestEffort} from './bestEffort';
 import {
   isSharedWithHealth,
   overruling,
@@ -59,7 +60,11 @@ export const logWeighIn =
   (details: WeighInDetails): Undoable =>
   (dispatch, _getState, {device}) => {
     const weighIn = newWeighIn(details, 'manual', device);
-    return dispatch(add(weighIn, true)) ? deleteWeighIn(weighIn.id) : null;
+    if (!dispatch(add(weighIn, true))) {
+      return null;
+    }
+    bestEffort(device.notifications.dismissShown());
+    return deleteWeighIn(weighIn.id);
   };
 
 export const editWeighIn =

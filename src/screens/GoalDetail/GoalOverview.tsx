@@ -9,6 +9,7 @@ import {outlookOf} from '../../rules/outlook';
 import {standingReason} from '../../rules/standingText';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday, selectWeighIns} from '../../store/selectors';
+import ReminderOffer from '../Reminders/ReminderOffer';
 import ClosingNotices from './ClosingNotices';
 import GoalChartCard from './GoalChartCard';
 import GoalRing from './GoalRing';
@@ -39,6 +40,7 @@ const GoalOverview = ({report}: GoalOverviewProps) => {
       </Row>
       <ClosingNotices report={report} />
       <GoalTiles report={report} />
+      {!goal.archived && standing.kind !== 'ended' && <ReminderOffer />}
       <GoalChartCard goal={goal} outlook={outlook} />
       {standing.kind === 'behind' && outlook && (
         <WaysOut goal={goal} outlook={outlook} />

@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import LinkRow from '../../components/LinkRow';
 import RowGroup from '../../components/RowGroup';
+import {useDevice} from '../../contexts/DeviceContext';
 import type {Navigation} from '../../routes';
+import {timeOfDay} from '../../rules/dateText';
 import type {Settings} from '../../rules/records';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
@@ -23,6 +25,10 @@ const healthSummary = ({
 const WeighInRows = () => {
   const navigation = useNavigation<Navigation>();
   const settings = useAppSelector(selectSettings);
+  const reminderTime = timeOfDay(
+    settings.reminderMinute,
+    useDevice().region.uses24Hours,
+  );
   return (
     <RowGroup title="Weigh-ins">
       <LinkRow
@@ -30,6 +36,12 @@ const WeighInRows = () => {
         label="Health"
         value={healthSummary(settings)}
         onPress={() => navigation.navigate('Health')}
+      />
+      <LinkRow
+        icon="notifications"
+        label="Reminders"
+        value={settings.reminderMode === 'off' ? 'Off' : reminderTime}
+        onPress={() => navigation.navigate('Reminders')}
       />
     </RowGroup>
   );

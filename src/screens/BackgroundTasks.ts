@@ -2,10 +2,12 @@ import {useEffect} from 'react';
 import type {Unsubscribe} from '../device/Unsubscribe';
 import type {Task} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectGoals, selectSettings, selectWeighIns} from '../store/selectors';
 import {watchHealth} from '../tasks/health/sync';
 import {tidyAtLaunch} from '../tasks/launch';
 import {watchAbsence} from '../tasks/locks/absence';
 import {inspectLocks} from '../tasks/locks/secret';
+import {refreshReminders, watchReminders} from '../tasks/reminders';
 import {watchToday} from '../tasks/today';
 
 const useWatcher = (watch: () => Task<Unsubscribe>, isWanted = true): void => {
@@ -25,8 +27,18 @@ const useOnce = (task: () => Task<unknown>, isDue = true): void => {
   }, [dispatch, task, isDue]);
 };
 
+const useRemindersFollowRecords = (): void => {
+  const dispatch = useAppDispatch();
+  const goals = useAppSelector(selectGoals);
+  const weighIns = useAppSelector(selectWeighIns);
+  const settings = useAppSelector(selectSettings);
+  useEffect(() => {
+    dispatch(refreshReminders());
+  }, [dispatch, goals, weighIns, settings]);
+};
+
 /** The work that goes on whichever screen is showing. */
-export const useBackgroundTasks = (): void => {
+const BackgroundTasks = () => {
   const isConnected = useAppSelector(state => state.settings.healthConnected);
   const hasLoaded = useAppSelector(state => state.session.data !== 'loading');
   useOnce(inspectLocks);
@@ -34,4 +46,9 @@ export const useBackgroundTasks = (): void => {
   useWatcher(watchAbsence);
   useWatcher(watchToday);
   useWatcher(watchHealth, isConnected);
+  useWatcher(watchReminders, hasLoaded);
+  useRemindersFollowRecords();
+  return null;
 };
+
+export default BackgroundTasks;

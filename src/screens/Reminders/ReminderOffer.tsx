@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import Notice from '../../components/Notice';
+import type {Navigation} from '../../routes';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {setReminderMode} from '../../tasks/reminders';
+import {saveSettings} from '../../tasks/save';
+
+/** Shows until it is answered, either way. */
+const ReminderOffer = () => {
+  const navigation = useNavigation<Navigation>();
+  const dispatch = useAppDispatch();
+  const isAnswered = useAppSelector(state => state.settings.remindersOffered);
+
+  const dismiss = (): boolean =>
+    dispatch(saveSettings({remindersOffered: true}));
+  const accept = (): void => {
+    dismiss();
+    dispatch(setReminderMode('checkpoints'));
+    navigation.navigate('Reminders');
+  };
+
+  return (
+    !isAnswered && (
+      <Notice
+        icon="notifications-outline"
+        title="A reminder on checkpoint days?"
+        choices={[{label: 'Turn on reminders', onPress: accept}]}
+        onDismiss={dismiss}
+      />
+    )
+  );
+};
+
+export default ReminderOffer;

@@ -1,0 +1,71 @@
+import DateInput from '../../components/DateInput';
+import Field from '../../components/Field';
+import Footnote from '../../components/Footnote';
+import Notice from '../../components/Notice';
+import OptionPills from '../../components/OptionPills';
+import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
+import type {Option} from '../../components/Pill';
+import ScrollBody from '../../components/ScrollBody';
+import {useDevice} from '../../contexts/DeviceContext';
+import type {ScreenProps} from '../../routes';
+import {timeOfDay} from '../../rules/dateText';
+import type {ReminderMode} from '../../rules/records';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectSettings} from '../../store/selectors';
+import {setReminderMode} from '../../tasks/reminders';
+import {saveSettings} from '../../tasks/save';
+
+const MODE_OPTIONS: Option<ReminderMode>[] = [
+  {value: 'off', label: 'Off'},
+  {value: 'checkpoints', label: 'On checkpoint days'},
+  {value: 'daily', label: 'Every day'},
+];
+
+const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
+  const dispatch = useAppDispatch();
+  const {openSettings, region} = useDevice();
+  const {reminderMode, reminderMinute} = useAppSelector(selectSettings);
+  const isRefused = useAppSelector(state => state.reminders.isRefused);
+
+  return (
+    <Page header={<PageHeader title="Reminders" onBack={navigation.goBack} />}>
+      <ScrollBody>
+        <OptionPills
+          label="Remind me to weigh in"
+          options={MODE_OPTIONS}
+          chosen={reminderMode}
+          onChoose={mode => dispatch(setReminderMode(mode))}
+        />
+        {isRefused && (
+          <Notice
+            icon="notifications-off-outline"
+            tone="caution"
+            title="Notifications are off for Weighstone"
+            message="To get reminders, allow them in system settings, then come back."
+            choices={[{label: 'Open settings', onPress: openSettings}]}
+          />
+        )}
+        {reminderMode !== 'off' && (
+          <Field label="Time">
+            <DateInput
+              mode="time"
+              label="Time"
+              value={reminderMinute}
+              valueText={timeOfDay(reminderMinute, region.uses24Hours)}
+              onChange={minute =>
+                dispatch(saveSettings({reminderMinute: minute}))
+              }
+            />
+          </Field>
+        )}
+        <Footnote>
+          You get one a day at most, and none once you have weighed in. A
+          reminder names no weight and no goal.
+        </Footnote>
+      </ScrollBody>
+    </Page>
+  );
+};
+
+export default Reminders;

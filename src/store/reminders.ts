@@ -1,0 +1,31 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+type Reminders = {
+  /** The instants that the system was last given. Null when that isn't known. */
+  scheduled: number[] | null;
+  isRefused: boolean;
+  /** A tap that has yet to open Log Weight. */
+  isTapWaiting: boolean;
+};
+
+const initialState: Reminders = {
+  scheduled: null,
+  isRefused: false,
+  isTapWaiting: false,
+};
+
+const slice = createSlice({
+  name: 'reminders',
+  initialState,
+  reducers: {
+    remindersChanged: (
+      reminders,
+      action: PayloadAction<Partial<Reminders>>,
+    ) => {
+      Object.assign(reminders, action.payload);
+    },
+  },
+});
+
+export const {remindersChanged} = slice.actions;
+export const remindersReducer = slice.reducer;

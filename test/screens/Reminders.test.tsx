@@ -1,0 +1,185 @@
+import {screen} from '@testing-library/react-native';
+import {
+  choose,
+  fill,
+  goalAction,
+  happen,
+  launch,
+  leaveFor,
+  logWeight,
+  openGoal,
+  openTab,
+  pickHour,
+  restart,
+  shown,
+  tap,
+} from '../support/app';
+import {backupOf} from '../support/backups';
+import {aGoal, aMoment} from '../support/builders';
+import {aLockedPhone, asksForPin, enterPin} from '../support/locks';
+import {aPhone, damageWeighIns} from '../support/phone';
+import {TOKYO} from '../support/zones';
+
+const aRemindedPhone = () =>
+  aPhone({goals: [aGoal()], settings: {reminderMode: 'checkpoints'}});
+
+const firstReminder = phone => phone.notifications.scheduled[0]?.at;
+
+const isLogging = () =>
+  screen.queryByRole('heading', {name: 'Log weight'}) !== null;
+
+const showReminders = async () => {
+  const phone = await launch();
+  await openTab('Settings');
+  await tap(/Reminders/);
+  return phone;
+};
+
+test('permission is asked only on turning them on', async () => {
+  const {notifications} = await showReminders();
+  expect(notifications.prompts).toBe(0);
+
+  await choose('Every day');
+
+  expect(notifications.prompts).toBe(1);
+});
+
+test('a refusal is explained, and they stay off', async () => {
+  const {notifications} = await showReminders();
+  notifications.isDenied = true;
+
+  await choose('Every day');
+
+  expect(shown('Notifications are off for Weighstone')).toBe(true);
+  expect(screen.getByRole('radio', {name: 'Off'})).toBeChecked();
+});
+
+test('a new time moves them', async () => {
+  const phone = await showReminders();
+  await choose('Every day');
+
+  await happen(() => pickHour('Time', 20));
+
+  expect(firstReminder(phone)).toBe(aMoment(0, 20).takenAt);
+});
+
+describe('the offer on a goal', () => {
+  test('turns them on for checkpoint days', async () => {
+    const phone = await launch(aPhone({goals: [aGoal()]}));
+    await openGoal();
+
+    await tap('Turn on reminders');
+
+    expect(firstReminder(phone)).toBe(aMoment(7).takenAt);
+  });
+
+  test('never returns once dismissed', async () => {
+    const phone = await launch(aPhone({goals: [aGoal()]}));
+    await openGoal();
+
+    await tap('Dismiss');
+    await restart(phone);
+    await openGoal();
+
+    expect(shown('Turn on reminders')).toBe(false);
+  });
+});
+
+test('their text names no weight and no goal', async () => {
+  const [{title, body}] = (await launch(aRemindedPhone())).notifications
+    .scheduled;
+
+  expect(title + body).not.toMatch(/\d|Spring/);
+});
+
+describe('they are scheduled again', () => {
+  test('after a goal is archived', async () => {
+    const phone = await launch(aRemindedPhone());
+    await openGoal();
+
+    await goalAction('Archive');
+
+    expect(firstReminder(phone)).toBeUndefined();
+  });
+
+  test('after a change of time zone', async () => {
+    const phone = await launch(aRemindedPhone());
+
+    phone.clock.zone = TOKYO;
+    await leaveFor(phone, 1);
+
+    expect(firstReminder(phone)).toBe(aMoment(7, 7 - 9).takenAt);
+  });
+
+  test('after a restore', async () => {
+    const phone = aPhone();
+    phone.documents.kept.push({
+      name: 'backup.json',
+      bytes: await backupOf(aRemindedPhone()),
+    });
+    await launch(phone);
+
+    await tap('Restore a backup');
+    await tap('Replace my data');
+
+    expect(firstReminder(phone)).toBe(aMoment(7).takenAt);
+  });
+
+  test('after a reset', async () => {
+    const phone = await launch(
+      aLockedPhone({settings: {lockMode: 'pin', reminderMode: 'daily'}}),
+    );
+
+    await tap('Forgot your PIN?');
+    fill('Type ERASE to confirm', 'ERASE');
+    await tap('Erase everything');
+
+    expect(firstReminder(phone)).toBeUndefined();
+  });
+
+  test('only if the list has changed', async () => {
+    const phone = await launch(aRemindedPhone());
+    const {scheduled} = phone.notifications;
+
+    await logWeight('89');
+
+    expect(phone.notifications.scheduled).toBe(scheduled);
+  });
+});
+
+test('unreadable data cancels none', async () => {
+  const phone = await launch(aRemindedPhone());
+
+  damageWeighIns(phone);
+  await restart(phone);
+
+  expect(phone.notifications.scheduled).toHaveLength(10);
+});
+
+test('logging clears one that is showing', async () => {
+  const {notifications} = await launch(aRemindedPhone());
+  notifications.isShowing = true;
+
+  await logWeight('89');
+
+  expect(notifications.isShowing).toBe(false);
+});
+
+test('tapping one opens Log Weight', async () => {
+  const {notifications} = await launch(aRemindedPhone());
+
+  await happen(() => notifications.tap());
+
+  expect(isLogging()).toBe(true);
+});
+
+test('a tap that starts the app opens Log Weight after the lock', async () => {
+  const phone = aLockedPhone();
+  phone.notifications.tap();
+  await launch(phone);
+  expect(asksForPin()).toBe(true);
+
+  await enterPin();
+
+  expect(isLogging()).toBe(true);
+});
