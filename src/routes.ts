@@ -23,6 +23,8 @@ export type Routes = {
   AboutPrivacy: undefined;
   Backup: undefined;
   Restore: undefined;
+  WeightFiles: undefined;
+  ImportWeights: undefined;
   PhotoView: {photoId: string};
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};

@@ -42,7 +42,7 @@ export type Checkpoint = {
   actualKg: number | null;
 };
 
-export const SOURCES = ['manual', 'health'] as const;
+export const SOURCES = ['manual', 'health', 'import'] as const;
 
 export type WeighIn = Moment & {
   id: string;

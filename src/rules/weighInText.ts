@@ -6,6 +6,7 @@ import {differenceText, type Notation} from './weightText';
 const SOURCE_NAMES: Record<WeighIn['source'], string | null> = {
   manual: null,
   health: 'From Health',
+  import: 'Imported',
 };
 
 const changeText = (

@@ -28,10 +28,13 @@ import ScreenFrame from './ScreenFrame';
 import Settings from './Settings/Settings';
 import UnreadableData from './UnreadableData';
 import {useReminderTap} from './useReminderTap';
+import ImportWeights from './WeightFiles/ImportWeights';
+import WeightFiles from './WeightFiles/WeightFiles';
 
 const {Navigator, Group, Screen} = createNativeStackNavigator<Routes>();
 
 const TAB = {animation: 'none', gestureEnabled: false} as const;
+/** Not a modal, since iOS can't open a picker while a modal is still sliding in. */
 const FULL_SHEET = {animation: 'slide_from_bottom'} as const;
 const SHEET = {presentation: 'modal', animation: 'slide_from_bottom'} as const;
 
@@ -75,7 +78,9 @@ const Stack = () => {
         <Screen name="Reminders" component={Reminders} />
         <Screen name="LockSettings" component={LockSettings} />
         <Screen name="AboutPrivacy" component={AboutPrivacy} />
+        <Screen name="WeightFiles" component={WeightFiles} />
         <Group screenOptions={FULL_SHEET}>
+          <Screen name="ImportWeights" component={ImportWeights} />
           <Screen name="Backup" component={Backup} />
           <Screen name="Restore" component={Restore} />
           <Screen name="PhotoView" component={PhotoView} />

@@ -21,6 +21,8 @@ const MIGRATIONS: Migration[] = [
     reminderMinute: 420,
     remindersOffered: false,
   }),
+  // 4: a weigh-in's source can be "import", which earlier versions would take for damage.
+  data => data,
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;

@@ -19,6 +19,11 @@ const DataRows = () => {
         label="Restore"
         onPress={() => navigation.navigate('Restore')}
       />
+      <LinkRow
+        icon="swap-vertical"
+        label="Import or export weights"
+        onPress={() => navigation.navigate('WeightFiles')}
+      />
     </RowGroup>
   );
 };

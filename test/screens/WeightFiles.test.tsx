@@ -1,0 +1,113 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  button,
+  choose,
+  launch,
+  openTab,
+  shown,
+  tap,
+  weighInRows,
+} from '../support/app';
+import {aWeighIn} from '../support/builders';
+import {aConnectedPhone, kgsInHealth} from '../support/health';
+import {aPhone, storedOn} from '../support/phone';
+
+const TWO_DAYS = 'Date,Weight (kg)\n2026-03-14,82.4\n2026-03-17,81.6\n';
+
+const showWeightFiles = async phone => {
+  await launch(phone);
+  await openTab('Settings');
+  await tap('Import or export weights');
+};
+
+const preview = async (bytes, phone = aPhone(), size) => {
+  phone.documents.kept.push({name: 'weights.csv', bytes, size});
+  await showWeightFiles(phone);
+  await tap(/Import a CSV file/);
+  return phone;
+};
+
+const storedWeighIns = async phone => (await storedOn(phone)).weighIns;
+
+test('the preview gives the count, the dates and the first rows', async () => {
+  await preview(TWO_DAYS);
+
+  expect(await screen.findByText('2 new weigh-ins')).toBeVisible();
+  expect(shown('14 Mar 2026 to 17 Mar 2026.')).toBe(true);
+  expect(weighInRows()[0]).toHaveTextContent('Sat 14 Mar 2026, 00:0082.4 kg');
+});
+
+test('imported rows get the source "import"', async () => {
+  const phone = await preview(TWO_DAYS);
+
+  await tap('Import 2 weigh-ins');
+
+  expect(await storedWeighIns(phone)).toMatchObject([
+    {source: 'import'},
+    {source: 'import'},
+  ]);
+});
+
+test('imported rows are never sent to Health', async () => {
+  const phone = await preview(TWO_DAYS, aConnectedPhone());
+
+  await tap('Import 2 weigh-ins');
+
+  expect(kgsInHealth(phone)).toEqual([]);
+});
+
+test('Undo removes the import and nothing else', async () => {
+  const own = aWeighIn();
+  const phone = await preview(TWO_DAYS, aPhone({weighIns: [own]}));
+  await tap('Import 2 weigh-ins');
+
+  await tap('Undo');
+
+  expect(await storedWeighIns(phone)).toEqual([own]);
+});
+
+test('a file with no unit waits for the answer', async () => {
+  await preview('Date,Weight\n2026-03-14,181.7\n');
+  expect(button('Import')).toBeDisabled();
+
+  await choose(/lb/);
+
+  expect(await screen.findByText('82.4 kg')).toBeVisible();
+});
+
+test('another column can be picked for the weight', async () => {
+  await preview('Date,Weight (kg),Evening (kg)\n2026-03-14,82.4,83.3\n');
+
+  await tap('Pick other columns');
+  fireEvent.press(
+    within(screen.getByLabelText('Column for the weight')).getByText(
+      'Evening (kg)',
+    ),
+  );
+
+  expect(await screen.findByText('83.3 kg')).toBeVisible();
+});
+
+test('a row that can’t be used is listed with its line and reason', async () => {
+  await preview(`${TWO_DAYS}2030-01-01,80\n`);
+
+  expect(await screen.findByText('Line 4')).toBeVisible();
+  expect(shown('2030-01-01 is in the future.')).toBe(true);
+});
+
+test('a file over 5 MB is refused', async () => {
+  await preview(TWO_DAYS, aPhone(), 6_000_000);
+
+  expect(shown(/over 5 MB/)).toBe(true);
+});
+
+test('an export imports back as nothing new', async () => {
+  await showWeightFiles(aPhone({weighIns: [aWeighIn({note: '=café'})]}));
+  await tap('Save to a file');
+
+  await tap(/Import a CSV file/);
+
+  expect(
+    await screen.findByText('Leaving out 1 weigh-in that you already have.'),
+  ).toBeVisible();
+});
