@@ -29,9 +29,11 @@ const Pane = ({
   return (
     <View style={[styles.fill, {maxWidth}]}>
       {header}
-      <View style={styles.fill}>{children}</View>
-      <View style={styles.bottom}>
+      <View style={styles.fill}>
+        {children}
         {isInFront && showsToast && <ToastView />}
+      </View>
+      <View style={styles.bottom}>
         {footer}
         {tab && <FloatingTabs chosen={tab} />}
       </View>

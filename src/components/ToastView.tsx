@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useShowToast, useToast} from '../contexts/ToastContext';
-import {GAP, GUTTER} from '../theme/sizes';
+import {GAP, GUTTER, READABLE_WIDTH} from '../theme/sizes';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import {useAnnouncement} from './useAnnouncement';
 
-/** Floats just above its parent. */
+/** Floats over the bottom of its parent. */
 const ToastView = () => {
   const toast = useToast();
   const showToast = useShowToast();
@@ -24,7 +24,7 @@ const ToastView = () => {
   };
 
   return (
-    <Animated.View entering={FadeInDown} role="status" style={styles.above}>
+    <Animated.View entering={FadeInDown} role="status" style={styles.floating}>
       <Card fill="text" style={styles.card}>
         <Tappable
           accessibilityHint="Dismisses this message"
@@ -58,7 +58,14 @@ const ToastView = () => {
 };
 
 const styles = StyleSheet.create({
-  above: {position: 'absolute', bottom: '100%', left: GUTTER, right: GUTTER},
+  floating: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    paddingHorizontal: GUTTER,
+  },
   card: {flexDirection: 'row', gap: GAP, paddingVertical: 8},
   message: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP},
   lines: {flex: 1},

@@ -84,7 +84,7 @@ export const checkpointsOfGoal = (
 ): Checkpoint[] =>
   checkpoints.filter(checkpoint => checkpoint.goalId === goalId);
 
-export const isDecided = ({status}: Checkpoint): boolean =>
+const isDecided = ({status}: Checkpoint): boolean =>
   status === 'hit' || status === 'missed';
 
 export const nextCheckpoint = (

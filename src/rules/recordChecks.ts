@@ -44,7 +44,7 @@ const orNull =
     value === null || check(value);
 
 export const isId: Check = value => typeof value === 'string' && value !== '';
-export const isInstant = numberUpTo(FARTHEST_DAY * DAY_MS);
+const isInstant = numberUpTo(FARTHEST_DAY * DAY_MS);
 const isText: Check = value => typeof value === 'string';
 const isFlag: Check = value => typeof value === 'boolean';
 const isCount: Check = value => Number.isInteger(value) && Number(value) >= 0;

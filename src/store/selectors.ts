@@ -16,8 +16,7 @@ export const selectGoals = (state: RootState): Goal[] => state.goals;
 export const selectWeighIns = (state: RootState): WeighIn[] => state.weighIns;
 export const selectPhotos = (state: RootState): Photo[] => state.photos;
 export const selectSettings = (state: RootState): Settings => state.settings;
-export const selectCheckpoints = (state: RootState): Checkpoint[] =>
-  state.checkpoints;
+const selectCheckpoints = (state: RootState): Checkpoint[] => state.checkpoints;
 
 export const selectWeighIn = (
   state: RootState,

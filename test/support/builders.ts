@@ -15,7 +15,7 @@ export const ST = {unit: 'st', decimalMark: '.'};
 export const lb = pounds => kgOf(pounds, 'lb');
 
 let lastId = 0;
-export const anId = () => `id-${++lastId}`;
+const anId = () => `id-${++lastId}`;
 
 export const aMoment = (day = 0, hour = 7) =>
   momentOn(START + day, hour * 60, UTC);

@@ -7,7 +7,7 @@ export type Range = keyof typeof RANGE_MONTHS | 'All';
 
 const FEWEST_DAYS = 7;
 
-export const daysIn = ({from, to}: Span): number => to - from;
+const daysIn = ({from, to}: Span): number => to - from;
 
 /** The whole days that hold all the data, and a week at least. */
 export const extentOf = ({times}: Series): Span => {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
@@ -10,7 +9,6 @@ import TabHeader from '../../components/TabHeader';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
-import {GAP} from '../../theme/sizes';
 import {useVaultVisit} from '../Lock/useVaultVisit';
 import AddPhotoButtons from './AddPhotoButtons';
 import PhotoGrid from './PhotoGrid';
@@ -56,21 +54,14 @@ const Photos = ({navigation}: ScreenProps<'Photos'>) => {
     <Button label="Compare" onPress={() => setPickedIds([])} />
   );
 
-  const top = (
-    <View style={styles.top}>
-      <AppText type="caption" color="muted">
-        Weighstone adds nothing to your camera roll
-      </AppText>
-      <AddPhotoButtons onAdd={addPhotos} />
-    </View>
-  );
+  const top = <AddPhotoButtons onAdd={addPhotos} />;
 
   return (
     <Page
       tab="Photos"
       maxWidth="100%"
       header={
-        <TabHeader title="Photos">
+        <TabHeader title="Photos" overline="Never added to your camera roll">
           {hasLock && <Icon name="lock-closed" />}
         </TabHeader>
       }
@@ -90,9 +81,5 @@ const Photos = ({navigation}: ScreenProps<'Photos'>) => {
     </Page>
   );
 };
-
-const styles = StyleSheet.create({
-  top: {gap: GAP},
-});
 
 export default Photos;

@@ -1,0 +1,91 @@
+import {expect} from '@playwright/test';
+import {DAY_MS} from '../../src/rules/days';
+import {fingersOn} from './fingers';
+import {loadSampleData, tap, test, visibleText} from './preview';
+
+const chartOn = page => page.getByRole('img', {name: /^Weight chart/});
+
+const daysOnShow = async page => {
+  const dates = await visibleText(page, /^\d+ \w+ \d{4} to /).textContent();
+  const [first, last] = dates
+    .split(' to ')
+    .map(date => Date.parse(`${date} UTC`) / DAY_MS);
+  return {last, length: last - first};
+};
+
+test.beforeEach(async ({page}) => {
+  await loadSampleData(page);
+  await tap(page, 'History', 'tab');
+});
+
+test('dragging the chart moves back through time', async ({page}) => {
+  const {last} = await daysOnShow(page);
+  const fingers = await fingersOn(chartOn(page));
+
+  await fingers.slide([[-60, 0]], [[60, 0]]);
+
+  await expect
+    .poll(async () => last - (await daysOnShow(page)).last)
+    .toBeGreaterThan(25);
+});
+
+test('a flick carries on after the finger lifts', async ({page}) => {
+  const {last, length} = await daysOnShow(page);
+  const fingers = await fingersOn(chartOn(page));
+
+  await fingers.slide([[-130, 0]], [[130, 0]]);
+  await fingers.lift();
+
+  await expect
+    .poll(async () => last - (await daysOnShow(page)).last)
+    .toBeGreaterThan(length);
+});
+
+test('spreading two fingers zooms in', async ({page}) => {
+  const {length} = await daysOnShow(page);
+  const fingers = await fingersOn(chartOn(page));
+
+  await fingers.slide(
+    [
+      [-20, 0],
+      [20, 0],
+    ],
+    [
+      [-110, 0],
+      [110, 0],
+    ],
+  );
+
+  await expect
+    .poll(async () => (await daysOnShow(page)).length)
+    .toBeLessThan(length / 2);
+});
+
+test('touching and holding reads out a weigh-in', async ({page}) => {
+  const fingers = await fingersOn(chartOn(page));
+
+  await fingers.press([[0, 0]]);
+
+  await expect(visibleText(page, /AM · \d+\.\d kg$/)).toBeVisible();
+});
+
+test('an upward drag on the chart scrolls the list', async ({page}) => {
+  const {y} = await chartOn(page).boundingBox();
+  const fingers = await fingersOn(chartOn(page));
+
+  await fingers.slide([[0, 80]], [[0, -80]]);
+
+  await expect
+    .poll(async () => (await chartOn(page).boundingBox()).y)
+    .toBeLessThan(y - 80);
+});
+
+test('swiping a row reveals a Delete that works', async ({page}) => {
+  const fingers = await fingersOn(page.getByTestId('weigh-in').first());
+
+  await fingers.slide([[100, 0]], [[-100, 0]]);
+  await fingers.lift();
+  await tap(page, 'Delete');
+
+  await expect(visibleText(page, /^Deleted/)).toBeVisible();
+});
