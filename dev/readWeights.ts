@@ -12,7 +12,11 @@ import {wallClockText} from '../src/rules/csv/exportText';
 import {layoutOf} from '../src/rules/csv/layout';
 import {openTable, refusalOfSize} from '../src/rules/csv/openTable';
 import {reasonText} from '../src/rules/csv/problems';
-import {readRows, type Reading, type RowsRead} from '../src/rules/csv/readRows';
+import {
+  readRows,
+  type FileReading,
+  type RowsRead,
+} from '../src/rules/csv/readRows';
 import type {Table} from '../src/rules/csv/table';
 import {dayOf, systemZone} from '../src/rules/days';
 import {LONGEST_NOTE} from '../src/rules/records';
@@ -91,7 +95,7 @@ const readFile = (path: string, flags: Flags): RowsRead => {
   return readRows(recipe, systemZone, Date.now());
 };
 
-const readingText = (reading: Reading): string => {
+const readingText = (reading: FileReading): string => {
   const {date, time} = wallClockText(reading);
   return `${date} ${time.slice(0, 5)} ${reading.weightKg.toFixed(2)}`;
 };

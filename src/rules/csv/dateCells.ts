@@ -142,7 +142,11 @@ export const orderShownBy = (cell: string): DateOrder | 'either' | null => {
   }
   const first = Number(match[1]);
   const second = Number(match[2]);
-  if (first === second || Math.min(first, second) > 12) {
+  if (
+    first === second ||
+    Math.min(first, second) > 12 ||
+    Math.max(first, second) > 31
+  ) {
     return null;
   }
   if (first > 12) {
@@ -151,14 +155,17 @@ export const orderShownBy = (cell: string): DateOrder | 'either' | null => {
   return second > 12 ? 'mdy' : 'either';
 };
 
-/** 26/03/14, 26/03/15, 26/03/17: years don't change more often than days. */
+/** 26/03/14, 26/03/15, 26/03/17: in a log, days change more often than years. */
 export const yearMayComeFirst = (cells: string[]): boolean => {
   const matches = cells.map(cell => EITHER_ORDER.exec(cell));
   const variety = (group: number): number =>
     new Set(matches.map(match => match?.[group])).size;
+  const readsYearFirst = (match: RegExpExecArray | null): boolean =>
+    !match ||
+    (match[1].length === 2 && match[3].length === 2 && Number(match[2]) <= 12);
   return (
-    matches.every(match => !match || match[3].length === 2) &&
-    variety(3) > variety(1) &&
-    variety(3) > variety(2)
+    matches.every(readsYearFirst) &&
+    variety(3) >= variety(1) &&
+    Math.max(variety(2), variety(3)) > variety(1)
   );
 };

@@ -97,7 +97,8 @@ const textOf = (row: Row): string => cellsOf(row).join(' ').trim();
 
 /**
  * Keeps the rows under the table's header and under any repeat of it. Another
- * header starts another table, such as one of steps or sleep.
+ * header starts another table, such as one of steps or sleep. So does a repeat
+ * that gives an earlier date another weight, which is likely someone else's.
  */
 const bodyOf = (
   rows: Row[],
@@ -109,13 +110,17 @@ const bodyOf = (
   const dateColumn = first ? cellsOf(first).findIndex(isDateOrTime) : 0;
   const otherHeaders: Row[] = [];
   let inTable = true;
-  const body = below.filter(row => {
+  const dates = below.map(row => row.cells[dateColumn] ?? '');
+  const contradictsEarlier = (at: number): boolean =>
+    at < below.length &&
+    textOf(below[dates.indexOf(dates[at])]) !== textOf(below[at]);
+  const body = below.filter((row, at) => {
     // The test for a digit spares nearly every row the slower one.
-    if (DIGIT.test(row.cells[dateColumn] ?? '') || !startsTable(row)) {
+    if (DIGIT.test(dates[at]) || !dates[at] || !startsTable(row)) {
       return inTable;
     }
-    inTable = textOf(row) === header;
-    if (!inTable && row.cells.some(namesWeights)) {
+    inTable = textOf(row) === header && !contradictsEarlier(at + 1);
+    if (!inTable) {
       otherHeaders.push(row);
     }
     return false;

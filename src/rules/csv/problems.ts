@@ -7,6 +7,7 @@ type Problem =
   | 'future'
   | 'badWeight'
   | 'splitWeight'
+  | 'unsplit'
   | 'badUnit'
   | 'outOfRange'
   | 'otherTable';
@@ -34,11 +35,13 @@ export const reasonText = (
       return `“${text}” isn’t a weight.`;
     case 'splitWeight':
       return `A comma has split ${text} from its decimals. Write the weight with a point.`;
+    case 'unsplit':
+      return `“${text}” lacks the separator that other rows have between date and weight.`;
     case 'badUnit':
       return `“${text}” isn’t marked as kg, lb or st.`;
     case 'outOfRange':
       return `${text} isn’t ${validRangeText(notation)}.`;
     case 'otherTable':
-      return 'A table with other columns starts here. Import it as a file of its own.';
+      return 'Another table starts here. If it has weights of yours, import it as a file of its own.';
   }
 };

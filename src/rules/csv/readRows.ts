@@ -10,7 +10,7 @@ import {weightOfRow} from './rowWeight';
 import {cellAt, isFilled, type Row} from './table';
 import {isPlainlyTime} from './timeCells';
 
-export type Reading = Moment & {
+export type FileReading = Moment & {
   weightKg: number;
   note: string;
   /** If not, it was put at the start of its local day. */
@@ -19,7 +19,7 @@ export type Reading = Moment & {
 
 export type RowsRead = {
   /** In the file's order. */
-  readings: Reading[];
+  readings: FileReading[];
   unusable: UnusableRow[];
   /** Lines whose reading was kept with its note cut to fit. */
   shortenedNotes: number[];
@@ -52,7 +52,7 @@ const noteOfRow = (row: Row, {columns, table}: Recipe): string => {
   );
 };
 
-const readingOf = (row: Row, pass: Pass): Reading | Fault | null => {
+const readingOf = (row: Row, pass: Pass): FileReading | Fault | null => {
   const {recipe} = pass;
   const weightKg = weightOfRow(row, recipe);
   if (typeof weightKg !== 'number') {

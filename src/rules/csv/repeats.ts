@@ -1,7 +1,7 @@
 import {dayOf, MINUTE_MS, type Moment} from '../days';
 import type {WeighIn} from '../records';
 import {countLeading} from '../sortedLists';
-import type {Reading} from './readRows';
+import type {FileReading} from './readRows';
 
 /** 0.05 kg, and a hair more so that binary fractions don't decide the edge. */
 const SAME_WEIGHT_KG = 0.05 + 1e-9;
@@ -16,7 +16,7 @@ const localMinute = (moment: Moment): number =>
 const matcherBy = (
   weighIns: WeighIn[],
   keyOf: (moment: Moment) => number,
-): ((reading: Reading) => boolean) => {
+): ((reading: FileReading) => boolean) => {
   const weightsByKey = new Map<number, number[]>();
   weighIns.forEach(weighIn => {
     const key = keyOf(weighIn);
@@ -45,14 +45,14 @@ const matcherBy = (
  * a file in UTC gives other local times once the phone has changed zone.
  */
 export const splitRepeats = (
-  readings: Reading[],
+  readings: FileReading[],
   weighIns: WeighIn[],
-): {fresh: Reading[]; repeats: Reading[]} => {
+): {fresh: FileReading[]; repeats: FileReading[]} => {
   const onSameDay = matcherBy(weighIns, dayOf);
   const atSameTime = matcherBy(weighIns, localMinute);
   const atSameInstant = matcherBy(weighIns, utcMinute);
-  const fresh: Reading[] = [];
-  const repeats: Reading[] = [];
+  const fresh: FileReading[] = [];
+  const repeats: FileReading[] = [];
   readings.forEach(reading => {
     const isRepeat = reading.hasTime
       ? atSameTime(reading) || atSameInstant(reading)

@@ -10,13 +10,19 @@ import {
 import {readDate, type DateAndTime} from './dateCells';
 import type {Recipe} from './layout';
 import type {Fault} from './problems';
-import {cellAt, isFilled, type Row} from './table';
+import {cellAt, isFilled, type Column, type Row} from './table';
 import {isPlainlyTime, readOffset, readPlainTime, readTime} from './timeCells';
 
 /** Under a date on a row of its own, the date cell is empty or has just a time. */
 const dateUnder = (day: Day, cell: string): DateAndTime | null => {
   const time = readPlainTime(cell);
   return time || !cell ? {day, time} : null;
+};
+
+/** An "AM" or "PM" that has a column of its own, after the time's. */
+const halfOfDay = (row: Row, time: Column): string => {
+  const next = time === null ? '' : cellAt(row, time + 1);
+  return /^[ap]m$/i.test(next) && !/m$/i.test(cellAt(row, time)) ? next : '';
 };
 
 /** `dayAbove` is from a date on a row of its own, if this row comes under one. */
@@ -35,7 +41,9 @@ export const dateOfRow = (
   }
   // Spreadsheets pad a bare date with midnight, so that yields to a time column.
   const timeCell = date.time?.minute ? '' : cellAt(row, columns.time);
-  const time = timeCell ? readTime(timeCell) : null;
+  const time = timeCell
+    ? readTime(timeCell + halfOfDay(row, columns.time))
+    : null;
   if (time) {
     return {day: date.day, time};
   }

@@ -1,4 +1,5 @@
 import {isValidWeight, kgOfStone, POUNDS_PER_STONE} from '../weights';
+import {isPlainlyDate} from './dateCells';
 import type {Recipe} from './layout';
 import type {Fault} from './problems';
 import {cellAt, isFilled, type Row} from './table';
@@ -38,6 +39,15 @@ const isSplitByComma = (row: Row, {columns, table}: Recipe): boolean => {
   );
 };
 
+const TRAILING_NUMBER = /^(.+?)[\s;,]+\d+(?:[.,]\d+)?$/;
+
+/** A row with no weight is a skipped day, unless its weight has run into the date's cell. */
+const faultOfEmptyWeight = (row: Row, {columns}: Recipe): Fault | null => {
+  const text = cellAt(row, columns.date);
+  const match = TRAILING_NUMBER.exec(text);
+  return match && isPlainlyDate(match[1]) ? {problem: 'unsplit', text} : null;
+};
+
 /** A row's weight in kilograms, or null if it is empty or zero. */
 export const weightOfRow = (
   row: Row,
@@ -46,7 +56,9 @@ export const weightOfRow = (
   const text = cellAt(row, recipe.columns.weight);
   const amount = readAmount(text);
   if (!amount) {
-    return isFilled(text) ? {problem: 'badWeight', text} : null;
+    return isFilled(text)
+      ? {problem: 'badWeight', text}
+      : faultOfEmptyWeight(row, recipe);
   }
   if (amount.value === 0) {
     return null;

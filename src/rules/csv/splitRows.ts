@@ -15,6 +15,20 @@ const withoutSpaceBeforeQuotes = (text: string, separator: string): string =>
       )
     : text;
 
+const UNQUOTED_LONG_DATE = /^([a-z]{3,9}\.? \d\d?),( \d{4})/gim;
+
+/** "June 20, 2017" at the start of a row would be split at its comma. */
+const withDatesWhole = (text: string): string =>
+  text.slice(0, 1000).match(UNQUOTED_LONG_DATE)
+    ? text.replace(UNQUOTED_LONG_DATE, '$1$2')
+    : text;
+
+/** Two ditto marks make one quoted cell of the rows between them. */
+const swallowsRow = (cell: string): boolean =>
+  (cell.match(/\n[^\n,;\t]+(?=[,;\t]\s?\d)/g) ?? []).some(start =>
+    isPlainlyDate(start.trim()),
+  );
+
 /** `newline` is given because papaparse's guess at it is quadratic on Hermes. */
 const parse = (
   text: string,
@@ -54,7 +68,9 @@ const linesIn = (cells: string[]): number => {
 export const splitRows = (
   fileText: string,
 ): {rows: Row[]} | {strayQuoteLine: number} => {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = withDatesWhole(fileText)
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n');
   const {data, errors} = parse(text, separatorOf(text));
   const hasQuotes = text.includes('"');
   const misquoted = new Set(errors.map(error => error.row));
@@ -62,7 +78,7 @@ export const splitRows = (
   for (let at = 0, line = 1; at < data.length; at++) {
     const cells = data[at];
     const lines = hasQuotes ? linesIn(cells) : 1;
-    if (lines > 1 && misquoted.has(at)) {
+    if (lines > 1 && (misquoted.has(at) || cells.some(swallowsRow))) {
       return {strayQuoteLine: line};
     }
     if (cells[0] || cells.some(Boolean)) {

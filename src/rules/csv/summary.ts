@@ -2,9 +2,9 @@ import {fullDate} from '../dateText';
 import {dayOf} from '../days';
 import {LONGEST_NOTE} from '../records';
 import {counted} from '../words';
-import type {Reading, RowsRead} from './readRows';
+import type {FileReading, RowsRead} from './readRows';
 
-const datesText = (readings: Reading[]): string => {
+const datesText = (readings: FileReading[]): string => {
   const days = readings.map(dayOf);
   const first = days.reduce((a, b) => Math.min(a, b));
   const last = days.reduce((a, b) => Math.max(a, b));
@@ -16,7 +16,7 @@ const datesText = (readings: Reading[]): string => {
 /** What an import would add, and what it would leave out. */
 export const importSummary = (
   {readings, shortenedNotes}: RowsRead,
-  fresh: Reading[],
+  fresh: FileReading[],
 ): {title: string; message: string} => {
   const repeats = readings.length - fresh.length;
   const sentences = [

@@ -36,6 +36,7 @@ const MEANINGS = {
   timeAlone: onlyOf(
     TIME,
     'of|day|measurement|start|local|utc|weigh|in|h|hh|mm|ss',
+    'weighed|measured|recorded|logged|taken|[a-z]{1,2}[sde]t',
   ),
   /** A date or time other than that of the reading. */
   otherDate: anyOf(
@@ -53,6 +54,7 @@ const MEANINGS = {
     'goal|target|ideal|standard|plan|planned|start|starting|initial|previous',
     'change|diff|difference|delta|loss|lost|gain|gained|to go|to lose|remaining',
     'trend|moving|rolling|smoothed|predicted|projected|forecast|expected|control',
+    '(?:day|week|weekly) (?:average|avg)',
     'min|max|minimum|maximum|fat|lean|muscle|bone|water|protein|bmi|index|%',
     'height|waist|hip|chest|cm|age|step|distance|calorie|kcal|energy|minute',
     'rate|pulse|bpm|pressure|systolic|diastolic|glucose|score|id|rep',
@@ -69,8 +71,10 @@ const MEANINGS = {
   person: onlyOf(
     'person|people|user|username|member|family|profile|name|nickname|who',
     'first|full|account|owner|patient|client|(?:user|member|profile|person) id',
+    'participant|athlete|subject|player|student|child',
     'userid|benutzer|utilisateur|usuario|nom|nombre|naam',
   ),
+  halfOfDay: onlyOf('[ap] ?m'),
   weekday: onlyOf(
     '(?:mon|tues?|wed|wednes|thu|thurs?|fri|sat|satur|sun)(?:day)?',
   ),

@@ -1,4 +1,4 @@
-import {POUNDS_PER_STONE, UNITS} from '../weights';
+import {kgOfStone, POUNDS_PER_STONE, UNITS} from '../weights';
 import {
   cellAt,
   distinctCells,
@@ -9,7 +9,9 @@ import {
   type Table,
 } from './table';
 import {namesBodyWeight, says, unitsNamedIn, type FileUnit} from './vocabulary';
-import {couldBeWeight, readAmount} from './weightCells';
+import {couldBeWeight, kgOfAmount, readAmount} from './weightCells';
+
+const QUANTITY = /\d[ -]?(?:kg|kilo|lb|pound|st)[a-z]*/gi;
 
 const namesWeightAlone = (text: string): boolean =>
   says(text, 'weight') && says(text, 'weightAlone');
@@ -17,8 +19,7 @@ const namesWeightAlone = (text: string): boolean =>
 /** Ways in which a heading can name the weight, the surest first. */
 const WEIGHT_NAMES: ((heading: string) => boolean)[] = [
   namesWeightAlone,
-  heading => says(heading, 'unitAlone'),
-  namesBodyWeight,
+  heading => says(heading, 'unitAlone') || namesBodyWeight(heading),
   heading => says(heading, 'value'),
 ];
 
@@ -41,8 +42,9 @@ export const statedUnit = (table: Table, column: number): FileUnit | null => {
   if (inHeading.length === 1) {
     return inHeading[0];
   }
-  // A title's "1st" or "High St" is no unit for weights of 82.
-  const named = inHeading.length > 0 ? inHeading : unitsNamedIn(table.title);
+  // A title's "Lose 20 pounds" or "High St" is no unit for weights of 82.
+  const inTitle = unitsNamedIn(table.title.replace(QUANTITY, ''));
+  const named = inHeading.length > 0 ? inHeading : inTitle;
   const fitting = named.filter(unit =>
     holdsMostly(table, column, cell => couldBeWeight(cell, [unit])),
   );
@@ -59,8 +61,13 @@ export const poundsColumn = (table: Table, stone: number): Column => {
     holdsMostly(table, column, cell => valueOf(cell) < POUNDS_PER_STONE);
   const isWholeStone = (cell: string): boolean =>
     Number.isInteger(valueOf(cell)) && couldBeWeight(cell, ['st']);
+  const unitFollows = holdsMostly(
+    table,
+    stone + 1,
+    cell => says(cell, 'unitAlone') && !readAmount(cell),
+  );
   return holdsMostly(table, stone, isWholeStone)
-    ? ([stone + 1, stone - 1].find(isOddPounds) ?? null)
+    ? ([stone + (unitFollows ? 2 : 1), stone - 1].find(isOddPounds) ?? null)
     : null;
 };
 
@@ -80,10 +87,19 @@ export const possibleWeightColumns = (table: Table): number[] => {
     : named.filter(column => sampleOf(table, column).length > 0);
 };
 
+const firstKgIn = (table: Table, column: number): number =>
+  kgOfAmount(
+    readAmount(sampleOf(table, column)[0])?.value ?? NaN,
+    headingUnit(table, column) ?? 'kg',
+  );
+
 /** Whether columns are one weight in several units, filled on the same rows. */
 const areConversions = (table: Table, columns: number[]): boolean => {
   const units = new Set(columns.map(column => headingUnit(table, column)));
+  const kgs = columns.map(column => firstKgIn(table, column));
   return (
+    // A column of whole stone can be up to a stone short.
+    Math.max(...kgs) - Math.min(...kgs) < kgOfStone(1, 0) &&
     !units.has(undefined) &&
     units.size === columns.length &&
     table.rows.every(

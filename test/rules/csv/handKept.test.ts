@@ -1,0 +1,84 @@
+import {csv, layout, open, read, shown} from './reading';
+
+const asked = text => layout(text).questions.map(({topic}) => topic);
+const linesLeftOut = text => read(text).unusable.map(({line}) => line);
+
+test('labels at the side don’t end the table', () => {
+  const text = csv(
+    'Date,kg,,',
+    '2026-03-01,82.4,,',
+    ',,Days,Lost',
+    '2026-03-08,82.1,7,0.4',
+  );
+
+  expect(shown(text)).toHaveLength(2);
+});
+
+test.each([
+  ['a misspelt repeat of the header', 'Date,Wght', '2026-04-01,82'],
+  ['someone else’s table', 'Date,kg', '2026-03-01,62.1'],
+  ['a row with spaces for its separator', '2026-03-02   82.2', '2026-03-03,82'],
+])('%s is listed as left out', (_, ...rows) => {
+  expect(linesLeftOut(csv('Date,kg', '2026-03-01,82.4', ...rows))).toEqual([3]);
+});
+
+test.each([
+  [
+    'a title’s "20 pounds"',
+    'unit',
+    'Lose 20 pounds\nDate,Weight\n2026-03-14,82.4',
+  ],
+  [
+    'a rival column of pounds',
+    'weightColumn',
+    'Date,lbs,Current weight (kg)\n2026-03-14,55,82.4',
+  ],
+  [
+    'dates that disagree',
+    'dateColumn',
+    'Start date,Weigh-in date,kg\n2026-01-01,2026-03-14,82.4',
+  ],
+  ['a mistyped day', 'dateOrder', 'Date,kg\n2/1/2026,82\n44/1/2026,81'],
+  [
+    'a year that may come first',
+    'dateOrder',
+    'Date,kg\n24/01/01,82\n24/02/01,81',
+  ],
+  [
+    'participants',
+    'person',
+    'Date,Participant,kg\n2026-03-14,A,62\n2026-03-14,B,92',
+  ],
+])('%s raises the question of the %s', (_, topic, text) => {
+  expect(asked(text)).toEqual([topic]);
+});
+
+test.each([
+  ['AM and PM in a column', 'Date,Time,AM/PM,kg\n2026-03-14,6:30,PM,82.1'],
+  [
+    'a time with a longer heading',
+    'Date,Time weighed,kg\n2026-03-14,18:30,82.1',
+  ],
+  ['a comma in an unquoted date', 'March 14, 2026 at 06:30PM,82.1,kg'],
+  [
+    'units between stone and pounds',
+    'Date,Weight,,,\n2026-03-14 18:30,12,st,13,lb',
+  ],
+])('%s is read', (_, text) => {
+  expect(shown(text)).toEqual(['2026-03-14 18:30 82.1']);
+});
+
+test('a name that differs on every row is no person', () => {
+  const rows = Array.from(
+    {length: 12},
+    (_, day) => `Day ${day},2026-03-${10 + day},80`,
+  );
+
+  expect(asked(csv('Name,Date,kg', ...rows))).toEqual([]);
+});
+
+test('ditto marks that would swallow a row are named', () => {
+  const text = csv('Date,kg,Note', '2026-03-14,82.4,"', '2026-03-15,82.1,"');
+
+  expect(open(text).refusal).toMatch(/quotation mark on line 2/);
+});
