@@ -37,7 +37,8 @@ describe('autolinking', () => {
 describe.each(filesIn('patches').filter(path => path.endsWith('.patch')))(
   '%s',
   patch => {
-    const [library, version] = basename(patch, '.patch').split('+');
+    const parts = basename(patch, '.patch').split('+');
+    const [library, version] = [parts.slice(0, -1).join('/'), parts.at(-1)];
     const changes = readText(patch)
       .split(/^\+\+\+ b\//m)
       .slice(1)
