@@ -3,7 +3,6 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DeviceContext} from './contexts/DeviceContext';
-import {ThemeProvider} from './contexts/ThemeContext';
 import type {Device} from './device/Device';
 import BackgroundTasks from './screens/BackgroundTasks';
 import Gate from './screens/Gate';
@@ -18,10 +17,8 @@ const App = ({device}: AppProps) => {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <Provider store={store}>
-            <ThemeProvider>
-              <BackgroundTasks />
-              <Gate />
-            </ThemeProvider>
+            <BackgroundTasks />
+            <Gate />
           </Provider>
         </DeviceContext>
       </SafeAreaProvider>

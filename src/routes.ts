@@ -7,18 +7,21 @@ export type Routes = {
   /** `goalId` is the goal shown beside the list on a tablet. */
   Home: {goalId: string} | undefined;
   History: undefined;
-  Photos: undefined;
+  Photos: {isFromGoal: true} | undefined;
   Settings: undefined;
   UnreadableData: undefined;
   Height: undefined;
   Health: undefined;
   Reminders: undefined;
   LockSettings: undefined;
-  /** The change to make. A `lockMode` other than "off" takes a new secret. */
   ChangeLock: {
-    lockMode?: 'off' | 'pin' | 'password';
-    photoLock?: boolean;
-    biometricEnabled?: boolean;
+    changes: {
+      lockMode?: 'off' | 'pin' | 'password';
+      photoLock?: boolean;
+      biometricEnabled?: boolean;
+    };
+    /** Has the user choose a new secret of this kind. */
+    newKind?: 'pin' | 'password';
   };
   AboutPrivacy: undefined;
   Backup: undefined;
@@ -29,7 +32,7 @@ export type Routes = {
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
   /** `targetDate` is one to propose in place of the goal's own. */
-  GoalEditor: {goalId: string; targetDate?: number} | undefined;
+  GoalEditor: {goalId: string; targetDate?: number | null} | undefined;
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */
   LogWeight: {goalId?: string; day?: number; weighInId?: string} | undefined;
 };
@@ -43,7 +46,8 @@ export const VAULT_ROUTES: (keyof Routes)[] = [
   'Restore',
 ];
 
-export type Tab = 'Home' | 'History' | 'Photos' | 'Settings';
+export const TABS = ['Home', 'History', 'Photos', 'Settings'] as const;
+export type Tab = (typeof TABS)[number];
 
 export type Navigation = NativeStackNavigationProp<Routes>;
 

@@ -5,6 +5,7 @@ import type {FakeFiles} from './FakeFiles';
 export type UserFile = {name: string; bytes: string; size?: number};
 
 export class FakeDocuments implements Documents {
+  sheetsStayAboveApp = false;
   /** The files that the user has saved or shared. */
   kept: UserFile[] = [];
   /** What the user picks: by default, the file that they kept last. */

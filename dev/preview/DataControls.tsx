@@ -24,6 +24,7 @@ const DataControls = ({device}: ControlsProps) => {
       weighInId: id,
       width,
       height,
+      enteredAt: takenAt,
     };
   };
 

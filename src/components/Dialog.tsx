@@ -18,7 +18,7 @@ const Dialog = ({question, onClose}: DialogProps) => {
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.center]}>

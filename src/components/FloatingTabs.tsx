@@ -1,20 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {usePalette} from '../contexts/ThemeContext';
-import type {Navigation, Tab} from '../routes';
-import {CORNER, GUTTER, ROUND, SHADOW} from '../theme/sizes';
+import {TABS, type Navigation, type Tab} from '../routes';
+import {CORNER, GUTTER, READABLE_WIDTH, ROUND, SHADOW} from '../theme/sizes';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
 type FloatingTabsProps = {chosen: Tab};
 
-const TABS = [
-  {tab: 'Home', icon: 'home'},
-  {tab: 'History', icon: 'analytics'},
-  {tab: 'Photos', icon: 'images'},
-  {tab: 'Settings', icon: 'settings'},
-] as const;
+const ICONS = {
+  Home: 'home',
+  History: 'analytics',
+  Photos: 'images',
+  Settings: 'settings',
+} as const;
+
+/** VoiceOver has no tab role, and would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const FloatingTabs = ({chosen}: FloatingTabsProps) => {
   const palette = usePalette();
@@ -28,36 +32,44 @@ const FloatingTabs = ({chosen}: FloatingTabsProps) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, {backgroundColor: palette.bar}]}>
-      {TABS.map(({tab, icon}) => (
-        <Tappable
-          key={tab}
-          role="tab"
-          aria-selected={tab === chosen}
-          onPress={() => tab !== chosen && open(tab)}
-          style={styles.tab}>
-          {tab === chosen ? (
-            <View style={[styles.disc, {backgroundColor: palette.card}]}>
-              <Icon name={icon} />
-            </View>
-          ) : (
-            <View style={styles.disc}>
-              <Icon name={`${icon}-outline`} color="text" />
-            </View>
-          )}
-          <AppText type="tag" maxFontSizeMultiplier={1.3}>
-            {tab}
-          </AppText>
-        </Tappable>
-      ))}
+    <View style={styles.margins}>
+      <View role="tablist" style={[styles.bar, {backgroundColor: palette.bar}]}>
+        {TABS.map(tab => (
+          <Tappable
+            key={tab}
+            role={TAB_ROLE}
+            aria-selected={tab === chosen}
+            onPress={() => tab !== chosen && open(tab)}
+            style={styles.tab}>
+            {tab === chosen ? (
+              <View style={[styles.disc, {backgroundColor: palette.card}]}>
+                <Icon name={ICONS[tab]} />
+              </View>
+            ) : (
+              <View style={styles.disc}>
+                <Icon name={`${ICONS[tab]}-outline`} color="text" />
+              </View>
+            )}
+            <AppText type="tag" maxFontSizeMultiplier={PINNED_GROWTH}>
+              {tab}
+            </AppText>
+          </Tappable>
+        ))}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
+  margins: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: GUTTER / 2,
+    paddingBottom: 8,
+  },
   bar: {
     flexDirection: 'row',
-    marginHorizontal: -GUTTER / 2,
     borderRadius: CORNER,
     boxShadow: SHADOW,
   },

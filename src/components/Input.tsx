@@ -5,7 +5,7 @@ import {TYPE} from '../theme/typography';
 
 type InputProps = Omit<TextInputProps, 'style'> & {label: string};
 
-const Input = ({label, ...props}: InputProps) => {
+const Input = ({label, textAlign, ...props}: InputProps) => {
   const palette = usePalette();
   return (
     <TextInput
@@ -13,7 +13,7 @@ const Input = ({label, ...props}: InputProps) => {
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.muted}
       cursorColor={palette.primary}
-      style={[styles.input, {color: palette.text}]}
+      style={[styles.input, {color: palette.text, textAlign}]}
       {...props}
     />
   );

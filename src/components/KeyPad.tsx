@@ -3,6 +3,7 @@ import {useDevice} from '../contexts/DeviceContext';
 import {usePalette} from '../contexts/ThemeContext';
 import {useRoom} from '../contexts/useRoom';
 import {CORNER, SHADOW} from '../theme/sizes';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
 import Tappable from './Tappable';
@@ -57,7 +58,7 @@ const KeyPad = ({onDigit, onBackspace, cornerKey, disabled}: KeyPadProps) => {
       {icon ? (
         <Icon name={icon} size={26} color="text" />
       ) : (
-        <AppText type="key" maxFontSizeMultiplier={1.3}>
+        <AppText type="key" maxFontSizeMultiplier={PINNED_GROWTH}>
           {face}
         </AppText>
       )}

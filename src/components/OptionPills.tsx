@@ -9,9 +9,7 @@ const OptionPills = <Value,>({
   onChoose,
 }: ChooserProps<Value>) => (
   <View style={styles.group}>
-    <AppText type="caption" color="muted">
-      {label}
-    </AppText>
+    <AppText type="option">{label}</AppText>
     <View role="radiogroup" aria-label={label} style={styles.pills}>
       {options.map(option => (
         <Pill

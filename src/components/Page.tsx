@@ -1,9 +1,9 @@
 import Pane, {type PaneProps} from './Pane';
-import Stage from './Stage';
+import Stage, {type StageProps} from './Stage';
 
 /** A screen of one pane. */
-const Page = (props: PaneProps) => (
-  <Stage>
+const Page = ({tab, ...props}: PaneProps & StageProps) => (
+  <Stage tab={tab}>
     <Pane {...props} />
   </Stage>
 );

@@ -1,5 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -10,7 +11,11 @@ type PageHeaderProps = PropsWithChildren<{title: string; onBack: () => void}>;
 const PageHeader = ({title, onBack, children}: PageHeaderProps) => (
   <Row style={styles.header}>
     <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-    <AppText type="heading" role="heading" style={styles.title}>
+    <AppText
+      type="heading"
+      role="heading"
+      maxFontSizeMultiplier={PINNED_GROWTH}
+      style={styles.title}>
       {title}
     </AppText>
     {children}

@@ -1,17 +1,13 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsInFront} from '../contexts/InFrontContext';
-import type {Tab} from '../routes';
 import {GAP, GUTTER, READABLE_WIDTH} from '../theme/sizes';
-import FloatingTabs from './FloatingTabs';
 import ToastView from './ToastView';
 
 export type PaneProps = PropsWithChildren<{
   header?: ReactNode;
   /** Stays in view under the content: the screen's main action. */
   footer?: ReactNode;
-  /** Shows the bottom bar, with this tab chosen. */
-  tab?: Tab;
   maxWidth?: number | '100%';
   /** Of two panes on a screen, only one shows the toast. */
   showsToast?: boolean;
@@ -20,7 +16,6 @@ export type PaneProps = PropsWithChildren<{
 const Pane = ({
   header,
   footer,
-  tab,
   maxWidth = READABLE_WIDTH,
   showsToast = true,
   children,
@@ -33,9 +28,8 @@ const Pane = ({
         {children}
         {isInFront && showsToast && <ToastView />}
       </View>
-      <View style={styles.bottom}>
+      <View style={[styles.bottom, Boolean(footer) && styles.withFooter]}>
         {footer}
-        {tab && <FloatingTabs chosen={tab} />}
       </View>
     </View>
   );
@@ -49,6 +43,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: GAP,
     paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+  },
+  withFooter: {
     paddingTop: 8,
     paddingBottom: GAP,
   },

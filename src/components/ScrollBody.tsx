@@ -1,24 +1,33 @@
-import type {Ref} from 'react';
-import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {useRef, type RefObject} from 'react';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {GAP, GUTTER} from '../theme/sizes';
+import {useFocusedFieldInView} from './useFocusedFieldInView';
 
-type ScrollBodyProps = ScrollViewProps & {ref?: Ref<ScrollView>};
+type ScrollBodyProps = Pick<ScrollViewProps, 'children' | 'tabIndex'> & {
+  ref?: RefObject<ScrollView | null>;
+};
 
-const ScrollBody = (props: ScrollBodyProps) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.content}
-    {...props}
-  />
-);
+const ScrollBody = ({ref, tabIndex, children}: ScrollBodyProps) => {
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = ref ?? ownRef;
+  const content = useRef<View>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={tabIndex}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grow}
+      {...useFocusedFieldInView(scroller, content)}>
+      <View ref={content} style={[styles.grow, styles.content]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: GAP,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 4,
-  },
+  grow: {flexGrow: 1},
+  content: {gap: GAP, paddingHorizontal: GUTTER, paddingVertical: 4},
 });
 
 export default ScrollBody;

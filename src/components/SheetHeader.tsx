@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../theme/sizes';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -9,7 +10,12 @@ type SheetHeaderProps = {title: string; onClose: () => void};
 const SheetHeader = ({title, onClose}: SheetHeaderProps) => (
   <Row style={styles.header}>
     <IconButton icon="close" label="Close" onPress={onClose} />
-    <AppText type="heading" role="heading" centered style={styles.title}>
+    <AppText
+      type="heading"
+      role="heading"
+      maxFontSizeMultiplier={PINNED_GROWTH}
+      centered
+      style={styles.title}>
       {title}
     </AppText>
   </Row>

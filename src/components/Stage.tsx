@@ -1,21 +1,37 @@
 import {useState, type PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SafeAreaView, useSafeAreaFrame} from 'react-native-safe-area-context';
+import type {Tab} from '../routes';
 import Backdrop from './Backdrop';
+import FloatingTabs from './FloatingTabs';
+import {useIsKeyboardShown} from './useIsKeyboardShown';
+
+/** `tab` shows the bottom bar, with that tab chosen. */
+export type StageProps = PropsWithChildren<{tab?: Tab}>;
+
+const EDGES_ABOVE_KEYBOARD = ['top', 'left', 'right'] as const;
 
 /** The backdrop, with children side by side, clear of the notch, the home bar and the keyboard. */
-const Stage = ({children}: PropsWithChildren) => {
-  const windowHeight = useSafeAreaFrame().height;
-  const [height, setHeight] = useState(windowHeight);
+const Stage = ({tab, children}: StageProps) => {
+  const window = useSafeAreaFrame();
+  const [stage, setStage] = useState(window);
+  // An iPhone's sheet rests on the bottom of the window, and an iPad's floats in its middle.
+  const isFloating = stage.width < window.width - 1;
+  const spareHeight = window.height - stage.height;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // An iOS sheet starts this far down the window.
-      keyboardVerticalOffset={windowHeight - height}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      keyboardVerticalOffset={isFloating ? spareHeight / 2 : spareHeight}
+      onLayout={event => setStage(event.nativeEvent.layout)}
       style={styles.stage}>
       <Backdrop />
-      <SafeAreaView style={styles.panes}>{children}</SafeAreaView>
+      <SafeAreaView
+        edges={useIsKeyboardShown() ? EDGES_ABOVE_KEYBOARD : undefined}
+        cornerAdaptation="vertical"
+        style={styles.stage}>
+        <View style={styles.panes}>{children}</View>
+        {tab && <FloatingTabs chosen={tab} />}
+      </SafeAreaView>
     </KeyboardAvoidingView>
   );
 };

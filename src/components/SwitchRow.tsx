@@ -20,7 +20,9 @@ const SwitchRow = ({isOn, onChange, ...labelProps}: SwitchRowProps) => {
         <IconLabel {...labelProps} />
       </Pressable>
       <Switch
-        aria-label={labelProps.label}
+        // Unlike other views, a native switch ignores aria-label.
+        accessibilityLabel={labelProps.label}
+        style={styles.toggle}
         value={isOn}
         onValueChange={onChange}
         thumbColor={palette.switchThumb}
@@ -33,6 +35,7 @@ const SwitchRow = ({isOn, onChange, ...labelProps}: SwitchRowProps) => {
 
 const styles = StyleSheet.create({
   label: {flex: 1},
+  toggle: {alignSelf: 'center'},
 });
 
 export default SwitchRow;

@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GAP, GUTTER} from '../theme/sizes';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import Row from './Row';
 
@@ -11,11 +12,17 @@ const TabHeader = ({title, overline, children}: TabHeaderProps) => (
   <Row style={styles.header}>
     <View style={styles.titles}>
       {overline !== undefined && (
-        <AppText type="caption" color="muted">
+        <AppText
+          type="caption"
+          color="muted"
+          maxFontSizeMultiplier={PINNED_GROWTH}>
           {overline}
         </AppText>
       )}
-      <AppText type="title" role="heading">
+      <AppText
+        type="title"
+        role="heading"
+        maxFontSizeMultiplier={PINNED_GROWTH}>
         {title}
       </AppText>
     </View>

@@ -2,18 +2,19 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useShowToast, useToast} from '../contexts/ToastContext';
 import {GAP, GUTTER, READABLE_WIDTH} from '../theme/sizes';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 import Tappable from './Tappable';
-import {useAnnouncement} from './useAnnouncement';
+
+const ON_TOAST = {color: 'card', maxFontSizeMultiplier: PINNED_GROWTH} as const;
 
 /** Floats over the bottom of its parent. */
 const ToastView = () => {
   const toast = useToast();
   const showToast = useShowToast();
   const lines = toast?.lines ?? [];
-  useAnnouncement(toast && [toast.title, ...lines].join('. '));
   if (!toast) {
     return null;
   }
@@ -35,11 +36,11 @@ const ToastView = () => {
             color="card"
           />
           <View style={styles.lines}>
-            <AppText type="figure" color="card">
+            <AppText type="figure" {...ON_TOAST}>
               {toast.title}
             </AppText>
             {lines.map((line, index) => (
-              <AppText key={index} type="caption" color="card">
+              <AppText key={index} type="caption" {...ON_TOAST}>
                 {line}
               </AppText>
             ))}
@@ -47,7 +48,7 @@ const ToastView = () => {
         </Tappable>
         {toast.onUndo && (
           <Tappable onPress={undo} style={styles.undo}>
-            <AppText type="figure" color="card">
+            <AppText type="figure" {...ON_TOAST}>
               Undo
             </AppText>
           </Tappable>

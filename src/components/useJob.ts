@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {Refusal} from '../rules/Refusal';
 import type {Job} from '../tasks/Job';
+import {useUntilInFront} from './useUntilInFront';
 
 export type JobRunner = {
   /** Null while nothing is running. */
@@ -20,30 +21,38 @@ export const useJob = (): JobRunner => {
   const [percent, setPercent] = useState<number | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const running = useRef<AbortController>(null);
+  const untilInFront = useUntilInFront();
 
-  const cancel = useCallback(() => running.current?.abort(), []);
+  const cancel = useCallback(() => {
+    running.current?.abort();
+    setPercent(null);
+  }, []);
   useEffect(() => cancel, [cancel]);
 
-  const run = useCallback<JobRunner['run']>(async work => {
-    const controller = new AbortController();
-    const {signal} = controller;
-    running.current?.abort();
-    running.current = controller;
-    setProblem(null);
-    try {
-      await work({
-        signal,
-        onProgress: share => setPercent(Math.floor(share * 100)),
-      });
-    } catch (error) {
-      if (!signal.aborted) {
-        setProblem(error instanceof Refusal ? error.message : UNEXPLAINED);
+  const run = useCallback<JobRunner['run']>(
+    async work => {
+      const controller = new AbortController();
+      const {signal} = controller;
+      running.current?.abort();
+      running.current = controller;
+      setProblem(null);
+      try {
+        await work({
+          signal,
+          untilInFront,
+          onProgress: share => setPercent(Math.floor(share * 100)),
+        });
+      } catch (error) {
+        if (!signal.aborted) {
+          setProblem(error instanceof Refusal ? error.message : UNEXPLAINED);
+        }
       }
-    }
-    if (running.current === controller) {
-      setPercent(null);
-    }
-  }, []);
+      if (running.current === controller) {
+        setPercent(null);
+      }
+    },
+    [untilInFront],
+  );
 
   return {percent, problem, run, cancel};
 };

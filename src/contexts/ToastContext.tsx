@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {spoken} from '../rules/words';
 import {useAppSelector} from '../store/hooks';
 import {useProvided} from './useProvided';
 
@@ -19,7 +20,7 @@ export type Toast = {
 type ShowToast = (toast: Toast | null) => void;
 
 const SHOWN_MS = 8000;
-const SHOWN_WITH_SCREEN_READER_MS = 30_000;
+const SHOWN_WITH_SCREEN_READER_MS = 15_000;
 
 const SAVE_FAILED: Toast = {
   title: 'Could not save',
@@ -44,6 +45,10 @@ export const ToastProvider = ({children}: PropsWithChildren) => {
     if (!toast) {
       return;
     }
+    const {title, lines = []} = toast;
+    AccessibilityInfo.announceForAccessibility(
+      spoken([title, ...lines].join('. ')),
+    );
     const timer = AccessibilityInfo.isScreenReaderEnabled().then(isOn =>
       setTimeout(
         () => showToast(null),

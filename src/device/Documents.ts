@@ -8,6 +8,8 @@ export type PickedDocument = {
 
 /** Files that the user controls, outside the app. A call that fails rejects. */
 export type Documents = {
+  /** True on iOS, where an open save or share sheet is still there above a lock. */
+  sheetsStayAboveApp: boolean;
   /** Null if the user cancels. */
   pick: () => Promise<PickedDocument | null>;
   /** Copies a scratch file to a place that the user chooses. False if they cancel. */

@@ -8,7 +8,7 @@ export type Notifications = {
   askPermission: () => Promise<boolean>;
   /** Never prompts. */
   isAllowed: () => Promise<boolean>;
-  /** Replaces everything that is scheduled. */
+  /** Replaces everything that is scheduled. Calls must not overlap. */
   schedule: (notifications: PlannedNotification[]) => Promise<void>;
   /** Clears those on show, and leaves the schedule alone. */
   dismissShown: () => Promise<void>;

@@ -7,6 +7,7 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import type {Documents, PickedDocument} from '../device/Documents';
 import {files} from './files';
@@ -81,4 +82,9 @@ const share = async (path: string, mimeType: string): Promise<boolean> => {
   return success;
 };
 
-export const documents: Documents = {pick: pickDocument, save, share};
+export const documents: Documents = {
+  sheetsStayAboveApp: Platform.OS === 'ios',
+  pick: pickDocument,
+  save,
+  share,
+};

@@ -42,9 +42,7 @@ const scheduleOne = ({at, title, body}: PlannedNotification): Promise<string> =>
     },
   );
 
-const replaceSchedule = async (
-  planned: PlannedNotification[],
-): Promise<void> => {
+const schedule = async (planned: PlannedNotification[]): Promise<void> => {
   await notifee.cancelTriggerNotifications();
   if (planned.length > 0) {
     await notifee.createChannel(CHANNEL);
@@ -55,15 +53,6 @@ const replaceSchedule = async (
       await scheduleOne(notification);
     }
   }
-};
-
-let lastReplacement = Promise.resolve();
-
-/** One at a time, since two that overlapped would leave both lists scheduled. */
-const schedule = (planned: PlannedNotification[]): Promise<void> => {
-  const replace = (): Promise<void> => replaceSchedule(planned);
-  lastReplacement = lastReplacement.then(replace, replace);
-  return lastReplacement;
 };
 
 export const notifications: Notifications = {

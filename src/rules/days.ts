@@ -44,10 +44,14 @@ export const momentAt = (instant: number, zone: Zone): Moment => ({
  */
 export const momentOn = (day: Day, minute: number, zone: Zone): Moment => {
   const asIfUtc = day * DAY_MS + Math.round(minute * MINUTE_MS);
-  const instantAt = (offset: number): number => asIfUtc - offset * MINUTE_MS;
-  const offsets = [zone(asIfUtc - DAY_MS), zone(asIfUtc + DAY_MS)];
-  const inForce = offsets.find(offset => zone(instantAt(offset)) === offset);
-  return momentAt(instantAt(inForce ?? offsets[0]), zone);
+  const oldOffset = zone(asIfUtc - DAY_MS);
+  const byOldClock = momentAt(asIfUtc - oldOffset * MINUTE_MS, zone);
+  if (byOldClock.utcOffsetMinutes === oldOffset) {
+    return byOldClock;
+  }
+  const newOffset = zone(asIfUtc + DAY_MS);
+  const byNewClock = momentAt(asIfUtc - newOffset * MINUTE_MS, zone);
+  return byNewClock.utcOffsetMinutes === newOffset ? byNewClock : byOldClock;
 };
 
 /** The zone that the phone, or the machine, is set to. */

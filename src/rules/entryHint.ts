@@ -1,6 +1,6 @@
 import {dayOf, type Day, type Moment} from './days';
 import type {GoalReport} from './goalReport';
-import {contradictedBy} from './nearbyWeights';
+import {contradictedKg} from './nearbyWeights';
 import type {WeighIn} from './records';
 import type {EntryReading} from './weightEntry';
 import {shownChangeKg} from './weights';
@@ -10,6 +10,7 @@ export type EntrySoFar = {
   /** Null while nothing is typed. */
   reading: EntryReading | null;
   moment: Moment;
+  isInFuture: boolean;
   editedId: string | undefined;
   notation: Notation;
 };
@@ -19,17 +20,19 @@ type Hint = {text: string; tone: 'muted' | 'caution' | 'bad'};
 const doubt = (
   {reading, moment, editedId, notation}: EntrySoFar,
   weighIns: WeighIn[],
+  startKg: number | undefined,
 ): Hint | null => {
   const weightKg = reading?.kg;
-  const previous =
-    weightKg && contradictedBy(weighIns, {...moment, id: editedId, weightKg});
-  if (!previous) {
+  const knownKg =
+    weightKg &&
+    contradictedKg(weighIns, startKg, {...moment, id: editedId, weightKg});
+  if (!knownKg) {
     return null;
   }
-  const jumpKg = shownChangeKg(previous.weightKg, weightKg, notation.unit);
+  const jumpKg = shownChangeKg(knownKg, weightKg, notation.unit);
   const jump = differenceText(jumpKg, notation);
-  const last = weightText(previous.weightKg, notation);
-  return {text: `That is ${jump} from ${last}. Is it right?`, tone: 'caution'};
+  const known = weightText(knownKg, notation);
+  return {text: `That is ${jump} from ${known}. Is it right?`, tone: 'caution'};
 };
 
 const context = (
@@ -61,12 +64,16 @@ export const entryHint = (
   weighIns: WeighIn[],
   today: Day,
 ): Hint => {
-  const {reading} = entry;
+  const {reading, isInFuture} = entry;
+  if (isInFuture) {
+    return {text: 'A weigh-in can’t be in the future', tone: 'bad'};
+  }
   if (reading?.kg === null) {
     const tone = reading.mayBeUnfinished ? 'muted' : 'bad';
     return {text: reading.problem, tone};
   }
   return (
-    doubt(entry, weighIns) ?? context(entry, reports, weighIns.at(-1), today)
+    doubt(entry, weighIns, reports.at(0)?.goal.startWeightKg) ??
+    context(entry, reports, weighIns.at(-1), today)
   );
 };

@@ -12,8 +12,7 @@ export type Forecast = {kg: number; lowKg: number; highKg: number};
 
 /** Diets slow and gains level off: a slope fades to about a third in this time. */
 const FADE_DAYS = 90;
-/** Under a bell curve's 1.28, as real errors are mostly small with a few large. */
-const DEVIATIONS_FOR_80_PERCENT = 1.2;
+const DEVIATIONS_FOR_80_PERCENT = 1.28;
 /** A slope is half trusted when its square is this many times its variance. */
 const HALF_TRUSTED_EVIDENCE = 2;
 
@@ -40,7 +39,9 @@ export const forecastWeight = (
   const fadedDays = FADE_DAYS * (1 - Math.exp(-days / FADE_DAYS));
   const changeKg = trustInSlope(latest) * latest.kgPerDay * fadedDays;
   const kg = withinLimits(latest.kg + changeKg);
-  const deviation = Math.sqrt(varianceAfter(latest, days) * latest.noisiness);
+  const deviation = Math.sqrt(
+    varianceAfter(latest, days, fadedDays) * latest.noisiness,
+  );
   const marginKg = DEVIATIONS_FOR_80_PERCENT * deviation * kg;
   return {
     kg,

@@ -1,10 +1,11 @@
 import {fullDate} from './dateText';
 import {monthsAfter, WEEK_DAYS, type Day} from './days';
 import {intervalsAfter} from './plan';
-import type {Frequency, Goal, Plan} from './records';
+import {LONGEST_NAME, type Frequency, type Goal, type Plan} from './records';
 import {EMPTY_ENTRY, entryOf, readEntry, type WeightEntry} from './weightEntry';
 import {shownChangeKg, type Unit} from './weights';
 import type {Notation} from './weightText';
+import {spoken} from './words';
 
 /** The goal editor's form. */
 export type GoalDraft = Notation & {
@@ -102,6 +103,22 @@ export const draftProblems = (draft: GoalDraft): DraftProblems => ({
   targetDate: targetDateProblem(draft),
 });
 
+const FIELD_NAMES = [
+  ['name', 'Name'],
+  ['startWeight', 'Start weight'],
+  ['targetWeight', 'Target weight'],
+  ['targetDate', 'Target date'],
+] as const;
+
+/** Every problem with its field's name, for a screen reader. */
+export const problemSummary = (draft: GoalDraft): string => {
+  const problems = draftProblems(draft);
+  const sentences = FIELD_NAMES.filter(([field]) => problems[field]).map(
+    ([field, name]) => `${name}: ${problems[field]}.`,
+  );
+  return spoken(sentences.join(' '));
+};
+
 /** Null until the weights and dates are valid. The name isn't needed yet. */
 export const planOf = (draft: GoalDraft): Plan | null => {
   const startWeightKg = readEntry(draft.startWeight, draft).kg;
@@ -123,7 +140,7 @@ export const planOf = (draft: GoalDraft): Plan | null => {
 
 export const choicesOf = (draft: GoalDraft): GoalChoices | null => {
   const plan = planOf(draft);
-  const name = draft.name.trim();
+  const name = draft.name.trim().slice(0, LONGEST_NAME);
   return plan && name ? {...plan, name, adaptive: draft.adaptive} : null;
 };
 

@@ -1,7 +1,7 @@
 import type {Day} from './days';
 import {clamp} from './numbers';
 import {actualPace, requiredPace} from './pace';
-import {marginKg} from './plan';
+import {marginKg, shareOfTheWay} from './plan';
 import type {Plan, WeighIn} from './records';
 import {latestBetween} from './weighIns';
 
@@ -19,12 +19,6 @@ export type GoalFigures = {
   requiredWeeklyKg: number | null;
 };
 
-const percentOfTheWay = (plan: Plan, kg: number): number =>
-  Math.round(
-    ((plan.startWeightKg - kg) / (plan.startWeightKg - plan.targetWeightKg)) *
-      100,
-  );
-
 export const goalFigures = (
   plan: Plan,
   weighIns: WeighIn[],
@@ -37,7 +31,9 @@ export const goalFigures = (
   return {
     latest,
     currentKg,
-    percent: isReached ? 100 : clamp(percentOfTheWay(plan, currentKg), 0, 99),
+    percent: isReached
+      ? 100
+      : clamp(Math.round(shareOfTheWay(plan, currentKg) * 100), 0, 99),
     isReached,
     toGoKg,
     daysLeft: Math.max(0, plan.targetDate - today),

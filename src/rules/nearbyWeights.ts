@@ -14,18 +14,22 @@ export const weightsAround = (kg: number, unit: Unit): number[] => {
   ).filter(isValidWeight);
 };
 
-/** The last weigh-in of the week before, if this weight is far enough from it to be a slip. */
-export const contradictedBy = (
+/**
+ * The last weight of the week before, if this one is far enough from it to be
+ * a slip. The very first weigh-in is held against a goal's start weight.
+ */
+export const contradictedKg = (
   weighIns: WeighIn[],
+  startKg: number | undefined,
   entered: Moment & {id?: string; weightKg: number},
-): WeighIn | undefined => {
+): number | undefined => {
   const day = dayOf(entered);
   const previous = weighInsBetween(weighIns, day - WEEK_DAYS, day)
     .filter(({id, takenAt}) => id !== entered.id && takenAt <= entered.takenAt)
     .pop();
+  const knownKg = weighIns.length === 0 ? startKg : previous?.weightKg;
   const isFar =
-    previous &&
-    Math.abs(entered.weightKg - previous.weightKg) >
-      previous.weightKg * SURPRISING_SHARE;
-  return isFar ? previous : undefined;
+    knownKg &&
+    Math.abs(entered.weightKg - knownKg) > knownKg * SURPRISING_SHARE;
+  return isFar ? knownKg : undefined;
 };

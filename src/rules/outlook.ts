@@ -1,60 +1,60 @@
+import {arrivalOf, type Arrival} from './arrival';
 import {forecastBand} from './chart/forecastBand';
 import type {Series} from './chart/series';
 import {WEEK_DAYS, type Day} from './days';
 import {forecastWeight, type Forecast} from './forecast';
-import {latestTargetDate} from './goalDraft';
-import {intervalsAfter, meetsTarget, towardsGoal} from './plan';
+import {intervalsAfter, meetsTarget} from './plan';
 import type {Checkpoint, Goal, WeighIn} from './records';
 import {currentTrend, recentReadings, type Reading, type Trend} from './trend';
 
-/** The day that the target is reached if the trend holds, or why there is none. */
-export type Arrival = Day | 'there' | 'wrong-way' | 'too-far';
+type LikelyRange = Forecast & {band: Series};
 
 export type Outlook =
-  | {kind: 'too-little' | 'stale'}
+  | {kind: 'too-little' | 'stale' | 'unconfirmed'}
   | {
       kind: 'known';
       trend: Trend;
-      onTargetDate: Forecast;
-      band: Series;
+      /** Null when it would be too wide to mean anything. */
+      likely: LikelyRange | null;
       arrival: Arrival;
     };
 
 const FORTNIGHT_DAYS = 2 * WEEK_DAYS;
-const FARTHEST_ARRIVAL_DAYS = 730;
+const WIDEST_RANGE_SHARE = 0.2;
 
-const isStale = (goal: Goal, lastDay: Day, today: Day): boolean =>
+const isTooOldToForecast = (goal: Goal, lastDay: Day, today: Day): boolean =>
   today > lastDay + FORTNIGHT_DAYS &&
   today > intervalsAfter(lastDay, goal.frequency, 1) + WEEK_DAYS;
 
-/** Months of steady weight would hide a new diet's rate, so a goal's own fortnight takes over. */
-const withGoalsOwnRate = (
-  trend: Trend,
+/**
+ * Months of steady weight would hide a new diet's rate, so a goal's own
+ * readings take over after a fortnight. Until then its rate is unsettled.
+ */
+const basisFor = (
   goal: Goal,
   readings: Reading[],
-): Trend => {
+  overall: Trend,
+): {readings: Reading[]; kgPerDay: number | null} => {
   const own = readings.filter(({day}) => day >= goal.startDate);
-  const isLongEnough =
-    own.length > 0 && trend.day - own[0].day >= FORTNIGHT_DAYS;
-  const ownTrend = isLongEnough ? currentTrend(own) : null;
-  return {...trend, kgPerDay: (ownTrend ?? trend).kgPerDay};
+  const ownTrend = own.length < readings.length && currentTrend(own);
+  if (!ownTrend) {
+    return {readings, kgPerDay: overall.kgPerDay};
+  }
+  return ownTrend.day - own[0].day >= FORTNIGHT_DAYS
+    ? {readings: own, kgPerDay: ownTrend.kgPerDay}
+    : {readings, kgPerDay: null};
 };
 
-const arrivalOf = (
-  goal: Goal,
-  {day, kg, kgPerDay}: Trend,
-  today: Day,
-): Arrival => {
-  if (meetsTarget(goal, kg, goal.targetWeightKg)) {
-    return 'there';
-  }
-  if (towardsGoal(goal, kgPerDay) <= 0) {
-    return 'wrong-way';
-  }
-  const arrival = day + Math.ceil((goal.targetWeightKg - kg) / kgPerDay);
-  return arrival > today + FARTHEST_ARRIVAL_DAYS
-    ? 'too-far'
-    : Math.max(arrival, today);
+const likelyRangeOn = (
+  day: Day,
+  readings: Reading[],
+  trend: Trend,
+): LikelyRange | null => {
+  const forecast = forecastWeight(readings, day - trend.day);
+  return forecast &&
+    forecast.highKg - forecast.lowKg <= trend.kg * WIDEST_RANGE_SHARE
+    ? {...forecast, band: forecastBand(readings, trend, day)}
+    : null;
 };
 
 export const outlookOf = (
@@ -62,34 +62,24 @@ export const outlookOf = (
   weighIns: WeighIn[],
   today: Day,
 ): Outlook => {
-  const readings = recentReadings(weighIns, today);
-  const overall = currentTrend(readings);
-  const onTargetDate =
-    overall && forecastWeight(readings, goal.targetDate - overall.day);
-  if (!overall || !onTargetDate) {
+  const recent = recentReadings(weighIns, today);
+  const trend = currentTrend(recent);
+  if (!trend) {
     return {kind: 'too-little'};
   }
-  if (isStale(goal, overall.day, today)) {
+  if (isTooOldToForecast(goal, trend.day, today)) {
     return {kind: 'stale'};
   }
-  const trend = withGoalsOwnRate(overall, goal, readings);
+  if (trend.isInDoubt) {
+    return {kind: 'unconfirmed'};
+  }
+  const {readings, kgPerDay} = basisFor(goal, recent, trend);
   return {
     kind: 'known',
     trend,
-    onTargetDate,
-    band: forecastBand(readings, trend, goal.targetDate),
-    arrival: arrivalOf(goal, trend, today),
+    likely: likelyRangeOn(goal.targetDate, readings, trend),
+    arrival: arrivalOf(goal, trend, kgPerDay, today),
   };
-};
-
-/** A later target date that the trend would meet, if the goal may run that long. */
-export const dateThatFits = (goal: Goal, outlook: Outlook): Day | null => {
-  const arrival = outlook.kind === 'known' && outlook.arrival;
-  const fits =
-    typeof arrival === 'number' &&
-    arrival > goal.targetDate &&
-    arrival <= latestTargetDate(goal.startDate);
-  return fits ? arrival : null;
 };
 
 /** Whether a reading missed on a day when the trend met the target. */
@@ -98,9 +88,11 @@ export const onlyTheReadingMissed = (
   goal: Goal,
   weighIns: WeighIn[],
 ): boolean => {
-  const trend =
-    status === 'missed' && actualKg !== null
-      ? currentTrend(recentReadings(weighIns, date))
-      : null;
-  return trend !== null && meetsTarget(goal, trend.kg, targetKg);
+  if (status !== 'missed' || actualKg === null) {
+    return false;
+  }
+  const trend = currentTrend(recentReadings(weighIns, date));
+  return (
+    trend !== null && !trend.isInDoubt && meetsTarget(goal, trend.kg, targetKg)
+  );
 };

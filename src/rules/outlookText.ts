@@ -1,23 +1,45 @@
+import type {Arrival} from './arrival';
 import {shortDate} from './dateText';
 import type {Day} from './days';
-import type {Arrival, Outlook} from './outlook';
+import type {Forecast} from './forecast';
+import type {Outlook} from './outlook';
 import type {Goal} from './records';
 import {weightPairText, weightText, type Notation} from './weightText';
 
 const NO_FORECAST = {
-  'too-little': 'A few more weigh-ins will show your trend and where it leads.',
-  stale: 'Your last weigh-in is too old to forecast from. Log one to catch up.',
+  'too-little': {
+    title: 'No forecast yet',
+    lines: ['A few more weigh-ins will show your trend and where it leads.'],
+  },
+  stale: {
+    title: 'Your forecast is out of date',
+    lines: ['Log a weight to bring it back.'],
+  },
+  unconfirmed: {
+    title: 'That reading was a surprise',
+    lines: ['Your next weigh-in will tell whether the trend has changed.'],
+  },
 };
 
 const NO_ARRIVAL = {
   there: 'Your trend has reached the target.',
+  'too-soon': 'A fortnight of this goal’s weigh-ins will give an arrival date.',
   'wrong-way': 'Your trend isn’t heading towards the target just now.',
   'too-far': 'At this rate, the target is too far off to put a date on.',
 };
 
+const likelyText = (
+  likely: Forecast | null,
+  date: string,
+  notation: Notation,
+): string =>
+  likely
+    ? `Likely ${weightPairText(likely.lowKg, 'to', likely.highKg, notation)} on ${date} (80% chance).`
+    : `${date} is too far off to give a likely weight.`;
+
 const arrivalText = (arrival: Arrival, target: string, today: Day): string =>
   typeof arrival === 'number'
-    ? `If this trend holds, you reach ${target} around ${shortDate(arrival, today)}.`
+    ? `Most trends slow, but if this one holds you reach ${target} around ${shortDate(arrival, today)}.`
     : NO_ARRIVAL[arrival];
 
 export const outlookText = (
@@ -25,21 +47,21 @@ export const outlookText = (
   goal: Goal,
   today: Day,
   notation: Notation,
-): {title: string; lines: string[]} => {
-  if (outlook.kind !== 'known') {
-    return {title: 'No forecast yet', lines: [NO_FORECAST[outlook.kind]]};
-  }
-  const {lowKg, highKg} = outlook.onTargetDate;
-  const range = weightPairText(lowKg, 'to', highKg, notation);
-  return {
-    title: `Trend ${weightText(outlook.trend.kg, notation)}`,
-    lines: [
-      `Likely ${range} on ${shortDate(goal.targetDate, today)} (80% chance).`,
-      arrivalText(
-        outlook.arrival,
-        weightText(goal.targetWeightKg, notation),
-        today,
-      ),
-    ],
-  };
-};
+): {title: string; lines: string[]} =>
+  outlook.kind === 'known'
+    ? {
+        title: `Trend ${weightText(outlook.trend.kg, notation)}`,
+        lines: [
+          likelyText(
+            outlook.likely,
+            shortDate(goal.targetDate, today),
+            notation,
+          ),
+          arrivalText(
+            outlook.arrival,
+            weightText(goal.targetWeightKg, notation),
+            today,
+          ),
+        ],
+      }
+    : NO_FORECAST[outlook.kind];

@@ -41,6 +41,10 @@ export const meetsTarget = (
   targetKg: number,
 ): boolean => marginKg(plan, kg, targetKg) >= 0;
 
+/** 0 at the start weight and 1 at the target. */
+export const shareOfTheWay = (plan: Plan, kg: number): number =>
+  (plan.startWeightKg - kg) / (plan.startWeightKg - plan.targetWeightKg);
+
 /** The straight line from a day and weight to the goal's end, read at `day`. */
 export const lineToTarget = (
   plan: Plan,

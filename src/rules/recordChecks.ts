@@ -101,6 +101,7 @@ export const PHOTO_CHECKS: Checks<Photo> = {
   weighInId: orNull(isId),
   width: isNumber,
   height: isNumber,
+  enteredAt: isInstant,
 };
 
 export const OVERRULED_SAMPLE_CHECKS: Checks<OverruledSample> = {

@@ -62,6 +62,8 @@ export type Photo = Moment & {
   weighInId: string | null;
   width: number;
   height: number;
+  /** When it reached the app, whatever date it is given later. */
+  enteredAt: number;
 };
 
 export const LOCK_MODES = ['off', 'pin', 'password'] as const;

@@ -1,21 +1,40 @@
 import {nextCheckpoint} from './checkpoints';
 import {STATUS_NAMES} from './checkpointText';
 import {shortDate} from './dateText';
-import {dayOf, type Day} from './days';
+import type {Day} from './days';
 import type {GoalReport} from './goalReport';
 import {onlyTheReadingMissed} from './outlook';
+import {meetsTarget} from './plan';
 import type {WeighIn} from './records';
+import {latestBetween, latestOn} from './weighIns';
 import {weightText} from './weightText';
 
 type Context = {weighIns: WeighIn[]; today: Day; decimalMark: string};
 
+const crossedTargetOn = (
+  {goal, figures}: GoalReport,
+  day: Day,
+  weighIns: WeighIn[],
+): boolean => {
+  const before = latestBetween(weighIns, goal.startDate, day - 1);
+  const wasReached =
+    before !== undefined &&
+    meetsTarget(goal, before.weightKg, goal.targetWeightKg);
+  return (
+    figures.isReached &&
+    !wasReached &&
+    figures.latest === latestOn(weighIns, day)
+  );
+};
+
 const resultOn = (
-  {goal, checkpoints, figures}: GoalReport,
+  report: GoalReport,
   day: Day,
   weighIns: WeighIn[],
 ): string | null => {
+  const {goal, checkpoints} = report;
   const judged = checkpoints.find(({date}) => date === day);
-  if (figures.isReached && figures.latest && dayOf(figures.latest) === day) {
+  if (crossedTargetOn(report, day, weighIns)) {
     return judged ? 'Hit, and goal reached!' : 'goal reached!';
   }
   if (!judged) {

@@ -1,4 +1,4 @@
-import {dayOf, type Day} from './days';
+import {dayOf, wallTimeOf, type Day} from './days';
 import type {WeighIn} from './records';
 import {countLeading} from './sortedLists';
 import {
@@ -10,19 +10,22 @@ import {
 
 export type {Reading, Trend};
 
+type TimedReading = Reading & {time: number};
+
 /** Older readings than these move the trend too little to show. */
 const REMEMBERED_READINGS = 300;
 /** About how far back a reading's pull on the drawn line reaches. */
 const HINDSIGHT_DAYS = 4;
 
 /** Each day's first weigh-in, as later ones carry that day's meals. */
-export const dailyReadings = (weighIns: WeighIn[]): Reading[] => {
-  const readings: Reading[] = [];
+export const dailyReadings = (weighIns: WeighIn[]): TimedReading[] => {
+  const readings: TimedReading[] = [];
   let lastDay: Day | null = null;
   for (let index = 0; index < weighIns.length; index++) {
-    const day = dayOf(weighIns[index]);
+    const time = wallTimeOf(weighIns[index]);
+    const day = Math.floor(time);
     if (day !== lastDay) {
-      readings.push({day, kg: weighIns[index].weightKg});
+      readings.push({day, time, kg: weighIns[index].weightKg});
       lastDay = day;
     }
   }
@@ -46,10 +49,8 @@ export const recentReadings = (
 };
 
 /** The trend at the last reading, or null with too few readings to say. */
-export const currentTrend = (readings: Reading[]): Trend | null => {
-  const latest = latestEstimate(readings);
-  return latest && {day: latest.day, kg: latest.kg, kgPerDay: latest.kgPerDay};
-};
+export const currentTrend = (readings: Reading[]): Trend | null =>
+  latestEstimate(readings);
 
 /**
  * The line that charts draw: a point a reading, ending on the current trend.
@@ -57,10 +58,9 @@ export const currentTrend = (readings: Reading[]): Trend | null => {
  * pulled towards where the next one implies it was, which centres the line.
  */
 export const trendLine = (readings: Reading[]): Reading[] => {
-  const estimates = estimatesOf(readings);
-  const line = estimates.map(({day, kg}) => ({day, kg}));
+  const line = estimatesOf(readings);
   for (let index = line.length - 2; index >= 0; index--) {
-    const {day, kg, kgPerDay} = estimates[index];
+    const {day, kg, kgPerDay} = line[index];
     const next = line[index + 1];
     const days = next.day - day;
     const impliedKg = next.kg - kgPerDay * days;

@@ -4,7 +4,11 @@ import {clamp} from './numbers';
 /** A day's first weight. Lists of them are oldest first, one a day at most. */
 export type Reading = {day: Day; kg: number};
 
-export type Trend = Reading & {kgPerDay: number};
+export type Trend = Reading & {
+  kgPerDay: number;
+  /** The last reading was set aside as wild, but came long enough after the one before to be true. */
+  isInDoubt: boolean;
+};
 
 /**
  * What a Kalman filter believes after a reading (see docs/forecast.md). Every
@@ -62,17 +66,23 @@ const lasts = (
   return false;
 };
 
-/** The variance of a usual log's reading `days` later, if its slope holds. */
-export const varianceAfter = (estimate: Estimate, days: number): number =>
+/** The variance of a usual log's reading `days` later, if its slope counts for `slopeDays` of them. */
+export const varianceAfter = (
+  estimate: Estimate,
+  days: number,
+  slopeDays: number,
+): number =>
   READING_VARIANCE +
   estimate.levelVariance +
-  days * (LEVEL_DRIFT + 2 * estimate.covariance) +
-  days * days * estimate.slopeVariance;
+  days * LEVEL_DRIFT +
+  2 * slopeDays * estimate.covariance +
+  slopeDays * slopeDays * (estimate.slopeVariance + (SLOPE_DRIFT * days) / 3);
 
 const firstEstimate = ({day, kg}: Reading): Estimate => ({
   day,
   kg,
   kgPerDay: 0,
+  isInDoubt: false,
   levelVariance: READING_VARIANCE,
   slopeVariance: FIRST_SLOPE_VARIANCE,
   covariance: 0,
@@ -88,7 +98,7 @@ const nextEstimate = (
   const days = day - last.day;
   const drift = SLOPE_DRIFT * days;
   const expectedKg = last.kg + last.kgPerDay * days;
-  const variance = varianceAfter(last, days) + (drift * days * days) / 3;
+  const variance = varianceAfter(last, days, days);
   const covariance = last.covariance + days * (last.slopeVariance + drift / 2);
 
   const errorKg = kg - expectedKg;
@@ -115,6 +125,7 @@ const nextEstimate = (
       ? clamp(levelKg, Math.min(last.kg, kg), Math.max(last.kg, kg))
       : levelKg,
     kgPerDay: last.kgPerDay + slopeGain * errorKg,
+    isInDoubt: isWild && !isStep && days > LASTING_DAYS && levelGain < 0.5,
     levelVariance: levelGain * readingVariance,
     slopeVariance: last.slopeVariance + drift - slopeGain * covariance,
     covariance: slopeGain * readingVariance,

@@ -26,15 +26,16 @@ const readyForTyping = (pad: Pad): Pad => {
   return pad.field === 'main' ? {...pad, entry: EMPTY_ENTRY} : retyped(pad, '');
 };
 
+/** A point needs a digit before it, so in stone "14.9" is 14 st 9 lb. */
 const appended = (pad: Pad, key: string): Pad => {
-  const text = `0${pad.entry[pad.field]}${key}`.replace(/^0+(?=\d)/, '');
+  const text = (pad.entry[pad.field] + key).replace(/^0+(?=\d)/, '');
   return ACCEPTABLE_TEXT.test(text) ? retyped(pad, text) : pad;
 };
 
 /** The keys move on to the pounds once the stone can take no more digits. */
 const withStoneKey = (pad: Pad, key: string, decimalMark: string): Pad => {
   if (key === decimalMark) {
-    return {...pad, field: 'pounds'};
+    return pad.entry.main === '' ? pad : {...pad, field: 'pounds'};
   }
   const {entry} = appended(pad, key);
   const isFull = kgOfStone(Number(entry.main) * 10, 0) > HEAVIEST_KG;

@@ -3,6 +3,7 @@ import type {Unsubscribe} from '../device/Unsubscribe';
 import type {Task} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectGoals, selectSettings, selectWeighIns} from '../store/selectors';
+import {watchHealthAccess} from '../tasks/health/access';
 import {watchHealth} from '../tasks/health/sync';
 import {tidyAtLaunch} from '../tasks/launch';
 import {watchAbsence} from '../tasks/locks/absence';
@@ -45,6 +46,7 @@ const BackgroundTasks = () => {
   useOnce(tidyAtLaunch, hasLoaded);
   useWatcher(watchAbsence);
   useWatcher(watchToday);
+  useWatcher(watchHealthAccess);
   useWatcher(watchHealth, isConnected);
   useWatcher(watchReminders, hasLoaded);
   useRemindersFollowRecords();

@@ -1,5 +1,5 @@
 import {ErrorBoundary} from 'react-error-boundary';
-import Backdrop from '../components/Backdrop';
+import {ThemeProvider} from '../contexts/ThemeContext';
 import {ToastProvider} from '../contexts/ToastContext';
 import {useAppSelector} from '../store/hooks';
 import Crashed from './Crashed';
@@ -14,14 +14,17 @@ const Gate = () => {
   // A reset starts the screens afresh, so no form or Undo still holds erased data.
   const resets = useAppSelector(({session}) => session.resets);
   if (!isKnown) {
-    return <Backdrop />;
+    // The launch screen shows through, so a dark theme never flashes white.
+    return null;
   }
   return (
-    <ToastProvider key={resets}>
-      <ErrorBoundary FallbackComponent={Crashed}>
-        <Stack />
-      </ErrorBoundary>
-    </ToastProvider>
+    <ThemeProvider>
+      <ToastProvider key={resets}>
+        <ErrorBoundary FallbackComponent={Crashed}>
+          <Stack />
+        </ErrorBoundary>
+      </ToastProvider>
+    </ThemeProvider>
   );
 };
 

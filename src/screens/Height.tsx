@@ -8,6 +8,7 @@ import type {Option} from '../components/Pill';
 import ScrollBody from '../components/ScrollBody';
 import SegmentedSwitch from '../components/SegmentedSwitch';
 import SheetHeader from '../components/SheetHeader';
+import {useAnnouncement} from '../components/useAnnouncement';
 import {useDiscardGuard} from '../components/useDiscardGuard';
 import {useNotation} from '../contexts/useNotation';
 import type {ScreenProps} from '../routes';
@@ -35,8 +36,13 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
   );
   const [entry, setEntry] = useState(firstEntry);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const guard = useDiscardGuard(entry !== firstEntry);
+  const guard = useDiscardGuard(
+    entry.main !== firstEntry.main || entry.inches !== firstEntry.inches,
+  );
   const typedCm = readHeight(entry);
+  const problem =
+    hasTriedToSave && typedCm === null ? HEIGHT_RULES[entry.unit] : null;
+  useAnnouncement(problem);
 
   const saveHeight = (heightCm: number | null): void => {
     if (!guard.isSaved() && dispatch(saveSettings({heightCm}))) {
@@ -65,14 +71,11 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
             setEntry(heightEntryOf(typedCm, unit, notation.decimalMark))
           }
         />
-        <Field
-          label="Height"
-          problem={
-            hasTriedToSave && typedCm === null ? HEIGHT_RULES[entry.unit] : null
-          }>
+        <Field label="Height" problem={problem}>
           <MeasureInput
             label={entry.unit === 'cm' ? 'Height, centimetres' : 'Height, feet'}
             unit={entry.unit}
+            isOneOfTwo={entry.unit === 'ft'}
             value={entry.main}
             onChangeText={main => setEntry({...entry, main})}
           />
@@ -80,6 +83,7 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
             <MeasureInput
               label="Height, inches"
               unit="in"
+              isOneOfTwo
               value={entry.inches}
               onChangeText={inches => setEntry({...entry, inches})}
             />

@@ -1,10 +1,11 @@
 import {useIsFocused, useRoute} from '@react-navigation/native';
-import {useState, type PropsWithChildren} from 'react';
+import {useEffect, useState, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Backdrop from '../components/Backdrop';
 import DialogHost from '../components/DialogHost';
 import {InFrontContext} from '../contexts/InFrontContext';
-import {VAULT_ROUTES} from '../routes';
+import {useShowToast} from '../contexts/ToastContext';
+import {TABS, VAULT_ROUTES} from '../routes';
 import {useAppSelector} from '../store/hooks';
 import {
   selectHasAppLock,
@@ -25,6 +26,14 @@ const ScreenFrame = ({children}: PropsWithChildren) => {
   const isAppLocked = useAppSelector(selectIsAppLocked);
   const isVaultLocked = useAppSelector(selectIsVaultLocked) && isInVault;
   const isLocked = isAppLocked || isVaultLocked;
+
+  // A toast may follow the user to another tab, but mustn't lie over a new task.
+  const showToast = useShowToast();
+  useEffect(() => {
+    if (!TABS.some(tab => tab === name)) {
+      showToast(null);
+    }
+  }, [name, showToast]);
 
   // On return, the last frame shows again before the lock has had its say.
   const mayLockOnReturn = useAppSelector(
@@ -47,8 +56,9 @@ const ScreenFrame = ({children}: PropsWithChildren) => {
         </InFrontContext>
       </View>
       {mayLockOnReturn && <Backdrop />}
-      {isFocused && isAppLocked && <Lock guards="app" />}
-      {isFocused && !isAppLocked && isVaultLocked && <Lock guards="vault" />}
+      {isFocused && isLocked && (
+        <Lock guardsApp={isAppLocked} guardsVault={isVaultLocked} />
+      )}
     </>
   );
 };

@@ -35,7 +35,10 @@ const {Navigator, Group, Screen} = createNativeStackNavigator<Routes>();
 
 const TAB = {animation: 'none', gestureEnabled: false} as const;
 /** Not a modal, since iOS can't open a picker while a modal is still sliding in. */
-const FULL_SHEET = {animation: 'slide_from_bottom'} as const;
+const FULL_SHEET = {
+  animation: 'slide_from_bottom',
+  gestureEnabled: false,
+} as const;
 const SHEET = {presentation: 'modal', animation: 'slide_from_bottom'} as const;
 
 const framed = ({children}: {children: ReactElement}) => (

@@ -1,6 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {seriesOfReadings, seriesOfWeighIns} from '../rules/chart/series';
-import {dailyReadings, trendLine} from '../rules/trend';
+import {seriesOfWeighIns, trendSeriesOf} from '../rules/chart/series';
 import {selectWeighIns} from './selectors';
 
 /** Its indexes are those of the weigh-ins. */
@@ -9,6 +8,7 @@ export const selectWeighInSeries = createSelector(
   seriesOfWeighIns,
 );
 
-export const selectTrendSeries = createSelector([selectWeighIns], weighIns =>
-  seriesOfReadings(trendLine(dailyReadings(weighIns))),
+export const selectTrendSeries = createSelector(
+  [selectWeighIns],
+  trendSeriesOf,
 );

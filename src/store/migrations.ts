@@ -23,6 +23,16 @@ const MIGRATIONS: Migration[] = [
   }),
   // 4: a weigh-in's source can be "import", which earlier versions would take for damage.
   data => data,
+  // 5: when each photo was added.
+  data => ({
+    ...data,
+    photos:
+      Array.isArray(data.photos) &&
+      data.photos.map(
+        (photo: unknown) =>
+          isObject(photo) && {...photo, enteredAt: photo.takenAt},
+      ),
+  }),
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;

@@ -1,16 +1,18 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {ReminderMode} from '../rules/records';
 
 type Reminders = {
   /** The instants that the system was last given. Null when that isn't known. */
   scheduled: number[] | null;
-  isRefused: boolean;
+  /** What the user wants, while the system doesn't allow it. */
+  refusedMode: ReminderMode | null;
   /** A tap that has yet to open Log Weight. */
   isTapWaiting: boolean;
 };
 
 const initialState: Reminders = {
   scheduled: null,
-  isRefused: false,
+  refusedMode: null,
   isTapWaiting: false,
 };
 

@@ -9,6 +9,7 @@ import type {
   Settings,
   WeighIn,
 } from '../rules/records';
+import {resultLine} from '../rules/resultLine';
 import type {RootState} from './rootReducer';
 
 export const selectToday = (state: RootState): Day => state.session.today;
@@ -45,3 +46,18 @@ export const selectGoalReport = (
   goalId: string | undefined,
 ): GoalReport | undefined =>
   selectGoalReports(state).find(({goal}) => goal.id === goalId);
+
+/** What a weigh-in on `day` meant for each active goal. */
+export const selectResultLines = (
+  state: RootState,
+  day: Day,
+  decimalMark: string,
+): string[] =>
+  selectActiveReports(state).flatMap(
+    report =>
+      resultLine(report, day, {
+        weighIns: state.weighIns,
+        today: selectToday(state),
+        decimalMark,
+      }) ?? [],
+  );

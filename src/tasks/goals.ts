@@ -1,31 +1,40 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {checkpointsOfGoal, createCheckpoints} from '../rules/checkpoints';
 import {editedGoal, type GoalChoices} from '../rules/goalDraft';
-import type {Goal} from '../rules/records';
+import {hasEntries, type Goal} from '../rules/records';
 import type {Task} from '../store/createAppStore';
 import {goalDeleted, goalSaved} from '../store/goals';
 import {selectToday} from '../store/selectors';
+import {settingsChanged} from '../store/settings';
 import {save} from './save';
 
 const saveWithCheckpoints =
-  (goal: Goal): Task<Goal | null> =>
+  (goal: Goal, ...more: UnknownAction[]): Task<Goal | null> =>
   (dispatch, _getState, {device}) => {
     const checkpoints = createCheckpoints(goal, device.random.uuid);
-    return dispatch(save(goalSaved({goal, checkpoints}))) ? goal : null;
+    return dispatch(save(goalSaved({goal, checkpoints}), ...more))
+      ? goal
+      : null;
   };
 
 export const createGoal =
   (choices: GoalChoices): Task<Goal | null> =>
-  (dispatch, _getState, {device}) =>
-    dispatch(
-      saveWithCheckpoints({
-        ...choices,
-        id: device.random.uuid(),
-        adaptiveSince: null,
-        archived: false,
-        createdAt: device.clock.now(),
-        updatedAt: device.clock.now(),
-      }),
-    );
+  (dispatch, getState, {device}) => {
+    const goal: Goal = {
+      ...choices,
+      id: device.random.uuid(),
+      adaptiveSince: null,
+      archived: false,
+      createdAt: device.clock.now(),
+      updatedAt: device.clock.now(),
+    };
+    // The region only guessed the unit, and a newcomer's first goal settles it.
+    const state = getState();
+    const defaultUnit = hasEntries(state)
+      ? state.settings.defaultUnit
+      : goal.unit;
+    return dispatch(saveWithCheckpoints(goal, settingsChanged({defaultUnit})));
+  };
 
 export const editGoal =
   (goal: Goal, changes: Partial<GoalChoices>): Task<Goal | null> =>

@@ -30,6 +30,7 @@ const keep =
       weighInId: null,
       width,
       height,
+      enteredAt: clock.now(),
     };
     const isKept = await files.move(path, vaultPath(files, photo)).then(
       () => dispatch(save(photoSaved(photo))),

@@ -28,15 +28,28 @@ export const refreshReminders =
   (dispatch, _getState, {turns}) =>
     bestEffort(turns.reminders(() => dispatch(scheduleIfChanged())));
 
+const applyMode =
+  (reminderMode: ReminderMode): Task =>
+  dispatch => {
+    // The system may have dropped what it was given while it had no permission.
+    dispatch(remindersChanged({refusedMode: null, scheduled: null}));
+    dispatch(saveSettings({reminderMode, remindersOffered: true}));
+    dispatch(refreshReminders());
+  };
+
 /** Permission can be given or taken away in the system's settings. */
 const checkPermission =
   (): Task<Promise<void>> =>
   async (dispatch, getState, {device: {notifications}}) => {
-    const {settings, reminders} = getState();
-    if (settings.reminderMode !== 'off' || reminders.isRefused) {
-      dispatch(
-        remindersChanged({isRefused: !(await notifications.isAllowed())}),
-      );
+    const {refusedMode} = getState().reminders;
+    const wanted = refusedMode ?? getState().settings.reminderMode;
+    if (wanted === 'off') {
+      return;
+    }
+    if (!(await notifications.isAllowed())) {
+      dispatch(remindersChanged({refusedMode: wanted}));
+    } else if (refusedMode) {
+      dispatch(applyMode(refusedMode));
     }
   };
 
@@ -59,13 +72,11 @@ export const watchReminders =
   };
 
 export const setReminderMode =
-  (reminderMode: ReminderMode): Task<Promise<void>> =>
+  (mode: ReminderMode): Task<Promise<void>> =>
   async (dispatch, _getState, {device: {notifications}}) => {
-    const isRefused =
-      reminderMode !== 'off' &&
-      !(await bestEffort(notifications.askPermission()));
-    dispatch(remindersChanged({isRefused}));
-    if (!isRefused) {
-      dispatch(saveSettings({reminderMode, remindersOffered: true}));
-    }
+    const isAllowed =
+      mode === 'off' || (await bestEffort(notifications.askPermission()));
+    dispatch(
+      isAllowed ? applyMode(mode) : remindersChanged({refusedMode: mode}),
+    );
   };

@@ -2,7 +2,11 @@ import type {PickedDocument} from '../device/Documents';
 import {exportText} from '../rules/csv/exportText';
 import type {Recipe} from '../rules/csv/layout';
 import {openTable, refusalOfSize} from '../rules/csv/openTable';
-import {readInSlices, type Reading, type RowsRead} from '../rules/csv/readRows';
+import {
+  readInSlices,
+  type FileReading,
+  type RowsRead,
+} from '../rules/csv/readRows';
 import {splitRepeats} from '../rules/csv/repeats';
 import type {Table} from '../rules/csv/table';
 import {isoDate} from '../rules/dateText';
@@ -11,9 +15,9 @@ import {bytesOfText} from '../rules/utf8';
 import type {Task} from '../store/createAppStore';
 import {selectToday} from '../store/selectors';
 import {weighInsAdded, weighInsDeleted} from '../store/weighIns';
-import {bestEffort} from './bestEffort';
 import {handOver, type Destination} from './handOver';
 import {carryOn, type Job} from './Job';
+import {readDocument} from './pickDocument';
 import {save} from './save';
 import {newWeighIn, type Undoable} from './weighIns';
 
@@ -30,19 +34,17 @@ const checkSize = (size: number): void => {
 export const openWeightFile =
   (document: PickedDocument): Task<Promise<Table>> =>
   async (_dispatch, _getState, {device: {files}}) => {
-    try {
-      checkSize(document.size ?? 0);
-      const path = await document.copyIn();
-      const size = await files.sizeOf(path);
-      checkSize(size);
-      const opened = openTable(atob(await files.readBase64(path, 0, size)));
-      if ('refusal' in opened) {
-        throw new Refusal(opened.refusal);
-      }
-      return opened.table;
-    } finally {
-      await bestEffort(files.sweepPickerCopies());
+    const bytes = await readDocument(
+      files,
+      document,
+      checkSize,
+      ({size, bytesAt}) => bytesAt(0, size),
+    );
+    const opened = openTable(bytes);
+    if ('refusal' in opened) {
+      throw new Refusal(opened.refusal);
     }
+    return opened.table;
   };
 
 export const readWeightRows =
@@ -61,7 +63,7 @@ export const readWeightRows =
 
 /** Repeats are left out here too, so that a second tap on Import adds nothing. */
 export const importReadings =
-  (readings: Reading[]): Undoable =>
+  (readings: FileReading[]): Undoable =>
   (dispatch, getState, {device}) => {
     const {fresh} = splitRepeats(readings, getState().weighIns);
     const added = fresh.map(reading => newWeighIn(reading, 'import', device));
@@ -71,7 +73,7 @@ export const importReadings =
   };
 
 export const exportWeights =
-  (destination: Destination): Task<Promise<boolean>> =>
+  (destination: Destination, job: Job): Task<Promise<boolean>> =>
   (dispatch, getState) => {
     const state = getState();
     const bytes = bytesOfText(
@@ -82,6 +84,7 @@ export const exportWeights =
       handOver(
         {name, mimeType: 'text/csv', write: append => append(bytes)},
         destination,
+        job,
       ),
     );
   };

@@ -20,4 +20,7 @@ export const TYPE = {
   caption: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18},
 };
 
+/** How far text that can't scroll away may grow, so that it leaves room for what can. */
+export const PINNED_GROWTH = 1.3;
+
 export type TypeStyle = keyof typeof TYPE;

@@ -1,5 +1,13 @@
-import {dateThatFits, outlookOf} from '../../src/rules/outlook';
-import {aGoal, START, steadyLog, weighInsOf} from '../support/builders';
+import {dateThatFits} from '../../src/rules/arrival';
+import {outlookOf} from '../../src/rules/outlook';
+import {
+  aGoal,
+  aWeighIn,
+  reportOf,
+  START,
+  steadyLog,
+  weighInsOf,
+} from '../support/builders';
 
 const outlookOn = (today, weighIns, goal = aGoal()) =>
   outlookOf(goal, weighIns, START + today);
@@ -26,17 +34,26 @@ test('losing exactly to plan arrives within a few days of the target date', () =
   expect(Math.abs(arrival - (START + 70))).toBeLessThanOrEqual(3);
 });
 
-test('the arrival follows a new diet, not the level months before it', () => {
-  const levelYear = Object.fromEntries(
-    Array.from({length: 365}, (_, days) => [-1 - days, 90]),
+describe('a new diet after a level year', () => {
+  const levelYear = Array.from({length: 365}, (_, days) =>
+    aWeighIn({day: days - 365, weightKg: 90}),
   );
+  const outlookAfter = days =>
+    outlookOn(days, [...levelYear, ...steadyLog(days, -1)]);
 
-  const {arrival} = outlookOn(35, [
-    ...weighInsOf(levelYear),
-    ...steadyLog(35, -1),
-  ]);
+  test('has no arrival date in its first fortnight', () => {
+    expect(outlookAfter(13).arrival).toBe('too-soon');
+  });
 
-  expect(Math.abs(arrival - (START + 70))).toBeLessThanOrEqual(7);
+  test('then arrives at its own rate', () => {
+    expect(
+      Math.abs(outlookAfter(35).arrival - (START + 70)),
+    ).toBeLessThanOrEqual(7);
+  });
+
+  test('has a likely range that agrees', () => {
+    expect(outlookAfter(35).likely.lowKg).toBeLessThan(80);
+  });
 });
 
 test.each([
@@ -49,5 +66,37 @@ test.each([
 });
 
 test('no later date is offered to a trend that arrives early', () => {
-  expect(dateThatFits(aGoal(), outlookOn(35, steadyLog(35, -1.5)))).toBeNull();
+  const {trend, arrival} = outlookOn(35, steadyLog(35, -1.5));
+
+  expect(dateThatFits(aGoal(), trend, arrival)).toBeNull();
+});
+
+test('the later date that is offered puts the goal back on track', () => {
+  const goal = aGoal({startWeightKg: 88.5});
+  const weighIns = steadyLog(28, -0.7);
+  const {trend, arrival} = outlookOn(28, weighIns, goal);
+
+  const targetDate = dateThatFits(goal, trend, arrival);
+
+  expect(reportOf({...goal, targetDate}, weighIns, 28).standing.kind).toBe(
+    'on-track',
+  );
+});
+
+test('a week’s readings give no range for a date two years off', () => {
+  expect(outlookOn(7, steadyLog(7, -1), aGoal({days: 730})).likely).toBeNull();
+});
+
+test('a weekly weigher’s sudden regain holds the forecast back', () => {
+  const weighIns = weighInsOf({
+    0: 90,
+    7: 88.6,
+    14: 87.2,
+    21: 85.8,
+    28: 84.4,
+    35: 83,
+    42: 87,
+  });
+
+  expect(outlookOn(42, weighIns).kind).toBe('unconfirmed');
 });

@@ -25,6 +25,7 @@ test.each([
   ['two digits move on to the pounds', '123.4', '12', '3.4'],
   ['a 9 moves on at once, as nobody is 90 stone', '97', '9', '7'],
   ['the point moves on', '6.2', '6', '2'],
+  ['a point after two digits is no decimal', '14.9', '14', '9'],
   ['12 st 15 stays as typed', '1215', '12', '15'],
   ['backspace returns to the stone', '123<<', '1', ''],
 ])('in stone, %s', (_, keys, main, pounds) => {

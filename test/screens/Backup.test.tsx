@@ -1,6 +1,8 @@
 import {
   button,
+  happen,
   launch,
+  leaveFor,
   openTab,
   passDays,
   restart,
@@ -55,6 +57,47 @@ test.each([/Backup now/, /Restore/])(
     await openSetting(aLockedPhone({settings: {photoLock: true}}), name);
 
     expect(asksForPin()).toBe(true);
+  },
+);
+
+test('a backup that is finished behind the lock is offered only after the PIN', async () => {
+  const phone = await openSetting(
+    aLockedPhone({settings: {photoLock: true}}),
+    /Backup now/,
+  );
+  await enterPin();
+  let finishListing;
+  phone.files.list = () => new Promise(resolve => (finishListing = resolve));
+  await tap('Share');
+  await leaveFor(phone, 1);
+  await happen(() => finishListing([]));
+  expect(phone.documents.kept).toHaveLength(0);
+
+  await enterPin();
+
+  expect(phone.documents.kept).toHaveLength(1);
+});
+
+test.each([
+  ['above the app loses its file', true, 0],
+  ['in another app keeps its file', false, 1],
+])(
+  'when the lock shuts, a share sheet %s',
+  async (_, sheetsStayAboveApp, fileCount) => {
+    const phone = await openSetting(
+      aLockedPhone({settings: {photoLock: true}}),
+      /Backup now/,
+    );
+    Object.assign(phone.documents, {
+      sheetsStayAboveApp,
+      share: () => new Promise(() => {}),
+    });
+    await enterPin();
+    await tap('Share');
+
+    await leaveFor(phone, 60);
+
+    expect(await phone.files.list('/scratch')).toHaveLength(fileCount);
   },
 );
 

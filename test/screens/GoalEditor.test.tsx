@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {
   choose,
   fill,
@@ -70,12 +71,32 @@ test('saving an empty form names each missing field', async () => {
   ]);
 });
 
+test('a screen reader hears which field is at fault', async () => {
+  await draftGoal();
+  fill('Target weight', '8');
+
+  await tap('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Target weight: Enter a weight between 20.0 and 400.0 kilograms.',
+  );
+});
+
 test('changing the unit converts what was typed', async () => {
   await draftGoal();
 
   await choose('lb, pounds');
 
   expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('198.4');
+});
+
+test('a newcomer’s first goal sets the unit that they log in', async () => {
+  const phone = await draftGoal();
+
+  await choose('lb, pounds');
+  await tap('Save');
+
+  expect((await storedOn(phone)).settings.defaultUnit).toBe('lb');
 });
 
 test('closing asks first, and "Keep editing" keeps the form', async () => {

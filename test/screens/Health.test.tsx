@@ -2,7 +2,9 @@ import {screen} from '@testing-library/react-native';
 import {
   checkpointRows,
   fill,
+  happen,
   launch,
+  leaveFor,
   logWeight,
   openTab,
   pickDay,
@@ -41,6 +43,28 @@ test('a refusal links to the system’s settings', async () => {
   await tap('Open settings');
 
   expect(phone.health.settingsVisits).toBe(1);
+});
+
+test('the refusal’s notice goes once access is allowed in system settings', async () => {
+  const phone = await connectAfter(health => health.revoke());
+
+  Object.assign(phone.health.state, {refusesRead: false, refusesWrite: false});
+  await leaveFor(phone, 5);
+
+  expect(shown(/Health access off/)).toBe(false);
+});
+
+test('a slow "Use health history" leaves a weight typed meanwhile alone', async () => {
+  const phone = await launch(aConnectedPhone());
+  phone.health.addScaleReading(80, aMoment().takenAt);
+  phone.health.hangsReads = true;
+  await tap('New goal');
+  await tap('Use health history');
+
+  fill('Start weight', '95');
+  await happen(() => phone.health.answerHungReads());
+
+  expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('95');
 });
 
 describe('a grant to read but not to write', () => {

@@ -5,7 +5,9 @@ import {
   choose,
   fill,
   launch,
+  logWeight,
   openTab,
+  passDays,
   pressKeys,
   screenReaderAction,
   shown,
@@ -31,9 +33,11 @@ test('the empty state offers to log a weight', async () => {
 });
 
 describe('the chart', () => {
-  beforeEach(() =>
-    showHistory(60, weighInsOf({0: 90, 10: 89, 50: 84, 60: 82})),
-  );
+  let phone;
+
+  beforeEach(async () => {
+    phone = await showHistory(60, weighInsOf({0: 90, 10: 89, 50: 84, 60: 82}));
+  });
 
   test('has a spoken summary of the chosen range', async () => {
     await choose('1M, one month');
@@ -49,6 +53,15 @@ describe('the chart', () => {
     await screenReaderAction(chart(), 'earlier');
 
     expect(chart()).toHaveAccessibleName(/1 weigh-in. High 89.0/);
+  });
+
+  test('on All takes in a new weigh-in, even after being moved', async () => {
+    await screenReaderAction(chart(), 'earlier');
+    await passDays(phone, 1);
+
+    await logWeight('81');
+
+    expect(chart()).toHaveAccessibleName(/5 weigh-ins/);
   });
 
   test('moves without redrawing the list', async () => {

@@ -1,7 +1,7 @@
+import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {
   button,
-  choose,
   fill,
   launch,
   logWeight,
@@ -20,7 +20,7 @@ test('a weight near the last one takes three taps', async () => {
   const phone = await launch(aPhone({day: 1, weighIns: weighInsOf({0: 85.1})}));
 
   await tap('Log weight');
-  await choose('84.8 kilograms');
+  fireEvent.press(screen.getByText('84.8', {includeHiddenElements: true}));
   await tap('Save');
 
   expect((await storedWeighIns(phone))[1].weightKg).toBe(84.8);
@@ -107,6 +107,31 @@ test('158.4 for 185.4 gets a question, and can still be saved', async () => {
   expect(shown('That is 27.0 lb from 185.4 lb. Is it right?')).toBe(true);
   expect(button('Save')).toBeEnabled();
 });
+
+test('a first weigh-in far from the goal’s start weight gets the question too', async () => {
+  await launch(aPhone({goals: [aGoal()]}));
+  await tap('Log weight');
+
+  await pressKeys('40');
+
+  expect(shown('That is 50.0 kg from 90.0 kg. Is it right?')).toBe(true);
+});
+
+test.each([
+  [80.2, true],
+  [79.9, false],
+])(
+  'logging 79.5 after %d celebrates the goal: %s',
+  async (lastKg, celebrates) => {
+    await launch(
+      aPhone({day: 50, goals: [aGoal()], weighIns: weighInsOf({49: lastKg})}),
+    );
+
+    await logWeight('79.5');
+
+    expect(shown('Spring target: goal reached!')).toBe(celebrates);
+  },
+);
 
 test('the decimal mark follows the phone', async () => {
   const phone = aPhone();

@@ -102,7 +102,7 @@ test('picking two opens them side by side, the earlier first, with what changed'
   await tap(/90.0 kg/, 'checkbox');
 
   expect(screen.root).toHaveTextContent(
-    /90.0 kg4 Jan84.8 kg8 Feb.5.2 kglost.35 daysapart/,
+    /90.0 kg4 Jan 202784.8 kg8 Feb 2027.5.2 kglost.35 daysapart/,
   );
 });
 

@@ -14,7 +14,7 @@ import {
   shown,
   tap,
 } from '../support/app';
-import {backupOf} from '../support/backups';
+import {backupOf, restoreOn} from '../support/backups';
 import {aGoal, aMoment} from '../support/builders';
 import {aLockedPhone, asksForPin, enterPin} from '../support/locks';
 import {aPhone, damageWeighIns} from '../support/phone';
@@ -52,6 +52,23 @@ test('a refusal is explained, and they stay off', async () => {
 
   expect(shown('Notifications are off for Weighstone')).toBe(true);
   expect(screen.getByRole('radio', {name: 'Off'})).toBeChecked();
+});
+
+test('allowing them in system settings after a refusal turns them on', async () => {
+  const phone = await showReminders();
+  phone.notifications.isDenied = true;
+  await choose('Every day');
+
+  phone.notifications.isDenied = false;
+  await leaveFor(phone, 5);
+
+  expect(firstReminder(phone)).toBe(aMoment(1).takenAt);
+});
+
+test('restoring a backup that had them on asks for permission', async () => {
+  const phone = await restoreOn(aPhone(), await backupOf(aRemindedPhone()));
+
+  expect(phone.notifications.prompts).toBe(1);
 });
 
 test('a new time moves them', async () => {

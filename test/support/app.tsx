@@ -6,6 +6,9 @@ import {START} from './builders';
 import {aPhone, settled} from './phone';
 import {resizeWindow} from './window';
 
+// Lists and toasts run timers, which then move only while a test waits for something.
+jest.useFakeTimers();
+
 beforeEach(() => resizeWindow(390, 844));
 
 const DatePicker = ({label, onChange, children}) => (
@@ -44,7 +47,7 @@ export const tap = async (name, role = 'button') => {
 
 export const choose = name => tap(name, 'radio');
 
-export const openTab = name => tap(name, 'tab');
+export const openTab = name => tap(name, /^(tab|button)$/);
 
 export const flip = async name => {
   const toggle = screen.getByLabelText(name);

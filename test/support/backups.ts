@@ -7,6 +7,7 @@ import {aPhone, openStore, storedOn} from './phone';
 export const aJob = () => ({
   signal: new AbortController().signal,
   onProgress: () => {},
+  untilInFront: async () => {},
 });
 
 export const aUsedPhone = (records = {}) => {

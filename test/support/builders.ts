@@ -63,6 +63,7 @@ export const aPhoto = ({day = 0, id = anId(), ...fields} = {}) => ({
   weighInId: null,
   width: 600,
   height: 900,
+  enteredAt: aMoment(day).takenAt,
   ...fields,
 });
 

@@ -43,7 +43,10 @@ const IosCard = ({
       animationType="fade"
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={close}>
-      <View style={styles.screen} onAccessibilityEscape={close}>
+      <View
+        accessibilityViewIsModal
+        style={styles.screen}
+        onAccessibilityEscape={close}>
         <Pressable
           accessible={false}
           testID="date-picker-scrim"

@@ -1,7 +1,12 @@
 import {checkpointsOfGoal} from '../checkpoints';
-import {choicesOf, draftOf} from '../goalDraft';
+import {draftOf, planOf} from '../goalDraft';
 import {checkpointDates, plannedKgOn} from '../plan';
-import type {Checkpoint, Goal, Records} from '../records';
+import {
+  LONGEST_NAME,
+  type Checkpoint,
+  type Goal,
+  type Records,
+} from '../records';
 import {Refusal} from '../Refusal';
 import {compareWeighIns} from '../weighIns';
 
@@ -23,9 +28,14 @@ const followsPlan = (checkpoints: Checkpoint[], goal: Goal): boolean =>
   );
 
 const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
-  const couldBeSaved = choicesOf(draftOf(goal, '.')) !== null;
+  if (goal.name.trim() === '' || goal.name.length > LONGEST_NAME) {
+    throw new Refusal(
+      `It has a goal whose name isn’t 1 to ${LONGEST_NAME} characters.`,
+    );
+  }
+  const hasValidPlan = planOf(draftOf(goal, '.')) !== null;
   if (
-    !couldBeSaved ||
+    !hasValidPlan ||
     !followsPlan(checkpointsOfGoal(checkpoints, goal.id), goal)
   ) {
     throw new Refusal(`The plan of its goal “${goal.name}” doesn’t add up.`);

@@ -1,4 +1,4 @@
-import {dayOf, type Day, type Moment} from '../days';
+import {dayOf, type Day} from '../days';
 import type {Photo, Settings, WeighIn} from '../records';
 
 const NUDGE_AFTER_DAYS = 30;
@@ -14,10 +14,7 @@ export const isBackupOverdue = (
     settings.lastBackupAt ?? -Infinity,
     settings.backupNudgeDismissedAt ?? -Infinity,
   );
-  const isOld = (moment: Moment): boolean =>
-    today - dayOf(moment) >= NUDGE_AFTER_DAYS;
-  return (
-    weighIns.some(weighIn => weighIn.enteredAt > since && isOld(weighIn)) ||
-    photos.some(photo => photo.takenAt > since && isOld(photo))
-  );
+  const isOverdue = (entry: WeighIn | Photo): boolean =>
+    entry.enteredAt > since && today - dayOf(entry) >= NUDGE_AFTER_DAYS;
+  return weighIns.some(isOverdue) || photos.some(isOverdue);
 };

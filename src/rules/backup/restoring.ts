@@ -11,6 +11,7 @@ export type Backup = {records: Records; exportedAt: number};
 export const restoredSettings = (
   {records, exportedAt}: Backup,
   phone: Settings,
+  now: number,
 ): Settings => ({
   ...records.settings,
   lockMode: phone.lockMode,
@@ -22,7 +23,7 @@ export const restoredSettings = (
   healthRead: phone.healthRead,
   healthWrite: phone.healthWrite,
   lastHealthSyncAt: null,
-  lastBackupAt: exportedAt,
+  lastBackupAt: Math.min(exportedAt, now),
 });
 
 const COUNTED = [

@@ -11,6 +11,7 @@ import {
 // for each narrow column of the chart.
 
 const COLUMN_WIDTH = 3;
+const TALLEST_CROWD = 30;
 
 /** A line across a longer gap than this would be a guess. */
 const LONGEST_JOIN_DAYS = 92;
@@ -31,8 +32,11 @@ export const dotsPath = (series: Series, plot: Plot): string => {
     if (points) {
       const low = pointAt(series, points.low, plot);
       const high = pointAt(series, points.high, plot);
-      // A crowd of dots would merge into a bar anyway.
-      path += `M${low}h.1${points.count > 2 ? 'L' : 'M'}${high}h.1`;
+      const height =
+        plot.yOf(series.kgs[points.low]) - plot.yOf(series.kgs[points.high]);
+      // A close crowd of dots would merge into a bar anyway. A stray one stays apart.
+      const isCrowd = points.count > 2 && height < TALLEST_CROWD;
+      path += `M${low}h.1${isCrowd ? 'L' : 'M'}${high}h.1`;
     }
   }
   return path;

@@ -1,7 +1,7 @@
 import {wallTimeOf, type Day} from '../days';
 import type {WeighIn} from '../records';
 import {countLeading} from '../sortedLists';
-import type {Reading} from '../trendFilter';
+import {dailyReadings, trendLine, type Reading} from '../trend';
 
 /** Points to draw, oldest first. Times are in days, as `wallTimeOf` gives them. */
 export type Series = {times: number[]; kgs: number[]};
@@ -29,6 +29,15 @@ export const seriesOfReadings = (readings: Reading[]): Series => ({
   times: readings.map(({day}) => noonOf(day)),
   kgs: readings.map(({kg}) => kg),
 });
+
+/** The trend line, with a point under each day's first weigh-in. */
+export const trendSeriesOf = (weighIns: WeighIn[]): Series => {
+  const readings = dailyReadings(weighIns);
+  return {
+    times: readings.map(({time}) => time),
+    kgs: trendLine(readings).map(({kg}) => kg),
+  };
+};
 
 export const countBefore = (series: Series, time: number): number =>
   countLeading(series.times, other => other < time);

@@ -1,9 +1,13 @@
-import type {Settings} from '../records';
+import type {LockMode, Settings} from '../records';
+import type {SecretKind} from './secret';
 
 export type LockChoices = Pick<
   Settings,
   'lockMode' | 'photoLock' | 'biometricEnabled'
 >;
+
+export const secretKindFor = (mode: LockMode): SecretKind | undefined =>
+  mode === 'off' ? undefined : mode;
 
 /** The app lock and the photo lock share one secret, which exists while either is on. */
 export const hasAnyLock = ({lockMode, photoLock}: LockChoices): boolean =>

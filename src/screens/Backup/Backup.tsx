@@ -1,4 +1,3 @@
-import {useEffect} from 'react';
 import Button from '../../components/Button';
 import IconLabel from '../../components/IconLabel';
 import JobStatus from '../../components/JobStatus';
@@ -7,7 +6,6 @@ import RowGroup from '../../components/RowGroup';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
 import {useJob} from '../../components/useJob';
-import {useIsInFront} from '../../contexts/InFrontContext';
 import {useShowToast, type Toast} from '../../contexts/ToastContext';
 import type {ScreenProps} from '../../routes';
 import {contentsText} from '../../rules/backup/restoring';
@@ -25,7 +23,9 @@ const successToast = (
   title: destination === 'save' ? 'Backup saved' : 'Backup shared',
   lines:
     photosLeftOut > 0
-      ? [`Left out ${counted(photosLeftOut, 'photo')} with a missing file.`]
+      ? [
+          `Left out ${counted(photosLeftOut, 'photo')} with a missing or damaged file.`,
+        ]
       : [],
 });
 
@@ -34,11 +34,6 @@ const Backup = ({navigation}: ScreenProps<'Backup'>) => {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const runner = useJob();
-
-  // Or else the share sheet, with every photo in it, would open over the lock.
-  const isInFront = useIsInFront();
-  const {cancel} = runner;
-  useEffect(() => (isInFront ? cancel : undefined), [isInFront, cancel]);
 
   const start = (destination: Destination): Promise<void> =>
     runner.run(async job => {
@@ -63,7 +58,7 @@ const Backup = ({navigation}: ScreenProps<'Backup'>) => {
         />
       </>
     ) : (
-      <Button look="secondary" label="Cancel" onPress={cancel} />
+      <Button look="secondary" label="Cancel" onPress={runner.cancel} />
     );
 
   return (

@@ -6,7 +6,6 @@ import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
 import {useJob} from '../../components/useJob';
-import {useShowToast} from '../../contexts/ToastContext';
 import type {ScreenProps} from '../../routes';
 import type {Backup} from '../../rules/backup/restoring';
 import {useAppDispatch} from '../../store/hooks';
@@ -30,7 +29,6 @@ const REPLACING = {activity: 'Restoring', failure: 'Nothing was restored'};
 const Restore = ({navigation}: ScreenProps<'Restore'>) => {
   useVaultVisit();
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
   const runner = useJob();
   const {run} = runner;
   const [stage, setStage] = useState<Stage>({name: 'reading'});
@@ -52,13 +50,18 @@ const Restore = ({navigation}: ScreenProps<'Restore'>) => {
   );
 
   useEffect(() => {
-    // An Undo that is still on offer belongs to the data that is about to go.
-    showToast(null);
     chooseFile();
-    return () => {
-      dispatch(discardStaged());
-    };
-  }, [chooseFile, dispatch, showToast]);
+  }, [chooseFile]);
+
+  const staged = stage.name === 'reading' ? null : stage.backup;
+  useEffect(
+    () => () => {
+      if (staged) {
+        dispatch(discardStaged(staged));
+      }
+    },
+    [dispatch, staged],
+  );
 
   const replaceWith = (backup: Backup): Promise<void> =>
     run(async job => {

@@ -10,13 +10,26 @@ import {useAppSelector} from '../../store/hooks';
 
 type RestoreWarningProps = {backup: Backup};
 
+const UNKNOWN_LOSSES =
+  'any photos and weigh-ins on this phone that aren’t in this backup';
+
 const RestoreWarning = ({backup}: RestoreWarningProps) => {
   const made = fullDate(
     dayOf(momentAt(backup.exportedAt, useDevice().clock.zone)),
   );
-  const lost = useAppSelector(state => listed(losses(backup, state)));
+  const lost = useAppSelector(state =>
+    state.session.data === 'unreadable'
+      ? UNKNOWN_LOSSES
+      : listed(losses(backup, state)),
+  );
   return (
     <>
+      <Notice
+        icon="warning"
+        tone="caution"
+        title="This replaces all your current data"
+        message={`${lost && `You will lose ${lost}. `}It can’t be undone.`}
+      />
       <RowGroup>
         <IconLabel
           icon="document"
@@ -29,12 +42,6 @@ const RestoreWarning = ({backup}: RestoreWarningProps) => {
           caption="These stay as they are on this phone."
         />
       </RowGroup>
-      <Notice
-        icon="warning"
-        tone="caution"
-        title="This replaces all your current data"
-        message={`${lost && `You will lose ${lost}. `}It can’t be undone.`}
-      />
     </>
   );
 };

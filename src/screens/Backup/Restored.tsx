@@ -6,7 +6,7 @@ import ScrollBody from '../../components/ScrollBody';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import type {Navigation, Routes} from '../../routes';
 import {contentsText, type Backup} from '../../rules/backup/restoring';
-import {hasAnyLock} from '../../rules/locks/lockChoices';
+import {hasAnyLock, secretKindFor} from '../../rules/locks/lockChoices';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
 
@@ -23,7 +23,10 @@ const Restored = ({backup: {records}}: RestoredProps) => {
 
   const setSameLocks = (): void => {
     const {lockMode, photoLock} = records.settings;
-    const params: Routes['ChangeLock'] = {lockMode, photoLock};
+    const params: Routes['ChangeLock'] = {
+      changes: {lockMode, photoLock},
+      newKind: secretKindFor(lockMode),
+    };
     navigation.reset({routes: [{name: 'Home'}, {name: 'ChangeLock', params}]});
   };
 

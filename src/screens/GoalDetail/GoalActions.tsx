@@ -40,7 +40,7 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
       <IconButton
         icon="images-outline"
         label="Photos"
-        onPress={() => navigation.navigate('Photos')}
+        onPress={() => navigation.navigate('Photos', {isFromGoal: true})}
       />
       <IconButton
         icon="ellipsis-horizontal"

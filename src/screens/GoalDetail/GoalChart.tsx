@@ -17,7 +17,7 @@ import {useAppSelector} from '../../store/hooks';
 import {GAP} from '../../theme/sizes';
 
 /** `band` outlines the forecast's likely range. */
-type GoalChartProps = {goal: Goal; band: Series | null};
+type GoalChartProps = {goal: Goal; band: Series | undefined};
 
 const HEIGHT = 176;
 

@@ -21,7 +21,7 @@ const GoalChartCard = ({goal, outlook}: GoalChartCardProps) => {
       {text && <TitledText title={text.title} captions={text.lines} />}
       <GoalChart
         goal={goal}
-        band={outlook?.kind === 'known' ? outlook.band : null}
+        band={outlook?.kind === 'known' ? outlook.likely?.band : undefined}
       />
     </Card>
   );

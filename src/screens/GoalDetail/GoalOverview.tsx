@@ -39,7 +39,7 @@ const GoalOverview = ({report}: GoalOverviewProps) => {
         </AppText>
       </Row>
       <ClosingNotices report={report} />
-      <GoalTiles report={report} />
+      {standing.kind !== 'ended' && <GoalTiles report={report} />}
       {!goal.archived && standing.kind !== 'ended' && <ReminderOffer />}
       <GoalChartCard goal={goal} outlook={outlook} />
       {standing.kind === 'behind' && outlook && (

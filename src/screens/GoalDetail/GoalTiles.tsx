@@ -23,7 +23,11 @@ const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
       <Tile
         icon={trendIcon(figures.weeklyKg ?? plannedWeeklyKg(goal))}
         value={paceText(figures.weeklyKg, notation)}
-        caption={`need ${paceText(figures.requiredWeeklyKg, notation)}`}
+        caption={
+          figures.requiredWeeklyKg === null
+            ? 'pace'
+            : `need ${paceText(figures.requiredWeeklyKg, notation)}`
+        }
       />
       <Tile
         icon="calendar"

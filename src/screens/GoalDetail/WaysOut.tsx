@@ -3,8 +3,9 @@ import Notice from '../../components/Notice';
 import type {Choice} from '../../contexts/DialogContext';
 import {useShowToast} from '../../contexts/ToastContext';
 import type {Navigation} from '../../routes';
+import {dateThatFits} from '../../rules/arrival';
 import {fullDate} from '../../rules/dateText';
-import {dateThatFits, type Outlook} from '../../rules/outlook';
+import type {Outlook} from '../../rules/outlook';
 import type {Goal} from '../../rules/records';
 import {useAppDispatch} from '../../store/hooks';
 import {editGoal} from '../../tasks/goals';
@@ -16,7 +17,10 @@ const WaysOut = ({goal, outlook}: WaysOutProps) => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const targetDate = dateThatFits(goal, outlook) ?? undefined;
+  const targetDate =
+    outlook.kind === 'known'
+      ? dateThatFits(goal, outlook.trend, outlook.arrival)
+      : null;
 
   const adapt: Choice = {
     label: 'Turn on adaptive',

@@ -1,12 +1,17 @@
 import {useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {AccessibilityInfo, type ScrollView} from 'react-native';
 import Button from '../../components/Button';
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
 import {useNotation} from '../../contexts/useNotation';
 import type {ScreenProps} from '../../routes';
-import {choicesOf, draftOf, newDraft} from '../../rules/goalDraft';
+import {
+  choicesOf,
+  draftOf,
+  newDraft,
+  problemSummary,
+} from '../../rules/goalDraft';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport, selectToday} from '../../store/selectors';
 import GoalForm from './GoalForm';
@@ -32,7 +37,10 @@ const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
   );
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const form = useRef<ScrollView>(null);
-  const saveGoal = useSaveGoal(edited, draft !== firstDraft);
+  const saveGoal = useSaveGoal(
+    edited,
+    JSON.stringify(draft) !== JSON.stringify(firstDraft),
+  );
 
   const submit = (): void => {
     const choices = choicesOf(draft);
@@ -41,6 +49,7 @@ const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
     } else {
       setHasTriedToSave(true);
       form.current?.scrollTo({y: 0});
+      AccessibilityInfo.announceForAccessibility(problemSummary(draft));
     }
   };
 

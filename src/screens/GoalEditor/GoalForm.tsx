@@ -33,8 +33,13 @@ const FREQUENCY_OPTIONS: Option<Frequency>[] = [
   {value: 'monthly', label: 'Monthly'},
 ];
 
+const WIDTH_FOR_STONE_BESIDE_DATE = 385;
+
 const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
-  const {hasLargeText} = useRoom();
+  const {hasLargeText, width} = useRoom();
+  const isStacked =
+    hasLargeText ||
+    (draft.unit === 'st' && width < WIDTH_FOR_STONE_BESIDE_DATE);
   const problems = draftProblems(draft);
   const typedProblems = showsProblems ? problems : undefined;
   return (
@@ -54,7 +59,7 @@ const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
         chosen={draft.unit}
         onChoose={unit => onChange(draftInUnit(draft, unit))}
       />
-      <Columns stacked={hasLargeText}>
+      <Columns stacked={isStacked}>
         <WeightField
           label="Start weight"
           unit={draft.unit}
@@ -72,7 +77,7 @@ const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
         draft={draft}
         onFound={startWeight => onChange({startWeight})}
       />
-      <Columns stacked={hasLargeText}>
+      <Columns stacked={isStacked}>
         <WeightField
           label="Target weight"
           unit={draft.unit}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,13 +9,12 @@ import {dayOf} from '../../rules/days';
 import type {GoalDraft} from '../../rules/goalDraft';
 import {canRead} from '../../rules/health/access';
 import {accessAdvice, readAdvice} from '../../rules/health/advice';
-import type {WeighIn} from '../../rules/records';
-import {entryOf, type WeightEntry} from '../../rules/weightEntry';
+import type {WeightEntry} from '../../rules/weightEntry';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
 import {connectHealth, switchReading} from '../../tasks/health/connection';
-import {nearestInHealth} from '../../tasks/health/history';
 import AdviceNotice from '../Health/AdviceNotice';
+import {useHealthSearch} from './useHealthSearch';
 
 type HealthHistoryLinkProps = {
   draft: GoalDraft;
@@ -29,15 +27,7 @@ const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
   const {name} = useDevice().health;
   const {healthConnected, healthRead} = useAppSelector(selectSettings);
   const status = useAppSelector(state => state.healthStatus);
-  const [search, setSearch] = useState<{found?: WeighIn}>();
-
-  const find = async (): Promise<void> => {
-    const found = await dispatch(nearestInHealth(draft.startDate));
-    setSearch({found});
-    if (found) {
-      onFound(entryOf(found.weightKg, draft));
-    }
-  };
+  const [search, find] = useHealthSearch(draft, onFound);
 
   const connectAndFind = async (): Promise<void> => {
     await (healthConnected
@@ -58,7 +48,7 @@ const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
     status.access && !canRead(status.access)
       ? accessAdvice(status.access, name)
       : readAdvice(status, name);
-  const isEmpty = {
+  const emptyStore = {
     title: `No weights in ${name}`,
     message: 'Type your start weight instead.',
   };
@@ -69,16 +59,20 @@ const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
         <Button
           look="link"
           icon="heart"
-          label="Use health history"
+          label={search === 'looking' ? 'Looking…' : 'Use health history'}
+          disabled={search === 'looking'}
           onPress={healthRead ? find : offerToConnect}
         />
-        {search?.found?.weightKg === draft.startWeight.exactKg && (
-          <AppText type="caption" color="muted">
-            {`From ${fullDate(dayOf(search.found))}`}
-          </AppText>
-        )}
+        {typeof search === 'object' &&
+          search.weightKg === draft.startWeight.exactKg && (
+            <AppText type="caption" color="muted">
+              {`From ${fullDate(dayOf(search))}`}
+            </AppText>
+          )}
       </Row>
-      {search && !search.found && <AdviceNotice advice={whyNone ?? isEmpty} />}
+      {search === 'nothing-found' && (
+        <AdviceNotice advice={whyNone ?? emptyStore} />
+      )}
     </>
   );
 };

@@ -22,6 +22,7 @@ const WeightField = ({
     <MeasureInput
       label={unit === 'st' ? `${label}, stone` : label}
       unit={unit}
+      isOneOfTwo={unit === 'st'}
       value={entry.main}
       onChangeText={text => onChange(withTyped(entry, 'main', text))}
     />
@@ -29,6 +30,7 @@ const WeightField = ({
       <MeasureInput
         label={`${label}, pounds`}
         unit="lb"
+        isOneOfTwo
         value={entry.pounds}
         onChangeText={text => onChange(withTyped(entry, 'pounds', text))}
       />

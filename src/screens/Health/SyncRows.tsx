@@ -48,7 +48,9 @@ const SyncRows = () => {
           isOn={healthWrite}
           onChange={isOn => dispatch(switchWriting(isOn))}
         />
-        <IconLabel icon="time" label="Last sync" caption={lastSync} />
+        {healthRead && (
+          <IconLabel icon="time" label="Last sync" caption={lastSync} />
+        )}
       </RowGroup>
       <Button
         icon="sync"

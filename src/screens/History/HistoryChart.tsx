@@ -13,7 +13,7 @@ import {spanFigures, spokenSpan} from '../../rules/chart/spanFigures';
 import type {Range} from '../../rules/chart/viewport';
 import {selectWeighInSeries} from '../../store/chartSelectors';
 import {useAppSelector} from '../../store/hooks';
-import {GAP, GUTTER} from '../../theme/sizes';
+import {GAP} from '../../theme/sizes';
 import ChartFigures from './ChartFigures';
 import ChartMarks from './ChartMarks';
 import SpokenChart from './SpokenChart';
@@ -79,7 +79,7 @@ const HistoryChart = () => {
 };
 
 const styles = StyleSheet.create({
-  section: {gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 4},
+  section: {gap: GAP},
   card: {gap: 4},
   chart: {marginRight: -GAP},
 });

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -26,7 +25,9 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
   const {unit} = useNotation();
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
-  const [month, setMonth] = useState(firstOfMonth(chosenDay));
+  const month = firstOfMonth(chosenDay);
+  const turnBy = (months: number): void =>
+    onChooseDay(Math.min(monthsAfter(chosenDay, months), today));
   const days = daysOfMonth(month);
   const weeks = weeksOfMonth(month, useDevice().region.country);
 
@@ -36,7 +37,7 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
         <IconButton
           icon="chevron-back"
           label="Previous month"
-          onPress={() => setMonth(monthsAfter(month, -1))}
+          onPress={() => turnBy(-1)}
         />
         <AppText type="heading" role="heading" centered style={styles.cell}>
           {formatDay(month, 'MMMM yyyy')}
@@ -45,7 +46,7 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
           icon="chevron-forward"
           label="Next month"
           disabled={month >= firstOfMonth(today)}
-          onPress={() => setMonth(monthsAfter(month, 1))}
+          onPress={() => turnBy(1)}
         />
       </Row>
       <View aria-hidden style={styles.week}>

@@ -7,6 +7,7 @@ import AppText from '../../components/AppText';
 import Tappable from '../../components/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
 import {CORNER, GAP, GUTTER} from '../../theme/sizes';
+import {PINNED_GROWTH} from '../../theme/typography';
 
 type SwipeRowProps = PropsWithChildren<{
   onEdit: () => void;
@@ -32,7 +33,10 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
         act();
       }}
       style={[styles.button, {backgroundColor}]}>
-      <AppText type="label" color="onPrimary" maxFontSizeMultiplier={1.3}>
+      <AppText
+        type="label"
+        color="onPrimary"
+        maxFontSizeMultiplier={PINNED_GROWTH}>
         {label}
       </AppText>
     </Tappable>

@@ -8,6 +8,7 @@ import type {WeighIn} from '../../rules/records';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday, selectWeighIns} from '../../store/selectors';
 import {GAP, GUTTER} from '../../theme/sizes';
+import HealthBanner from '../Health/HealthBanner';
 import HistoryChart from './HistoryChart';
 import WeighInRow from './WeighInRow';
 
@@ -38,12 +39,19 @@ const TimelineView = () => {
     <FlatList
       data={newestFirst}
       renderItem={row}
-      ListHeaderComponent={HistoryChart}
+      ListHeaderComponent={
+        <>
+          <HealthBanner />
+          <HistoryChart />
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
     />
   );
 };
 
 const styles = StyleSheet.create({
+  header: {gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 4},
   month: {marginHorizontal: GUTTER, marginTop: GAP, marginBottom: 4},
 });
 

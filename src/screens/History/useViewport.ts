@@ -22,7 +22,7 @@ export type Viewport = {
   glide: Glide;
 };
 
-/** A range that hasn't been moved follows the latest weigh-in. */
+/** A range at the latest end follows new weigh-ins. */
 type View = {range: Range; moved?: undefined} | {range?: Range; moved: Span};
 
 /** Which part of the history is on show. */
@@ -36,7 +36,12 @@ export const useViewport = (series: Series): Viewport => {
       : spanOfRange(shown.range, extent);
 
   const shift = (share: number): void =>
-    setView(old => ({range: old.range, moved: shifted(spanOf(old), share)}));
+    setView(old => {
+      const moved = keptWithin(shifted(spanOf(old), share), extent);
+      return old.range && moved.to === extent.to
+        ? {range: old.range}
+        : {range: old.range, moved};
+    });
   const glide = useGlide(shift);
 
   return {

@@ -5,7 +5,7 @@ import {useNotation} from '../../contexts/useNotation';
 import type {Navigation} from '../../routes';
 import type {WeighIn} from '../../rules/records';
 import {weightText} from '../../rules/weightText';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {deleteWeighIn} from '../../tasks/weighIns';
 
 export const useWeighInActions = (
@@ -16,6 +16,10 @@ export const useWeighInActions = (
   const showToast = useShowToast();
   const notation = useNotation();
   const {health} = useDevice();
+  const isWriting = useAppSelector(state => state.settings.healthWrite);
+  const staysInHealth =
+    weighIn.source === 'health' ||
+    (weighIn.healthSampleId !== null && !isWriting);
 
   return {
     edit: () => navigation.navigate('LogWeight', {weighInId: weighIn.id}),
@@ -24,8 +28,7 @@ export const useWeighInActions = (
       if (undo) {
         showToast({
           title: `Deleted ${weightText(weighIn.weightKg, notation)}`,
-          lines:
-            weighIn.source === 'health' ? [`It stays in ${health.name}.`] : [],
+          lines: staysInHealth ? [`It stays in ${health.name}.`] : [],
           onUndo: () => dispatch(undo),
         });
       }

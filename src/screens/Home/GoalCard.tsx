@@ -44,7 +44,7 @@ const GoalCard = ({report, isChosen, onPress}: GoalCardProps) => {
   const borderColor = isChosen ? palette.primary : palette.card;
 
   return (
-    <Tappable onPress={onPress}>
+    <Tappable accessibilityState={{selected: isChosen}} onPress={onPress}>
       <Card style={[styles.card, {borderColor}]}>
         <Row spread={hasLargeText}>
           <TitledText

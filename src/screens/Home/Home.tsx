@@ -45,13 +45,11 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
     navigation.navigate('GoalEditor');
   };
 
-  const logWeight = (): void =>
-    navigation.navigate('LogWeight', {goalId: beside?.goal.id});
+  const logWeight = (): void => navigation.navigate('LogWeight');
 
   return (
-    <Stage>
+    <Stage tab="Home">
       <Pane
-        tab="Home"
         maxWidth={beside && LIST_WIDTH_BESIDE_GOAL}
         header={
           <TabHeader title="Your goals" overline={longDate(today, today)}>

@@ -6,12 +6,12 @@ import {useAppDispatch} from '../../store/hooks';
 import {locksChanged} from '../../store/locks';
 import SecretCheck from './SecretCheck';
 
-type LockProps = {guards: 'app' | 'vault'};
+/** Where both locks are shut, one right answer opens both. */
+type LockProps = {guardsApp: boolean; guardsVault: boolean};
 
-const Lock = ({guards}: LockProps) => {
+const Lock = ({guardsApp, guardsVault}: LockProps) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const guardsApp = guards === 'app';
   useBackButton(guardsApp ? BackHandler.exitApp : null);
   return (
     <SecretCheck
@@ -22,9 +22,7 @@ const Lock = ({guards}: LockProps) => {
         )
       }
       onProved={() =>
-        dispatch(
-          locksChanged(guardsApp ? {isAppOpen: true} : {isVaultOpen: true}),
-        )
+        dispatch(locksChanged({isAppOpen: true, isVaultOpen: guardsVault}))
       }
     />
   );

@@ -6,6 +6,7 @@ import Input from '../../components/Input';
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useBackButton} from '../../components/useBackButton';
 import {useAppDispatch} from '../../store/hooks';
 import {resetApp} from '../../tasks/recovery';
@@ -20,6 +21,7 @@ const ResetForm = ({onClose}: ResetFormProps) => {
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   useBackButton(onClose);
+  useAnnouncement(problem);
 
   const reset = async (): Promise<void> => {
     if (!(await dispatch(resetApp()))) {

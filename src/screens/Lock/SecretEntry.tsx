@@ -6,9 +6,13 @@ import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import ProblemText from '../../components/ProblemText';
 import ScrollBody from '../../components/ScrollBody';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {useRoom} from '../../contexts/useRoom';
 import type {SecretShape} from '../../rules/locks/secret';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsAway} from '../../store/lockSelectors';
 import {GAP} from '../../theme/sizes';
+import {PINNED_GROWTH} from '../../theme/typography';
 import PasswordField from './PasswordField';
 import PinDots from './PinDots';
 import PinPad from './PinPad';
@@ -28,7 +32,16 @@ type SecretEntryProps = PropsWithChildren<SecretShape> & {
 const SecretEntry = (props: SecretEntryProps) => {
   const {kind, pinLength, disabled, biometrics, hint} = props;
   const {isShort} = useRoom();
+  useAnnouncement(
+    disabled
+      ? 'Too many tries. Wait 30 seconds.'
+      : `${props.problem ?? ''} ${props.title}`,
+  );
   const [text, setText] = useState('');
+  // A typed secret isn't left for whoever brings the app back.
+  if (useAppSelector(selectIsAway) && text !== '') {
+    setText('');
+  }
 
   const submit = async (typed: string): Promise<void> => {
     await props.onSubmit(typed);
@@ -74,7 +87,11 @@ const SecretEntry = (props: SecretEntryProps) => {
         <View style={styles.column}>
           <View style={styles.heading}>
             {!isShort && <Icon name="lock-closed" size={52} />}
-            <AppText type="title" role="heading" centered>
+            <AppText
+              type="title"
+              role="heading"
+              maxFontSizeMultiplier={isShort ? 1 : PINNED_GROWTH}
+              centered>
               {props.title}
             </AppText>
           </View>
@@ -91,7 +108,10 @@ const SecretEntry = (props: SecretEntryProps) => {
           <View style={styles.messages}>
             <ProblemText problem={props.problem} centered />
             {hint !== undefined && (
-              <AppText color="muted" centered>
+              <AppText
+                color="muted"
+                centered
+                maxFontSizeMultiplier={PINNED_GROWTH}>
                 {hint}
               </AppText>
             )}

@@ -3,18 +3,17 @@ import SheetHeader from '../../components/SheetHeader';
 import {useShowToast} from '../../contexts/ToastContext';
 import type {ScreenProps} from '../../routes';
 import {hasAnyLock} from '../../rules/locks/lockChoices';
+import {SECRET_NAMES, type SecretKind} from '../../rules/locks/secret';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsAway} from '../../store/lockSelectors';
 import {selectSettings} from '../../store/selectors';
-import {changeLocks} from '../../tasks/locks/secret';
+import {changeLocks, changeLocksAndSecret} from '../../tasks/locks/secret';
 import SecretCheck from '../Lock/SecretCheck';
 import NewSecret from './NewSecret';
 
 /** Makes a change to the locks, after asking for the old secret and a new one as needed. */
-const ChangeLock = ({
-  navigation,
-  route: {params: changes},
-}: ScreenProps<'ChangeLock'>) => {
+const ChangeLock = ({navigation, route}: ScreenProps<'ChangeLock'>) => {
+  const {changes, newKind} = route.params;
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [hadSecret] = useState(hasAnyLock(useAppSelector(selectSettings)));
@@ -24,13 +23,20 @@ const ChangeLock = ({
     setIsProved(false);
   }
 
-  const newKind = changes.lockMode === 'off' ? undefined : changes.lockMode;
   const title = 'photoLock' in changes && !newKind ? 'Photo lock' : 'App lock';
   const header = <SheetHeader title={title} onClose={navigation.goBack} />;
 
   const finish = (): void => {
-    if (dispatch(changeLocks(changes))) {
-      showToast({title: `${title} updated`});
+    dispatch(changeLocks(changes));
+    navigation.goBack();
+  };
+
+  const finishWithSecret = async (
+    kind: SecretKind,
+    text: string,
+  ): Promise<void> => {
+    if (await dispatch(changeLocksAndSecret(changes, kind, text))) {
+      showToast({title: `Your ${SECRET_NAMES[kind]} is set`});
     }
     navigation.goBack();
   };
@@ -41,7 +47,11 @@ const ChangeLock = ({
       onProved={newKind ? () => setIsProved(true) : finish}
     />
   ) : (
-    <NewSecret header={header} fixedKind={newKind} onStored={finish} />
+    <NewSecret
+      header={header}
+      fixedKind={newKind}
+      onChosen={finishWithSecret}
+    />
   );
 };
 

@@ -8,10 +8,11 @@ import ScrollBody from '../../components/ScrollBody';
 import SegmentedSwitch from '../../components/SegmentedSwitch';
 import SwitchRow from '../../components/SwitchRow';
 import type {Routes, ScreenProps} from '../../routes';
-import {hasAnyLock} from '../../rules/locks/lockChoices';
+import {hasAnyLock, secretKindFor} from '../../rules/locks/lockChoices';
 import {SECRET_NAMES} from '../../rules/locks/secret';
 import type {LockMode} from '../../rules/records';
 import {useAppSelector} from '../../store/hooks';
+import {selectSecretShape} from '../../store/lockSelectors';
 import {selectSettings} from '../../store/selectors';
 import {biometricIcon} from '../Lock/biometricIcon';
 
@@ -25,8 +26,18 @@ const LockSettings = ({navigation}: ScreenProps<'LockSettings'>) => {
   const settings = useAppSelector(selectSettings);
   const method = useAppSelector(state => state.locks.biometricMethod);
   const {lockMode} = settings;
-  const change = (changes: Routes['ChangeLock']): void =>
-    navigation.navigate('ChangeLock', changes);
+  const secret = useAppSelector(selectSecretShape);
+  const change = (params: Routes['ChangeLock']): void =>
+    navigation.navigate('ChangeLock', params);
+
+  /** The photo lock's secret is kept if it is of the kind chosen. */
+  const chooseMode = (mode: LockMode): void => {
+    const keepsSecret = hasAnyLock(settings) && secret?.kind === mode;
+    change({
+      changes: {lockMode: mode},
+      newKind: keepsSecret ? undefined : secretKindFor(mode),
+    });
+  };
 
   return (
     <Page header={<PageHeader title="App lock" onBack={navigation.goBack} />}>
@@ -35,7 +46,7 @@ const LockSettings = ({navigation}: ScreenProps<'LockSettings'>) => {
           label="Lock with"
           options={MODE_OPTIONS}
           chosen={lockMode}
-          onChoose={mode => mode !== lockMode && change({lockMode: mode})}
+          onChoose={mode => mode !== lockMode && chooseMode(mode)}
         />
         <Footnote>
           The lock shows when Weighstone opens, and after a minute in the
@@ -46,18 +57,20 @@ const LockSettings = ({navigation}: ScreenProps<'LockSettings'>) => {
             <SwitchRow
               icon={biometricIcon(method)}
               label={method}
-              caption="Unlock without typing"
+              caption="Opens the app lock and the photo lock"
               isOn={settings.biometricEnabled}
-              onChange={biometricEnabled => change({biometricEnabled})}
+              onChange={biometricEnabled =>
+                change({changes: {biometricEnabled}})
+              }
             />
           </RowGroup>
         )}
-        {lockMode !== 'off' && (
+        {secret && hasAnyLock(settings) && (
           <RowGroup>
             <LinkRow
               icon="key"
-              label={`Change ${SECRET_NAMES[lockMode]}`}
-              onPress={() => change({lockMode})}
+              label={`Change ${SECRET_NAMES[secret.kind]}`}
+              onPress={() => change({changes: {}, newKind: secret.kind})}
             />
           </RowGroup>
         )}

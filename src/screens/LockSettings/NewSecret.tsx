@@ -6,20 +6,18 @@ import {
   SECRET_RULES,
   type SecretKind,
 } from '../../rules/locks/secret';
-import {useAppDispatch} from '../../store/hooks';
-import {storeSecret} from '../../tasks/locks/secret';
 import SecretEntry from '../Lock/SecretEntry';
 
 type NewSecretProps = {
   header: ReactNode;
   /** If absent, the user picks. */
   fixedKind: SecretKind | undefined;
-  onStored: () => void;
+  /** Rejects if the keystore refuses. */
+  onChosen: (kind: SecretKind, text: string) => Promise<void>;
 };
 
-/** Has a new secret typed twice, and stores it. */
-const NewSecret = ({header, fixedKind, onStored}: NewSecretProps) => {
-  const dispatch = useAppDispatch();
+/** Has a new secret typed twice. */
+const NewSecret = ({header, fixedKind, onChosen}: NewSecretProps) => {
   const [kind, setKind] = useState(fixedKind ?? 'pin');
   const [first, setFirst] = useState<string | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
@@ -38,7 +36,7 @@ const NewSecret = ({header, fixedKind, onStored}: NewSecretProps) => {
       setProblem('Those didn’t match. Start again.');
       return;
     }
-    await dispatch(storeSecret(kind, text)).then(onStored, () =>
+    await onChosen(kind, text).catch(() =>
       setProblem(
         `Your phone’s keystore could not store the ${name}. Try again.`,
       ),

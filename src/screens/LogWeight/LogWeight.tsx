@@ -4,6 +4,7 @@ import KeyPad from '../../components/KeyPad';
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
+import {useIsKeyboardShown} from '../../components/useIsKeyboardShown';
 import {useNotation} from '../../contexts/useNotation';
 import type {ScreenProps} from '../../routes';
 import {EMPTY_ENTRY, entryOf, readEntry} from '../../rules/weightEntry';
@@ -15,7 +16,6 @@ import MomentFields from './MomentFields';
 import NearbyStrip from './NearbyStrip';
 import NoteField from './NoteField';
 import PadDisplay from './PadDisplay';
-import {useIsKeyboardShown} from './useIsKeyboardShown';
 import {useMomentChoice} from './useMomentChoice';
 import {useSaveWeighIn} from './useSaveWeighIn';
 
@@ -84,6 +84,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
         <EntryHint
           reading={pad.entry.main === '' ? null : reading}
           moment={when.current()}
+          isInFuture={when.isInFuture}
           editedId={edited?.id}
           report={report}
           notation={notation}

@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import DateInput from '../../components/DateInput';
-import ProblemText from '../../components/ProblemText';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useRoom} from '../../contexts/useRoom';
 import {shortDate, timeOfDay} from '../../rules/dateText';
@@ -19,34 +18,29 @@ const MomentFields = ({choice}: MomentFieldsProps) => {
   const day = dayOf(choice.current());
   const minute = minuteOf(choice.current());
   return (
-    <>
-      <Columns stacked={useRoom().hasLargeText}>
-        <Card style={styles.card}>
-          <DateInput
-            mode="date"
-            label="Date"
-            icon="calendar-clear-outline"
-            value={day}
-            valueText={day === today ? 'Today' : shortDate(day, today)}
-            latest={today}
-            onChange={picked => choice.pick(picked, minute)}
-          />
-        </Card>
-        <Card style={styles.card}>
-          <DateInput
-            mode="time"
-            label="Time"
-            icon="time-outline"
-            value={minute}
-            valueText={timeOfDay(minute, uses24Hours)}
-            onChange={picked => choice.pick(day, picked)}
-          />
-        </Card>
-      </Columns>
-      {choice.isInFuture && (
-        <ProblemText problem="A weigh-in can’t be in the future" />
-      )}
-    </>
+    <Columns stacked={useRoom().hasLargeText}>
+      <Card style={styles.card}>
+        <DateInput
+          mode="date"
+          label="Date"
+          icon="calendar-clear-outline"
+          value={day}
+          valueText={day === today ? 'Today' : shortDate(day, today)}
+          latest={today}
+          onChange={picked => choice.pick(picked, minute)}
+        />
+      </Card>
+      <Card style={styles.card}>
+        <DateInput
+          mode="time"
+          label="Time"
+          icon="time-outline"
+          value={minute}
+          valueText={timeOfDay(minute, uses24Hours)}
+          onChange={picked => choice.pick(day, picked)}
+        />
+      </Card>
+    </Columns>
   );
 };
 

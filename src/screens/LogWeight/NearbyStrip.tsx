@@ -48,6 +48,9 @@ const NearbyStrip = ({
       horizontal
       role="radiogroup"
       aria-label="Nearby weights"
+      // For a screen reader, the keys do the same job in far fewer stops.
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
       showsHorizontalScrollIndicator={false}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       onContentSizeChange={newWidth => setContentWidth(newWidth)}

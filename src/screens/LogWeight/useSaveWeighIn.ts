@@ -2,13 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'react-redux';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useShowToast} from '../../contexts/ToastContext';
-import {dayOf, type Day} from '../../rules/days';
+import {dayOf} from '../../rules/days';
 import type {WeighIn} from '../../rules/records';
-import {resultLine} from '../../rules/resultLine';
 import {weightText, type Notation} from '../../rules/weightText';
 import {useAppDispatch} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
-import {selectActiveReports, selectToday} from '../../store/selectors';
+import {selectResultLines} from '../../store/selectors';
 import {
   editWeighIn,
   logWeighIn,
@@ -20,20 +19,6 @@ type Form = {
   notation: Notation;
   hasChanges: boolean;
 };
-
-const resultLines = (
-  state: RootState,
-  day: Day,
-  decimalMark: string,
-): string[] =>
-  selectActiveReports(state).flatMap(
-    report =>
-      resultLine(report, day, {
-        weighIns: state.weighIns,
-        today: selectToday(state),
-        decimalMark,
-      }) ?? [],
-  );
 
 /** Saves the weigh-in, says what it meant for each goal, and closes the screen. */
 export const useSaveWeighIn = ({
@@ -55,7 +40,7 @@ export const useSaveWeighIn = ({
     }
     showToast({
       title: `Saved ${weightText(details.weightKg, notation)}`,
-      lines: resultLines(
+      lines: selectResultLines(
         store.getState(),
         dayOf(details),
         notation.decimalMark,

@@ -2,23 +2,24 @@ import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import {useRoom} from '../../contexts/useRoom';
-import type {PhotoSource} from '../../tasks/photos';
 import {ROUND} from '../../theme/sizes';
+import type {PhotoAdder} from './useAddPhotos';
 
-type AddPhotoButtonsProps = {onAdd: (source: PhotoSource) => void};
+type AddPhotoButtonsProps = {adder: PhotoAdder};
 
 const SOURCES = [
   {source: 'camera', icon: 'camera', label: 'Take photo'},
   {source: 'library', icon: 'image', label: 'Import'},
 ] as const;
 
-const AddPhotoButtons = ({onAdd}: AddPhotoButtonsProps) => (
+const AddPhotoButtons = ({adder}: AddPhotoButtonsProps) => (
   <Columns stacked={useRoom().hasLargeText}>
     {SOURCES.map(({source, ...face}) => (
       <Button
         key={source}
         look="secondary"
-        onPress={() => onAdd(source)}
+        disabled={adder.isBusy}
+        onPress={() => adder.add(source)}
         style={styles.pill}
         {...face}
       />

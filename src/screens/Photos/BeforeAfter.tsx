@@ -15,8 +15,6 @@ import PhotoCaption from './PhotoCaption';
 import VaultImage from './VaultImage';
 import WeightChangeTile from './WeightChangeTile';
 
-const WIDEST = 760;
-
 const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
   const photos = useAppSelector(selectPhotos);
   const pair = oldestFirst(
@@ -26,7 +24,6 @@ const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
 
   return (
     <Page
-      maxWidth={WIDEST}
       header={
         <SheetHeader title="Before and after" onClose={navigation.goBack} />
       }>

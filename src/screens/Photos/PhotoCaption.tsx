@@ -1,10 +1,8 @@
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
-import {shortDate} from '../../rules/dateText';
+import {fullDate} from '../../rules/dateText';
 import {dayOf} from '../../rules/days';
 import type {Photo} from '../../rules/records';
-import {useAppSelector} from '../../store/hooks';
-import {selectToday} from '../../store/selectors';
 import {usePhotoWeightText} from './usePhotoWeightText';
 
 type PhotoCaptionProps = {photo: Photo};
@@ -15,7 +13,7 @@ const PhotoCaption = ({photo}: PhotoCaptionProps) => (
       {usePhotoWeightText(photo)}
     </AppText>
     <AppText type="caption" color="muted" centered>
-      {shortDate(dayOf(photo), useAppSelector(selectToday))}
+      {fullDate(dayOf(photo))}
     </AppText>
   </>
 );

@@ -1,5 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
 import {useRoom} from '../../contexts/useRoom';
@@ -52,8 +53,11 @@ const PhotoGrid = ({top, pickedIds, onPress}: PhotoGridProps) => {
                   StyleSheet.absoluteFill,
                   styles.picked,
                   {borderColor: palette.primary},
-                ]}
-              />
+                ]}>
+                <View style={{backgroundColor: palette.primary}}>
+                  <Icon name="checkmark" color="onPrimary" />
+                </View>
+              </View>
             )}
           </View>
           <PhotoCaption photo={item} />
@@ -68,7 +72,7 @@ const styles = StyleSheet.create({
   top: {paddingHorizontal: TILE_GAP / 2, paddingTop: 4, paddingBottom: GUTTER},
   tile: {paddingHorizontal: TILE_GAP / 2, paddingBottom: GAP},
   picture: {aspectRatio: 3 / 4, borderRadius: CORNER, overflow: 'hidden'},
-  picked: {borderWidth: 4, borderRadius: CORNER},
+  picked: {alignItems: 'flex-end', borderWidth: 4, borderRadius: CORNER},
 });
 
 export default PhotoGrid;

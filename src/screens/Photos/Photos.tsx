@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Page from '../../components/Page';
+import PageHeader from '../../components/PageHeader';
 import Prompt from '../../components/Prompt';
 import ScrollBody from '../../components/ScrollBody';
 import TabHeader from '../../components/TabHeader';
@@ -16,11 +17,11 @@ import {useAddPhotos} from './useAddPhotos';
 
 const PICKING_PROMPTS = ['Pick two photos', 'Pick one more'];
 
-const Photos = ({navigation}: ScreenProps<'Photos'>) => {
+const Photos = ({navigation, route}: ScreenProps<'Photos'>) => {
   useVaultVisit();
   const count = useAppSelector(state => state.photos.length);
   const hasLock = useAppSelector(state => state.settings.photoLock);
-  const addPhotos = useAddPhotos();
+  const adder = useAddPhotos();
   /** Null unless the user is picking photos to compare. */
   const [pickedIds, setPickedIds] = useState<string[] | null>(null);
   const pickingPrompt = pickedIds && PICKING_PROMPTS[pickedIds.length];
@@ -54,17 +55,21 @@ const Photos = ({navigation}: ScreenProps<'Photos'>) => {
     <Button label="Compare" onPress={() => setPickedIds([])} />
   );
 
-  const top = <AddPhotoButtons onAdd={addPhotos} />;
+  const header = route.params?.isFromGoal ? (
+    <PageHeader title="Photos" onBack={navigation.goBack} />
+  ) : (
+    <TabHeader title="Photos" overline="Never added to your camera roll">
+      {hasLock && <Icon name="lock-closed" />}
+    </TabHeader>
+  );
+
+  const top = <AddPhotoButtons adder={adder} />;
 
   return (
     <Page
       tab="Photos"
       maxWidth="100%"
-      header={
-        <TabHeader title="Photos" overline="Never added to your camera roll">
-          {hasLock && <Icon name="lock-closed" />}
-        </TabHeader>
-      }
+      header={header}
       footer={count > 1 && compareButton}>
       {count > 0 ? (
         <PhotoGrid top={top} pickedIds={pickedIds} onPress={press} />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useState} from 'react';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useAsk} from '../../contexts/DialogContext';
 import {useShowToast, type Toast} from '../../contexts/ToastContext';
@@ -50,14 +50,19 @@ const toastFor = (
   }
 };
 
+export type PhotoAdder = {
+  add: (source: PhotoSource) => Promise<void>;
+  isBusy: boolean;
+};
+
 /** Opens the camera or the library, and says how it went. */
-export const useAddPhotos = (): ((source: PhotoSource) => Promise<void>) => {
+export const useAddPhotos = (): PhotoAdder => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const ask = useAsk();
   const {openSettings} = useDevice();
-  const isBusy = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
   const offersLock = useAppSelector(
     ({photos, settings}) => photos.length === 0 && !settings.photoLock,
   );
@@ -72,7 +77,7 @@ export const useAddPhotos = (): ((source: PhotoSource) => Promise<void>) => {
   const turnLockOn = (): void => {
     // This visit began before the lock, and carries on after it.
     dispatch(locksChanged({isVaultOpen: true}));
-    navigation.navigate('ChangeLock', {photoLock: true});
+    navigation.navigate('ChangeLock', {changes: {photoLock: true}});
   };
 
   const offerLock = (): void =>
@@ -84,13 +89,10 @@ export const useAddPhotos = (): ((source: PhotoSource) => Promise<void>) => {
       cancelLabel: 'Not now',
     });
 
-  return async source => {
-    if (isBusy.current) {
-      return;
-    }
-    isBusy.current = true;
+  const add = async (source: PhotoSource): Promise<void> => {
+    setIsBusy(true);
     const added = await dispatch(addPhotos(source));
-    isBusy.current = false;
+    setIsBusy(false);
     showToast(toastFor(added, source));
     if (added.outcome === 'denied') {
       explainRefusal(source === 'camera' ? 'camera' : 'photo library');
@@ -98,4 +100,6 @@ export const useAddPhotos = (): ((source: PhotoSource) => Promise<void>) => {
       offerLock();
     }
   };
+
+  return {add, isBusy};
 };

@@ -26,7 +26,12 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
   const dispatch = useAppDispatch();
   const {openSettings, region} = useDevice();
   const {reminderMode, reminderMinute} = useAppSelector(selectSettings);
-  const isRefused = useAppSelector(state => state.reminders.isRefused);
+  const isRefused = useAppSelector(
+    state => state.reminders.refusedMode !== null,
+  );
+  const hasNoneAhead = useAppSelector(
+    state => state.reminders.scheduled?.length === 0,
+  );
 
   return (
     <Page header={<PageHeader title="Reminders" onBack={navigation.goBack} />}>
@@ -58,6 +63,13 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
               }
             />
           </Field>
+        )}
+        {reminderMode === 'checkpoints' && hasNoneAhead && (
+          <Notice
+            icon="flag"
+            title="No checkpoints ahead"
+            message="Reminders start when you have a goal under way."
+          />
         )}
         <Footnote>
           You get one a day at most, and none once you have weighed in. A

@@ -31,7 +31,9 @@ const PrivacyRows = () => {
         icon="images"
         label="Photo lock"
         isOn={useAppSelector(state => state.settings.photoLock)}
-        onChange={photoLock => navigation.navigate('ChangeLock', {photoLock})}
+        onChange={photoLock =>
+          navigation.navigate('ChangeLock', {changes: {photoLock}})
+        }
       />
       <LinkRow
         icon="shield-checkmark"

@@ -2,10 +2,10 @@ import {useMemo} from 'react';
 import Notice from '../../components/Notice';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import WeighInCard from '../../components/WeighInCard';
-import type {Reading, RowsRead} from '../../rules/csv/readRows';
+import type {FileReading, RowsRead} from '../../rules/csv/readRows';
 import {importSummary} from '../../rules/csv/summary';
 
-type ImportPreviewProps = {rows: RowsRead; fresh: Reading[]};
+type ImportPreviewProps = {rows: RowsRead; fresh: FileReading[]};
 
 const ROWS_SHOWN = 3;
 

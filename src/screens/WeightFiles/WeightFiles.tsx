@@ -23,7 +23,7 @@ const WeightFiles = ({navigation}: ScreenProps<'WeightFiles'>) => {
   const exportTo = (destination: Destination): Promise<void> =>
     runner.run(async job => {
       job.onProgress(0);
-      if (await dispatch(exportWeights(destination))) {
+      if (await dispatch(exportWeights(destination, job))) {
         showToast({title: `Exported ${counted(count, 'weigh-in')}`});
       }
     });

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import type {JobRunner} from '../../components/useJob';
 import type {Choices} from '../../rules/csv/choices';
 import {layoutOf, type Layout} from '../../rules/csv/layout';
-import type {Reading, RowsRead} from '../../rules/csv/readRows';
+import type {FileReading, RowsRead} from '../../rules/csv/readRows';
 import {splitRepeats} from '../../rules/csv/repeats';
 import type {Table} from '../../rules/csv/table';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -22,7 +22,7 @@ export type ImportDraft = {
 type Importing = {
   draft: ImportDraft | undefined;
   /** The readings that aren't in the app already. */
-  fresh: Reading[];
+  fresh: FileReading[];
   chooseFile: () => void;
   answer: (choices: Choices) => void;
 };

@@ -48,7 +48,7 @@ const checkFits = (opening: string, photoFiles: PhotoFile[]): void => {
   }
 };
 
-/** Gives how many it wrote. A damaged one is left out, as it would stop the backup restoring. */
+/** Gives how many it wrote. A damaged or unreadable one is left out, so that the rest are still saved. */
 const writePhotos = async (
   files: Files,
   photoFiles: PhotoFile[],
@@ -58,7 +58,9 @@ const writePhotos = async (
   let written = 0;
   for (const {photo, size} of photoFiles) {
     carryOn(job, written / photoFiles.length);
-    const base64 = await files.readBase64(vaultPath(files, photo), 0, size);
+    const base64 = await files
+      .readBase64(vaultPath(files, photo), 0, size)
+      .catch(() => '');
     if (isJpeg(base64)) {
       await append(photoPiece(photo, base64, written++));
     }
@@ -84,12 +86,11 @@ export const backUp =
       await append(opening);
       photosLeftOut -= await writePhotos(files, photoFiles, append, job);
       await append(BACKUP_CLOSING);
-      carryOn(job, 1);
     };
     const name = backupFileName(selectToday(state));
     if (
       !(await dispatch(
-        handOver({name, mimeType: BACKUP_TYPE, write}, destination),
+        handOver({name, mimeType: BACKUP_TYPE, write}, destination, job),
       ))
     ) {
       return null;

@@ -1,5 +1,5 @@
-import type {Device} from '../../device/Device';
 import type {PickedDocument} from '../../device/Documents';
+import type {Files} from '../../device/Files';
 import {consistentRecords} from '../../rules/backup/consistency';
 import {
   checkFirstBytes,
@@ -12,71 +12,70 @@ import {
 import {PhotoLifter} from '../../rules/backup/PhotoLifter';
 import type {Backup} from '../../rules/backup/restoring';
 import {photoFileName} from '../../rules/photos';
-import type {Unchecked} from '../../rules/soundRecords';
 import type {Task} from '../../store/createAppStore';
 import {upToDateRecords} from '../../store/migrations';
 import {bestEffort} from '../bestEffort';
-import {removeTemporaryFiles, scratchPath} from '../files';
+import {scratchPath} from '../files';
 import {carryOn, type Job} from '../Job';
+import {readDocument, type OpenDocument} from '../pickDocument';
 
 const CHUNK_BYTES = 512 * 1024;
 const FIRST_BYTES = 1024;
 
-/** Writes a photo to the scratch folder under a name of the app's own, and gives that name. */
-const stage = async (
-  {files, random}: Device,
-  jsonString: string,
-): Promise<string> => {
-  const name = photoFileName(random.uuid());
-  await files.appendBase64(scratchPath(files, name), photoBase64(jsonString));
-  return name;
-};
-
-const readAndStage = async (
-  device: Device,
-  path: string,
+/** Passes each photo to `stage` in turn, and gives the rest of the file. */
+const liftPhotos = async (
+  {size, bytesAt}: OpenDocument,
+  stage: (base64: string) => Promise<void>,
   job: Job,
-): Promise<Unchecked> => {
-  const size = await device.files.sizeOf(path);
-  const bytesAt = async (start: number, most: number): Promise<string> =>
-    atob(
-      await device.files.readBase64(path, start, Math.min(most, size - start)),
-    );
-  checkSize(size);
+): Promise<string> => {
   checkFirstBytes(await bytesAt(0, FIRST_BYTES));
-
   const lifter = new PhotoLifter();
-  const photoFiles: string[] = [];
   for (let start = 0; start < size; start += CHUNK_BYTES) {
-    carryOn(job, start / size);
     for (const photo of lifter.read(await bytesAt(start, CHUNK_BYTES))) {
-      photoFiles.push(await stage(device, photo));
+      await stage(photoBase64(photo));
     }
     checkHeld(lifter.held);
+    carryOn(job, start / size);
   }
-  carryOn(job, 1);
-  return parseRemainder(lifter.remainder, photoFiles);
+  return lifter.remainder;
 };
+
+const removeStaged = (files: Files, names: string[]): Promise<unknown> =>
+  bestEffort(
+    Promise.all(names.map(name => files.remove(scratchPath(files, name)))),
+  );
 
 /** Checks a whole file and stages its photos. It changes none of the user's data. */
 export const readBackup =
   (document: PickedDocument, job: Job): Task<Promise<Backup>> =>
-  async (dispatch, _getState, {device}) => {
+  async (_dispatch, _getState, {device: {files, random}}) => {
+    const staged: string[] = [];
+    const stage = (base64: string): Promise<void> => {
+      const name = photoFileName(random.uuid());
+      staged.push(name);
+      return files.appendBase64(scratchPath(files, name), base64);
+    };
     try {
-      checkSize(document.size ?? 0);
-      const contents = await readAndStage(device, await document.copyIn(), job);
-      const records = consistentRecords(
-        upToDateRecords(contents, contents.formatVersion),
+      const remainder = await readDocument(files, document, checkSize, open =>
+        liftPhotos(open, stage, job),
       );
-      await bestEffort(device.files.sweepPickerCopies());
-      return {records, exportedAt: exportTime(contents)};
+      carryOn(job, 1);
+      const contents = parseRemainder(remainder, staged);
+      const records = upToDateRecords(contents, contents.formatVersion);
+      return {
+        records: consistentRecords(records),
+        exportedAt: exportTime(contents),
+      };
     } catch (error) {
-      await dispatch(discardStaged());
+      await removeStaged(files, staged);
       throw error;
     }
   };
 
 export const discardStaged =
-  (): Task<Promise<unknown>> =>
+  ({records}: Backup): Task<Promise<unknown>> =>
   (_dispatch, _getState, {device}) =>
-    bestEffort(removeTemporaryFiles(device.files));
+    removeStaged(
+      device.files,
+      records.photos.map(({filePath}) => filePath),
+    );

@@ -7,6 +7,7 @@ import {bestEffort} from '../bestEffort';
 import {removePhotoFilesExcept, scratchPath, vaultPath} from '../files';
 import {carryOn, type Job} from '../Job';
 import {replaceRecords} from '../recovery';
+import {setReminderMode} from '../reminders';
 import {discardStaged} from './readBackup';
 
 /** If the settings were lost but a secret wasn't, it may have guarded either lock, so both go on. */
@@ -21,7 +22,7 @@ const recoverLocks = (): Task => (dispatch, getState) => {
 /** New photos go in first and old ones go last, so the records on disk always have theirs. */
 export const restore =
   (backup: Backup, job: Job): Task<Promise<void>> =>
-  async (dispatch, getState, {device: {files}}) => {
+  async (dispatch, getState, {device: {clock, files}}) => {
     const {photos} = backup.records;
     try {
       for (const [index, photo] of photos.entries()) {
@@ -32,7 +33,11 @@ export const restore =
         carryOn(job, (index + 1) / photos.length);
       }
       dispatch(recoverLocks());
-      const settings = restoredSettings(backup, getState().settings);
+      const settings = restoredSettings(
+        backup,
+        getState().settings,
+        clock.now(),
+      );
       dispatch(replaceRecords({...backup.records, settings}));
     } catch (error) {
       await bestEffort(
@@ -40,7 +45,9 @@ export const restore =
       );
       throw error;
     } finally {
-      await dispatch(discardStaged());
+      await dispatch(discardStaged(backup));
     }
     await bestEffort(removePhotoFilesExcept(files, photos));
+    // A new phone has yet to be asked about notifications.
+    dispatch(setReminderMode(backup.records.settings.reminderMode));
   };

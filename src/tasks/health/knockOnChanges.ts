@@ -19,14 +19,14 @@ export const queueing = (
     ? [queuedForHealth(weighIn.id)]
     : [];
 
-/** Keeps the next read from bringing back a weigh-in that came from elsewhere. */
+/**
+ * Keeps the next read from bringing a weigh-in back. That goes for one that was
+ * written to the store too, since another app may have copied it.
+ */
 export const overruling = (
   weighIn: WeighIn,
   records: Records,
-): UnknownAction[] => {
-  const sample = sampleBehind(weighIn);
-  const isKnown = records.overruledSamples.some(({id}) => id === sample.id);
-  return weighIn.source === 'manual' || isKnown
-    ? []
-    : [sampleOverruled(sample)];
-};
+): UnknownAction[] =>
+  weighIn.source !== 'manual' || isSharedWithHealth(weighIn, records)
+    ? [sampleOverruled(sampleBehind(weighIn))]
+    : [];

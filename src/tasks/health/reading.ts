@@ -36,56 +36,73 @@ const takeIn =
     dispatch(added.length > 0 ? save(weighInsAdded(added), synced) : synced);
   };
 
-/** Stops waiting after the timeout, but an answer that comes later is still used. */
 const readSince =
   (since: number | null): Task<Promise<ReadOutcome>> =>
-  (dispatch, _getState, {device: {health}}) =>
-    new Promise(resolve => {
-      const timer = setTimeout(() => resolve('unanswered'), READ_TIMEOUT_MS);
-      health
-        .querySamples(since)
-        .then(samples => {
-          dispatch(takeIn(samples));
-          const looksEmpty =
-            since === null && samples.every(({isOurs}) => isOurs);
-          resolve(
-            looksEmpty && health.hidesReadRefusal ? 'maybe-refused' : 'fine',
-          );
-        })
-        .catch(() => resolve('unanswered'))
-        .finally(() => clearTimeout(timer));
-    });
-
-/** Recent samples come first, so that a long history can't keep today's out. */
-const readToDepth =
-  (depth: Depth): Task<Promise<ReadOutcome>> =>
-  async (dispatch, getState, {device: {clock}}) => {
-    if (!canRead(await dispatch(checkAccess()))) {
+  async (dispatch, getState, {device: {health}}) => {
+    if (
+      !getState().settings.healthRead ||
+      !canRead(await dispatch(checkAccess()))
+    ) {
       return 'fine';
     }
-    const {lastHealthSyncAt} = getState().settings;
-    const since =
-      Math.min(lastHealthSyncAt ?? Infinity, clock.now()) - OVERLAP_MS;
-    const recent = await dispatch(readSince(since));
-    const wantsAll = depth === 'everything' || lastHealthSyncAt === null;
-    return wantsAll && getState().settings.healthRead
-      ? dispatch(readSince(null))
-      : recent;
+    const samples = await health.querySamples(since);
+    dispatch(takeIn(samples));
+    const looksEmpty = since === null && samples.every(({isOurs}) => isOurs);
+    return looksEmpty && health.hidesReadRefusal ? 'maybe-refused' : 'fine';
+  };
+
+/** Stops waiting after the timeout, but an answer that comes later is still used. */
+const readWithTimeout =
+  (since: number | null): Task<Promise<ReadOutcome>> =>
+  dispatch =>
+    new Promise(resolve => {
+      const report = (lastRead: ReadOutcome): void => {
+        clearTimeout(timer);
+        dispatch(healthStatusChanged({lastRead}));
+        resolve(lastRead);
+      };
+      const timer = setTimeout(() => report('unanswered'), READ_TIMEOUT_MS);
+      dispatch(readSince(since)).then(report, () => report('unanswered'));
+    });
+
+/** The whole history lands in one update. If it is slow, recent samples needn't wait for it. */
+const readFirstTime =
+  (since: number): Task<Promise<void>> =>
+  async dispatch => {
+    if ((await dispatch(readWithTimeout(null))) === 'unanswered') {
+      await dispatch(readWithTimeout(since));
+    }
+  };
+
+/** Recent samples come first, so that a long history can't keep today's out. */
+const readAgain =
+  (since: number, depth: Depth): Task<Promise<void>> =>
+  async (dispatch, getState) => {
+    // A read that went wrong may have missed samples of any age.
+    const wantsAll =
+      depth === 'everything' || getState().healthStatus.lastRead !== 'fine';
+    await dispatch(readWithTimeout(since));
+    if (wantsAll) {
+      await dispatch(readWithTimeout(null));
+    }
   };
 
 export const readFromHealth =
   (depth: Depth): Task<Promise<void>> =>
-  (dispatch, getState, {turns}) =>
+  (dispatch, getState, {device: {clock}, turns}) =>
     turns.healthReads(async () => {
-      const {settings, healthStatus} = getState();
-      if (!settings.healthRead) {
+      const {healthRead, lastHealthSyncAt} = getState().settings;
+      if (!healthRead) {
         return;
       }
+      const since =
+        Math.min(lastHealthSyncAt ?? Infinity, clock.now()) - OVERLAP_MS;
+
       dispatch(healthStatusChanged({isReading: true}));
-      // A read that went wrong may have missed samples of any age.
-      const needed = healthStatus.lastRead === 'fine' ? depth : 'everything';
-      const lastRead = await dispatch(readToDepth(needed)).catch(
-        (): ReadOutcome => 'unanswered',
+      await dispatch(
+        lastHealthSyncAt === null
+          ? readFirstTime(since)
+          : readAgain(since, depth),
       );
-      dispatch(healthStatusChanged({isReading: false, lastRead}));
+      dispatch(healthStatusChanged({isReading: false}));
     });

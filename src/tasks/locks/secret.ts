@@ -50,15 +50,6 @@ export const forgetSecret =
     await dispatch(inspectLocks());
   };
 
-/** Rejects if the keystore refuses. It must come before a lock is switched on. */
-export const storeSecret =
-  (kind: SecretKind, text: string): Task<Promise<void>> =>
-  async (dispatch, _getState, {device: {keystore, random}}) => {
-    const secret = hashSecret(kind, text, random.bytes(SALT_BYTES));
-    await keystore.write(JSON.stringify(secret));
-    await dispatch(inspectLocks());
-  };
-
 /** For a user who has just proved, or chosen, the secret. */
 export const changeLocks =
   (changes: Partial<LockChoices>): Task<boolean> =>
@@ -73,5 +64,24 @@ export const changeLocks =
     if (isSaved) {
       dispatch(forgetSecret());
     }
+    return isSaved;
+  };
+
+/** The secret goes in first, so that no lock is ever on without one. Rejects if the keystore refuses. */
+export const changeLocksAndSecret =
+  (
+    changes: Partial<LockChoices>,
+    kind: SecretKind,
+    text: string,
+  ): Task<Promise<boolean>> =>
+  async (dispatch, getState, {device: {keystore, random}}) => {
+    const old = hasAnyLock(getState().settings) && (await keystore.read());
+    const secret = hashSecret(kind, text, random.bytes(SALT_BYTES));
+    await keystore.write(JSON.stringify(secret));
+    const isSaved = dispatch(changeLocks(changes));
+    if (!isSaved) {
+      await (old ? keystore.write(old) : keystore.clear());
+    }
+    await dispatch(inspectLocks());
     return isSaved;
   };

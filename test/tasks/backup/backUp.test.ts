@@ -44,11 +44,25 @@ test('a save that the user cancels isn’t counted as a backup', async () => {
   expect((await storedOn(phone)).settings.lastBackupAt).toBeNull();
 });
 
+test('a file that the system deletes part way through is never handed over', async () => {
+  const phone = aUsedPhone();
+  const onProgress = () =>
+    phone.files.contents.delete('/scratch/weighstone-backup-2027-01-04.json');
+
+  await expect(backUpOn(phone, {...aJob(), onProgress})).rejects.toThrow(
+    'incomplete',
+  );
+});
+
 test('cancelling part way leaves no file anywhere', async () => {
   const phone = aUsedPhone();
   const controller = new AbortController();
 
-  const job = {signal: controller.signal, onProgress: () => controller.abort()};
+  const job = {
+    ...aJob(),
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  };
   await expect(backUpOn(phone, job)).rejects.toThrow('cancelled');
 
   expect([

@@ -1,4 +1,5 @@
 import {readBackup} from '../../../src/tasks/backup/readBackup';
+import {tidyAtLaunch} from '../../../src/tasks/launch';
 import {
   aJob,
   aUsedPhone,
@@ -6,7 +7,7 @@ import {
   dataOn,
   restoreOn,
 } from '../../support/backups';
-import {aPhone, openStore, storedOn} from '../../support/phone';
+import {aPhone, openStore, settled, storedOn} from '../../support/phone';
 
 let source;
 let bytes;
@@ -30,6 +31,12 @@ const withKeysSorted = (_, value) =>
     ? Object.fromEntries(Object.entries(value).sort())
     : value;
 
+const relaunch = async phone => {
+  phone.disk.changesUntilKill = Infinity;
+  (await openStore(phone)).dispatch(tidyAtLaunch());
+  await settled();
+};
+
 test('a restore stopped at any write relaunches to all old or all new, photos included', async () => {
   const outcomes = new Set();
   for (let changes = 0, wasKilled = true; wasKilled; changes++) {
@@ -40,11 +47,25 @@ test('a restore stopped at any write relaunches to all old or all new, photos in
     await Promise.allSettled([restoreOn(phone, bytes)]);
 
     wasKilled = phone.disk.wasKilled;
+    await relaunch(phone);
     const data = await dataOn(phone);
     expect(choices).toContainEqual(data);
     outcomes.add(data.goals[0].id === choices[0].goals[0].id ? 'old' : 'new');
   }
   expect([...outcomes]).toEqual(['old', 'new']);
+});
+
+test('cancelling once photos have begun to move leaves only the old files', async () => {
+  const phone = aUsedPhone();
+  const before = new Map(phone.files.contents);
+  const controller = new AbortController();
+  const onProgress = share => share === 0.5 && controller.abort();
+
+  await expect(
+    restoreOn(phone, bytes, {...aJob(), signal: controller.signal, onProgress}),
+  ).rejects.toThrow('cancelled');
+
+  expect(phone.files.contents).toEqual(before);
 });
 
 test('only the new photos’ files are left afterwards', async () => {

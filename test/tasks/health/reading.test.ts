@@ -74,6 +74,17 @@ test('the app’s own sample never comes back as a weigh-in', async () => {
   expect(kgsInApp()).toEqual([]);
 });
 
+test('another app’s copy of a deleted weigh-in doesn’t bring it back', async () => {
+  const undo = store.dispatch(logWeighIn(aWeighIn({weightKg: 68})));
+  await settled();
+  weigh(68);
+  store.dispatch(undo);
+
+  await read();
+
+  expect(kgsInApp()).toEqual([]);
+});
+
 describe('a weigh-in from Health', () => {
   beforeEach(() => {
     weigh(75);
@@ -120,6 +131,33 @@ describe('a weigh-in from Health', () => {
   });
 });
 
+describe('a first sync', () => {
+  beforeEach(() => {
+    weigh(90, -400);
+    weigh(75);
+  });
+
+  test('brings old and recent samples in at once', async () => {
+    const counts = new Set();
+    store.subscribe(() => counts.add(weighIns().length));
+
+    await read();
+
+    expect([...counts]).toEqual([0, 2]);
+  });
+
+  test('brings recent samples in even if the whole history never comes', async () => {
+    const query = phone.health.querySamples.bind(phone.health);
+    phone.health.querySamples = since =>
+      since === null ? new Promise(() => {}) : query(since);
+
+    read();
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(kgsInApp()).toEqual([75]);
+  });
+});
+
 describe('a read that hangs', () => {
   beforeEach(async () => {
     await read();
@@ -141,6 +179,13 @@ describe('a read that hangs', () => {
     await settled();
 
     expect(kgsInApp()).toEqual([75]);
+  });
+
+  test('is no longer reported once it answers', async () => {
+    phone.health.answerHungReads();
+    await settled();
+
+    expect(store.getState().healthStatus.lastRead).toBe('fine');
   });
 
   test('is ignored if it answers after Disconnect', async () => {
