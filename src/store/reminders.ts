@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ReminderMode} from '../rules/records';
 
 type Reminders = {
-  /** The instants that the system was last given. Null when that isn't known. */
+  /** The instants that were outstanding when the system was last told. Null when that isn't known. */
   scheduled: number[] | null;
   /** What the user wants, while the system doesn't allow it. */
   refusedMode: ReminderMode | null;

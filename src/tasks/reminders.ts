@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../device/Unsubscribe';
+import {MINUTE_MS} from '../rules/days';
 import type {ReminderMode} from '../rules/records';
 import {nextReminders, REMINDER_TEXT} from '../rules/reminders';
 import type {Task} from '../store/createAppStore';
@@ -7,20 +8,29 @@ import {bestEffort} from './bestEffort';
 import {saveSettings} from './save';
 import {stopAll} from './stopAll';
 
+/** Android can show a reminder this late, and scheduling again would cancel it. */
+const LATENESS_MS = 60 * MINUTE_MS;
+
 const scheduleIfChanged =
   (): Task<Promise<void>> =>
   async (dispatch, getState, {device: {clock, notifications}}) => {
     const state = getState();
     const {data} = state.session;
-    const instants = nextReminders(state, clock.now(), clock.zone);
-    const isUnchanged = instants.join() === state.reminders.scheduled?.join();
+    const outstanding = nextReminders(
+      state,
+      clock.now() - LATENESS_MS,
+      clock.zone,
+    );
+    const isUnchanged =
+      outstanding.join() === state.reminders.scheduled?.join();
     if (isUnchanged || data === 'loading' || data === 'unreadable') {
       return;
     }
     // If this fails part way, the next refresh starts over.
     dispatch(remindersChanged({scheduled: null}));
-    await notifications.schedule(instants.map(at => ({at, ...REMINDER_TEXT})));
-    dispatch(remindersChanged({scheduled: instants}));
+    const ahead = nextReminders(state, clock.now(), clock.zone);
+    await notifications.schedule(ahead.map(at => ({at, ...REMINDER_TEXT})));
+    dispatch(remindersChanged({scheduled: outstanding}));
   };
 
 export const refreshReminders =

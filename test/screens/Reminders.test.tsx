@@ -164,6 +164,16 @@ describe('they are scheduled again', () => {
   });
 });
 
+test('one that may be running late isn’t cancelled', async () => {
+  const phone = await launch(aRemindedPhone());
+
+  await happen(() =>
+    phone.clock.advance(aMoment(7, 7.5).takenAt - phone.clock.now()),
+  );
+
+  expect(firstReminder(phone)).toBe(aMoment(7).takenAt);
+});
+
 test('unreadable data cancels none', async () => {
   const phone = await launch(aRemindedPhone());
 
