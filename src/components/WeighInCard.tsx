@@ -26,7 +26,7 @@ const WeighInCard = ({weighIn, detail}: WeighInCardProps) => {
       <Row spread={useRoom().hasLargeText}>
         <TitledText
           title={momentName(weighIn, today, uses24Hours)}
-          captions={[detail, note]}
+          captions={[detail]}
         />
         <View style={styles.weight}>
           <AppText type="figure">{weightText(weightKg, notation)}</AppText>
@@ -37,6 +37,11 @@ const WeighInCard = ({weighIn, detail}: WeighInCardProps) => {
           )}
         </View>
       </Row>
+      {note !== '' && (
+        <AppText type="caption" color="muted">
+          {note}
+        </AppText>
+      )}
     </Card>
   );
 };

@@ -1,4 +1,4 @@
-import {useRef, useState, type PropsWithChildren} from 'react';
+import {useRef, useState, type PropsWithChildren, type RefObject} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -19,11 +19,22 @@ const ACTIONS = [
   {name: 'delete', label: 'Delete'},
 ];
 
+/** Only one row is open at a time, in whichever list. */
+let openRow: RefObject<SwipeableMethods | null> | undefined;
+
 /** Tap to edit; swipe for Edit and Delete. A screen reader gets both as actions. */
 const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
   const palette = usePalette();
   const row = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+
+  const startSwipe = (): void => {
+    if (openRow !== row) {
+      openRow?.current?.close();
+    }
+    openRow = row;
+    setIsSwiped(true);
+  };
 
   const button = (label: string, backgroundColor: string, act: () => void) => (
     <Tappable
@@ -54,7 +65,7 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
       ref={row}
       overshootRight={false}
       renderRightActions={buttons}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={styles.row}>
       <Tappable
