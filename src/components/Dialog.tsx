@@ -1,4 +1,4 @@
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Question} from '../contexts/DialogContext';
 import {usePalette} from '../contexts/ThemeContext';
 import {GAP, GUTTER} from '../theme/sizes';
@@ -21,13 +21,11 @@ const Dialog = ({question, onClose}: DialogProps) => {
       accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.center]}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, {backgroundColor: usePalette().scrim}]}
-      />
+      style={[
+        StyleSheet.absoluteFill,
+        styles.center,
+        {backgroundColor: usePalette().scrim},
+      ]}>
       <Card style={styles.card}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <AppText type="heading" role="heading" centered>

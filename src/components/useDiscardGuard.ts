@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useAsk} from '../contexts/DialogContext';
 
-type DiscardGuard = {
+export type DiscardGuard = {
   /** Lets the screen close with no question. */
   markSaved: () => void;
   /** True while the screen closes, when a second tap on Save must do nothing. */

@@ -9,8 +9,10 @@ export const STATUS_NAMES: Record<CheckpointStatus, string> = {
 };
 
 /** A goal's last checkpoint decides whether the goal as a whole was Hit or Missed. */
-export const finalResult = (checkpoints: Checkpoint[]): string =>
-  STATUS_NAMES[checkpoints[checkpoints.length - 1].status];
+export const finalResult = (checkpoints: Checkpoint[]): string => {
+  const {status, actualKg} = checkpoints[checkpoints.length - 1];
+  return STATUS_NAMES[status] + (actualKg === null ? ' (no weigh-in)' : '');
+};
 
 /** "3 hit · 2 missed · 5 to come" */
 export const tallyText = (checkpoints: Checkpoint[]): string => {

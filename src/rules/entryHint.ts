@@ -2,6 +2,7 @@ import {dayOf, type Day, type Moment} from './days';
 import type {GoalReport} from './goalReport';
 import {contradictedKg} from './nearbyWeights';
 import type {WeighIn} from './records';
+import {latestBetween} from './weighIns';
 import type {EntryReading} from './weightEntry';
 import {shownChangeKg} from './weights';
 import {differenceText, weightText, type Notation} from './weightText';
@@ -36,12 +37,13 @@ const doubt = (
 };
 
 const context = (
-  {moment, notation}: EntrySoFar,
+  {moment, editedId, notation}: EntrySoFar,
   reports: GoalReport[],
-  last: WeighIn | undefined,
+  weighIns: WeighIn[],
   today: Day,
 ): Hint => {
   const day = dayOf(moment);
+  const last = latestBetween(weighIns, -Infinity, editedId ? day - 1 : day);
   const checkpoint = reports
     .flatMap(({checkpoints}) => checkpoints)
     .find(({date}) => date === day);
@@ -74,6 +76,6 @@ export const entryHint = (
   }
   return (
     doubt(entry, weighIns, reports.at(0)?.goal.startWeightKg) ??
-    context(entry, reports, weighIns.at(-1), today)
+    context(entry, reports, weighIns, today)
   );
 };

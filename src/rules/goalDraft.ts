@@ -1,7 +1,14 @@
 import {fullDate} from './dateText';
 import {monthsAfter, WEEK_DAYS, type Day} from './days';
 import {intervalsAfter} from './plan';
-import {LONGEST_NAME, type Frequency, type Goal, type Plan} from './records';
+import {
+  LONGEST_NAME,
+  type Frequency,
+  type Goal,
+  type Plan,
+  type WeighIn,
+} from './records';
+import {nearestTo} from './weighIns';
 import {EMPTY_ENTRY, entryOf, readEntry, type WeightEntry} from './weightEntry';
 import {shownChangeKg, type Unit} from './weights';
 import type {Notation} from './weightText';
@@ -32,14 +39,39 @@ const LONGEST_GOAL_MONTHS = 120;
 export const latestTargetDate = (startDate: Day): Day =>
   monthsAfter(startDate, LONGEST_GOAL_MONTHS);
 
+const suggestedStart = (
+  weighIns: WeighIn[],
+  startDate: Day,
+  notation: Notation,
+): WeightEntry => {
+  const nearest = nearestTo(weighIns, startDate);
+  return nearest ? entryOf(nearest.weightKg, notation) : EMPTY_ENTRY;
+};
+
+/** A start weight that was only suggested follows the start date. */
+export const withStartDate = (
+  draft: GoalDraft,
+  startDate: Day,
+  weighIns: WeighIn[],
+): GoalDraft => {
+  const {exactKg} = draft.startWeight;
+  const wasSuggested =
+    exactKg !== null &&
+    exactKg === suggestedStart(weighIns, draft.startDate, draft).exactKg;
+  const startWeight = wasSuggested
+    ? suggestedStart(weighIns, startDate, draft)
+    : draft.startWeight;
+  return {...draft, startDate, startWeight};
+};
+
 export const newDraft = (
   notation: Notation,
   today: Day,
-  latestKg: number | undefined,
+  weighIns: WeighIn[],
 ): GoalDraft => ({
   ...notation,
   name: '',
-  startWeight: latestKg ? entryOf(latestKg, notation) : EMPTY_ENTRY,
+  startWeight: suggestedStart(weighIns, today, notation),
   startDate: today,
   targetWeight: EMPTY_ENTRY,
   targetDate: today + SUGGESTED_DAYS,

@@ -1,9 +1,9 @@
 import type {Day} from './days';
 import {clamp} from './numbers';
 import {actualPace, requiredPace} from './pace';
-import {marginKg, shareOfTheWay} from './plan';
+import {marginKg, meetsTarget, shareOfTheWay} from './plan';
 import type {Plan, WeighIn} from './records';
-import {latestBetween} from './weighIns';
+import {latestBetween, weighInsBetween} from './weighIns';
 
 export type GoalFigures = {
   /** The last weigh-in within the goal's dates. */
@@ -41,3 +41,12 @@ export const goalFigures = (
     requiredWeeklyKg: requiredPace(plan, currentKg, today),
   };
 };
+
+/** The first weigh-in within the goal's dates that met its target weight. */
+export const firstToReach = (
+  plan: Plan,
+  weighIns: WeighIn[],
+): WeighIn | undefined =>
+  weighInsBetween(weighIns, plan.startDate, plan.targetDate).find(
+    ({weightKg}) => meetsTarget(plan, weightKg, plan.targetWeightKg),
+  );

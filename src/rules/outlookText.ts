@@ -2,8 +2,8 @@ import type {Arrival} from './arrival';
 import {shortDate} from './dateText';
 import type {Day} from './days';
 import type {Forecast} from './forecast';
+import type {GoalReport} from './goalReport';
 import type {Outlook} from './outlook';
-import type {Goal} from './records';
 import {weightPairText, weightText, type Notation} from './weightText';
 
 const NO_FORECAST = {
@@ -44,7 +44,7 @@ const arrivalText = (arrival: Arrival, target: string, today: Day): string =>
 
 export const outlookText = (
   outlook: Outlook,
-  goal: Goal,
+  {goal, figures}: GoalReport,
   today: Day,
   notation: Notation,
 ): {title: string; lines: string[]} =>
@@ -57,11 +57,13 @@ export const outlookText = (
             shortDate(goal.targetDate, today),
             notation,
           ),
-          arrivalText(
-            outlook.arrival,
-            weightText(goal.targetWeightKg, notation),
-            today,
-          ),
+          figures.isReached
+            ? ''
+            : arrivalText(
+                outlook.arrival,
+                weightText(goal.targetWeightKg, notation),
+                today,
+              ),
         ],
       }
     : NO_FORECAST[outlook.kind];

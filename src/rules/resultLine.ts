@@ -2,28 +2,26 @@ import {nextCheckpoint} from './checkpoints';
 import {STATUS_NAMES} from './checkpointText';
 import {shortDate} from './dateText';
 import type {Day} from './days';
+import {firstToReach} from './goalFigures';
 import type {GoalReport} from './goalReport';
 import {onlyTheReadingMissed} from './outlook';
 import {meetsTarget} from './plan';
 import type {WeighIn} from './records';
-import {latestBetween, latestOn} from './weighIns';
+import {latestOn} from './weighIns';
 import {weightText} from './weightText';
 
 type Context = {weighIns: WeighIn[]; today: Day; decimalMark: string};
 
-const crossedTargetOn = (
-  {goal, figures}: GoalReport,
+const justReached = (
+  {goal}: GoalReport,
   day: Day,
   weighIns: WeighIn[],
 ): boolean => {
-  const before = latestBetween(weighIns, goal.startDate, day - 1);
-  const wasReached =
-    before !== undefined &&
-    meetsTarget(goal, before.weightKg, goal.targetWeightKg);
+  const latest = latestOn(weighIns, day);
   return (
-    figures.isReached &&
-    !wasReached &&
-    figures.latest === latestOn(weighIns, day)
+    latest !== undefined &&
+    meetsTarget(goal, latest.weightKg, goal.targetWeightKg) &&
+    firstToReach(goal, weighIns) === latest
   );
 };
 
@@ -34,7 +32,7 @@ const resultOn = (
 ): string | null => {
   const {goal, checkpoints} = report;
   const judged = checkpoints.find(({date}) => date === day);
-  if (crossedTargetOn(report, day, weighIns)) {
+  if (justReached(report, day, weighIns)) {
     return judged ? 'Hit, and goal reached!' : 'goal reached!';
   }
   if (!judged) {

@@ -60,5 +60,10 @@ export const endingDetail = (
   const lastWeight = figures.latest
     ? `Last weight ${weightText(figures.currentKg, notation)}.`
     : 'No weigh-ins.';
-  return `${tallyText(checkpoints)}. ${lastWeight}`;
+  const wasOnlyUnweighed =
+    figures.isReached && checkpoints.at(-1)?.actualKg === null;
+  const comfort = wasOnlyUnweighed
+    ? 'You reached your target, but the last day has no weigh-in. '
+    : '';
+  return `${comfort}${tallyText(checkpoints)}. ${lastWeight}`;
 };

@@ -1,11 +1,10 @@
 import {useIsFocused, useRoute} from '@react-navigation/native';
-import {useEffect, useState, type PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Backdrop from '../components/Backdrop';
 import DialogHost from '../components/DialogHost';
 import {InFrontContext} from '../contexts/InFrontContext';
-import {useShowToast} from '../contexts/ToastContext';
-import {TABS, VAULT_ROUTES} from '../routes';
+import {VAULT_ROUTES} from '../routes';
 import {useAppSelector} from '../store/hooks';
 import {
   selectHasAppLock,
@@ -26,14 +25,6 @@ const ScreenFrame = ({children}: PropsWithChildren) => {
   const isAppLocked = useAppSelector(selectIsAppLocked);
   const isVaultLocked = useAppSelector(selectIsVaultLocked) && isInVault;
   const isLocked = isAppLocked || isVaultLocked;
-
-  // A toast may follow the user to another tab, but mustn't lie over a new task.
-  const showToast = useShowToast();
-  useEffect(() => {
-    if (!TABS.some(tab => tab === name)) {
-      showToast(null);
-    }
-  }, [name, showToast]);
 
   // On return, the last frame shows again before the lock has had its say.
   const mayLockOnReturn = useAppSelector(

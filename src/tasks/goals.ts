@@ -6,7 +6,7 @@ import type {Task} from '../store/createAppStore';
 import {goalDeleted, goalSaved} from '../store/goals';
 import {selectToday} from '../store/selectors';
 import {settingsChanged} from '../store/settings';
-import {save} from './save';
+import {save, type Undoable} from './save';
 
 const saveWithCheckpoints =
   (goal: Goal, ...more: UnknownAction[]): Task<Goal | null> =>
@@ -58,5 +58,7 @@ export const setArchived =
       ),
     );
 
-export const deleteGoal = (goal: Goal): Task<boolean> =>
-  save(goalDeleted(goal.id));
+export const deleteGoal =
+  (goal: Goal): Undoable =>
+  dispatch =>
+    dispatch(save(goalDeleted(goal.id))) ? saveWithCheckpoints(goal) : null;

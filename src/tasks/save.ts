@@ -4,6 +4,9 @@ import type {Task} from '../store/createAppStore';
 import {recordsReplaced, saveFailed} from '../store/session';
 import {settingsChanged} from '../store/settings';
 
+/** A task that gives the task that undoes it, or null if it couldn't be saved. */
+export type Undoable = Task<Task<unknown> | null>;
+
 /**
  * Applies changes and writes them as one step. If the write fails they are
  * taken back and the user is told, so the screen never shows unsaved data.

@@ -12,13 +12,10 @@ import {
   queueing,
 } from './health/knockOnChanges';
 import {writeToHealth} from './health/writing';
-import {save} from './save';
+import {save, type Undoable} from './save';
 
 /** What the user enters for a weigh-in. */
 export type WeighInDetails = Moment & Pick<WeighIn, 'weightKg' | 'note'>;
-
-/** A task that gives the task that undoes it, or null if it couldn't be saved. */
-export type Undoable = Task<Task<unknown> | null>;
 
 const detailsIn = (holder: WeighInDetails): WeighInDetails => ({
   weightKg: holder.weightKg,

@@ -18,8 +18,8 @@ import {weighInsAdded, weighInsDeleted} from '../store/weighIns';
 import {handOver, type Destination} from './handOver';
 import {carryOn, type Job} from './Job';
 import {readDocument} from './pickDocument';
-import {save} from './save';
-import {newWeighIn, type Undoable} from './weighIns';
+import {save, type Undoable} from './save';
+import {newWeighIn} from './weighIns';
 
 const letScreenDraw = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));

@@ -1,10 +1,20 @@
 import {BackHandler, DeviceEventEmitter} from 'react-native';
-import {fill, goalAction, happen, launch, openGoal, openTab, shown, tap} from '../support/app';
+import {
+  fill,
+  goalAction,
+  happen,
+  launch,
+  openGoal,
+  openTab,
+  shown,
+  tap,
+} from '../support/app';
 import {aGoal, aPhoto} from '../support/builders';
 import {aLockedPhone, asksForPin} from '../support/locks';
 import {aPhone} from '../support/phone';
 
-const pressBack = () => happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+const pressBack = () =>
+  happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
 test('back leads from a tab to Home', async () => {
   await launch();

@@ -68,6 +68,12 @@ describe('an ended goal', () => {
     expect(shown('1 hit · 9 missed. Last weight 79.8 kg.')).toBe(true);
   });
 
+  test('that was reached early says that only a weigh-in was missing', async () => {
+    await showGoal(aGoal(), 71, {63: 79.8});
+
+    expect(shown(/You reached your target, but the last day/)).toBe(true);
+  });
+
   test('offers to be archived', async () => {
     const phone = await showGoal(aGoal(), 71);
 
@@ -83,6 +89,17 @@ test('an archived goal can’t be edited', async () => {
   await tap('Goal actions');
 
   expect([shown('Unarchive'), shown('Edit')]).toEqual([true, false]);
+});
+
+test('deleting a goal can be undone', async () => {
+  const goal = aGoal();
+  const phone = await showGoal(goal, 7);
+  await goalAction('Delete');
+  await tap('Delete goal');
+
+  await tap('Undo');
+
+  expect((await storedOn(phone)).goals).toEqual([goal]);
 });
 
 test('deleting a goal takes its checkpoints and leaves the weigh-ins', async () => {

@@ -47,6 +47,15 @@ test('a new goal starts from the latest weigh-in', async () => {
   expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('84.8');
 });
 
+test('back-dating a new goal starts it from the weight of that time', async () => {
+  await launch(aPhone({day: 30, weighIns: weighInsOf({1: 90, 30: 85})}));
+  await tap('New goal');
+
+  pickDay('Start date', 0);
+
+  expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('90.0');
+});
+
 test('a plan faster than 1.5% a week gets a gentle note', async () => {
   await draftGoal();
 

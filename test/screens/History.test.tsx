@@ -96,7 +96,7 @@ describe('the list', () => {
     ]);
 
     expect(weighInRows()[0]).toHaveTextContent(
-      'Today, 07:000.3 kg down · From HealthRan84.8 kg',
+      'Today, 07:000.3 kg down · From Health84.8 kgRan',
     );
   });
 
@@ -148,6 +148,25 @@ describe('editing', () => {
 });
 
 describe('deleting', () => {
+  test('works from the edit sheet too', async () => {
+    await showHistory(0, [aWeighIn()]);
+    await tap(/Today/);
+
+    await tap('Delete weigh-in');
+
+    expect(shown('No weigh-ins yet')).toBe(true);
+  });
+
+  test('still offers Undo after a stray tap opens another row', async () => {
+    await showHistory(1, weighInsOf({0: 80, 1: 81}));
+    await screenReaderAction(weighInRows()[0], 'delete');
+
+    await tap(/Mon 4 Jan/);
+    await tap('Close');
+
+    expect(button('Undo')).toBeOnTheScreen();
+  });
+
   test('re-plans an adaptive goal', async () => {
     const phone = await showHistory(35, weighInsOf({35: 88}), [
       aGoal({adaptive: true}),

@@ -1,5 +1,6 @@
-import type {Zone} from '../days';
+import {minuteOf, type Zone} from '../days';
 import type {OverruledSample, WeighIn} from '../records';
+import {repeatTest} from '../repeats';
 import {isValidWeight} from '../weights';
 import type {HealthSample} from './types';
 
@@ -61,3 +62,26 @@ export const weighInOfSample = (
   writtenToHealth: false,
   enteredAt: now,
 });
+
+/**
+ * A file gives a reading only to the minute or the day, so an imported one is
+ * matched as loosely as an import would match it, even after it is deleted.
+ */
+export const withoutImportedTwins = (
+  arrivals: WeighIn[],
+  weighIns: WeighIn[],
+  overruled: OverruledSample[],
+): WeighIn[] => {
+  if (arrivals.length === 0) {
+    return arrivals;
+  }
+  const imported = weighIns.filter(({source}) => source === 'import');
+  const removed = overruled.map(sample => ({...sample, utcOffsetMinutes: 0}));
+  const repeatsTimed = repeatTest([...imported, ...removed]);
+  const repeatsDated = repeatTest(
+    imported.filter(weighIn => minuteOf(weighIn) === 0),
+  );
+  return arrivals.filter(
+    arrival => !repeatsTimed(arrival, true) && !repeatsDated(arrival, false),
+  );
+};

@@ -6,6 +6,7 @@ import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
 import {useJob} from '../../components/useJob';
+import {useShowToast} from '../../contexts/ToastContext';
 import type {ScreenProps} from '../../routes';
 import type {Backup} from '../../rules/backup/restoring';
 import {useAppDispatch} from '../../store/hooks';
@@ -29,6 +30,7 @@ const REPLACING = {activity: 'Restoring', failure: 'Nothing was restored'};
 const Restore = ({navigation}: ScreenProps<'Restore'>) => {
   useVaultVisit();
   const dispatch = useAppDispatch();
+  const showToast = useShowToast();
   const runner = useJob();
   const {run} = runner;
   const [stage, setStage] = useState<Stage>({name: 'reading'});
@@ -65,6 +67,8 @@ const Restore = ({navigation}: ScreenProps<'Restore'>) => {
 
   const replaceWith = (backup: Backup): Promise<void> =>
     run(async job => {
+      // An Undo that is still on offer belongs to the data that is about to go.
+      showToast(null);
       setStage({name: 'replacing', backup});
       job.onProgress(0);
       await dispatch(restore(backup, job));

@@ -12,14 +12,24 @@ import {selectSettings} from '../../store/selectors';
 
 type RestoredProps = {backup: Backup};
 
-const LOCK_OFFER = ' They had a lock, and this phone has none yet.';
+const LOCK_OFFER = 'They had a lock, and this phone has none yet.';
+const HEALTH_REMINDER =
+  'To get your scale’s readings again, connect Health in Settings.';
 
 const Restored = ({backup: {records}}: RestoredProps) => {
   const navigation = useNavigation<Navigation>();
-  const offersLock =
-    !hasAnyLock(useAppSelector(selectSettings)) && hasAnyLock(records.settings);
-  const contents = contentsText(records);
-  useAnnouncement(`Restored ${contents}`);
+  const settings = useAppSelector(selectSettings);
+  const offersLock = !hasAnyLock(settings) && hasAnyLock(records.settings);
+  const lacksHealth =
+    !settings.healthConnected && records.settings.healthConnected;
+  const message = [
+    `${contentsText(records)}.`,
+    offersLock && LOCK_OFFER,
+    lacksHealth && HEALTH_REMINDER,
+  ]
+    .filter(Boolean)
+    .join(' ');
+  useAnnouncement(`Restored ${message}`);
 
   const setSameLocks = (): void => {
     const {lockMode, photoLock} = records.settings;
@@ -33,10 +43,7 @@ const Restored = ({backup: {records}}: RestoredProps) => {
   return (
     <Page>
       <ScrollBody>
-        <Prompt
-          icon="checkmark-circle"
-          title="Restored"
-          message={`${contents}.${offersLock ? LOCK_OFFER : ''}`}>
+        <Prompt icon="checkmark-circle" title="Restored" message={message}>
           {offersLock && <Button label="Set a lock" onPress={setSameLocks} />}
           <Button
             look={offersLock ? 'link' : 'primary'}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import IconButton from '../../components/IconButton';
 import {useAsk, type Choice} from '../../contexts/DialogContext';
+import {useShowToast} from '../../contexts/ToastContext';
 import type {Navigation} from '../../routes';
 import type {Goal} from '../../rules/records';
 import {useAppDispatch} from '../../store/hooks';
@@ -13,7 +14,16 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const ask = useAsk();
+  const showToast = useShowToast();
   const archive = useArchiveChoice(goal);
+
+  const deleteNow = (): void => {
+    const undo = dispatch(deleteGoal(goal));
+    if (undo) {
+      showToast({title: 'Goal deleted', onUndo: () => dispatch(undo)});
+      onDeleted?.();
+    }
+  };
 
   const confirmDelete = (): void =>
     ask({
@@ -23,7 +33,7 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
         {
           label: 'Delete goal',
           isDestructive: true,
-          onPress: () => dispatch(deleteGoal(goal)) && onDeleted?.(),
+          onPress: deleteNow,
         },
       ],
     });

@@ -2,20 +2,21 @@ import {StyleSheet} from 'react-native';
 import Card from '../../components/Card';
 import TitledText from '../../components/TitledText';
 import {useNotation} from '../../contexts/useNotation';
+import type {GoalReport} from '../../rules/goalReport';
 import type {Outlook} from '../../rules/outlook';
 import {outlookText} from '../../rules/outlookText';
-import type {Goal} from '../../rules/records';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/selectors';
 import GoalChart from './GoalChart';
 
 /** A goal that isn't under way has no outlook. */
-type GoalChartCardProps = {goal: Goal; outlook: Outlook | null};
+type GoalChartCardProps = {report: GoalReport; outlook: Outlook | null};
 
-const GoalChartCard = ({goal, outlook}: GoalChartCardProps) => {
+const GoalChartCard = ({report, outlook}: GoalChartCardProps) => {
+  const {goal} = report;
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
-  const text = outlook && outlookText(outlook, goal, today, notation);
+  const text = outlook && outlookText(outlook, report, today, notation);
   return (
     <Card fill="tintedCard" style={styles.card}>
       {text && <TitledText title={text.title} captions={text.lines} />}

@@ -41,7 +41,7 @@ const GoalOverview = ({report}: GoalOverviewProps) => {
       <ClosingNotices report={report} />
       {standing.kind !== 'ended' && <GoalTiles report={report} />}
       {!goal.archived && standing.kind !== 'ended' && <ReminderOffer />}
-      <GoalChartCard goal={goal} outlook={outlook} />
+      <GoalChartCard report={report} outlook={outlook} />
       {standing.kind === 'behind' && outlook && (
         <WaysOut goal={goal} outlook={outlook} />
       )}

@@ -13,7 +13,11 @@ import {
   problemSummary,
 } from '../../rules/goalDraft';
 import {useAppSelector} from '../../store/hooks';
-import {selectGoalReport, selectToday} from '../../store/selectors';
+import {
+  selectGoalReport,
+  selectToday,
+  selectWeighIns,
+} from '../../store/selectors';
 import GoalForm from './GoalForm';
 import PlanPreview from './PlanPreview';
 import {useSaveGoal} from './useSaveGoal';
@@ -21,7 +25,7 @@ import {useSaveGoal} from './useSaveGoal';
 const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
   const notation = useNotation();
   const today = useAppSelector(selectToday);
-  const latestKg = useAppSelector(state => state.weighIns.at(-1)?.weightKg);
+  const weighIns = useAppSelector(selectWeighIns);
   const edited = useAppSelector(state =>
     selectGoalReport(state, route.params?.goalId),
   );
@@ -29,7 +33,7 @@ const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
   const [firstDraft] = useState(() =>
     edited
       ? draftOf(edited.goal, notation.decimalMark)
-      : newDraft(notation, today, latestKg),
+      : newDraft(notation, today, weighIns),
   );
   const targetDate = route.params?.targetDate;
   const [draft, setDraft] = useState(

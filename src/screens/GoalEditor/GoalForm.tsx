@@ -12,9 +12,12 @@ import {useRoom} from '../../contexts/useRoom';
 import {
   draftInUnit,
   draftProblems,
+  withStartDate,
   type GoalDraft,
 } from '../../rules/goalDraft';
 import {LONGEST_NAME, type Frequency} from '../../rules/records';
+import {useAppSelector} from '../../store/hooks';
+import {selectWeighIns} from '../../store/selectors';
 import HealthHistoryLink from './HealthHistoryLink';
 import WeightField from './WeightField';
 
@@ -40,6 +43,7 @@ const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
   const isStacked =
     hasLargeText ||
     (draft.unit === 'st' && width < WIDTH_FOR_STONE_BESIDE_DATE);
+  const weighIns = useAppSelector(selectWeighIns);
   const problems = draftProblems(draft);
   const typedProblems = showsProblems ? problems : undefined;
   return (
@@ -70,7 +74,9 @@ const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
         <DateField
           label="Start date"
           day={draft.startDate}
-          onChange={startDate => onChange({startDate})}
+          onChange={startDate =>
+            onChange(withStartDate(draft, startDate, weighIns))
+          }
         />
       </Columns>
       <HealthHistoryLink

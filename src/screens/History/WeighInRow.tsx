@@ -1,12 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
+import {useDeleteWeighIn} from '../../components/useDeleteWeighIn';
 import WeighInCard from '../../components/WeighInCard';
 import {useNotation} from '../../contexts/useNotation';
+import type {Navigation} from '../../routes';
 import type {WeighIn} from '../../rules/records';
 import {weighInBefore} from '../../rules/weighIns';
 import {weighInDetail} from '../../rules/weighInText';
 import {useAppSelector} from '../../store/hooks';
 import SwipeRow from './SwipeRow';
-import {useWeighInActions} from './useWeighInActions';
 
 type WeighInRowProps = {weighIn: WeighIn};
 
@@ -15,9 +17,12 @@ const WeighInRow = ({weighIn}: WeighInRowProps) => {
   const previous = useAppSelector(state =>
     weighInBefore(state.weighIns, weighIn),
   );
-  const {edit, remove} = useWeighInActions(weighIn);
+  const navigation = useNavigation<Navigation>();
+  const deleteWeighIn = useDeleteWeighIn();
   return (
-    <SwipeRow onEdit={edit} onDelete={remove}>
+    <SwipeRow
+      onEdit={() => navigation.navigate('LogWeight', {weighInId: weighIn.id})}
+      onDelete={() => deleteWeighIn(weighIn)}>
       <WeighInCard
         weighIn={weighIn}
         detail={weighInDetail(weighIn, previous, notation)}

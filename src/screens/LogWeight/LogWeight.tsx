@@ -4,6 +4,7 @@ import KeyPad from '../../components/KeyPad';
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useIsKeyboardShown} from '../../components/useIsKeyboardShown';
 import {useNotation} from '../../contexts/useNotation';
 import type {ScreenProps} from '../../routes';
@@ -11,6 +12,7 @@ import {EMPTY_ENTRY, entryOf, readEntry} from '../../rules/weightEntry';
 import {pressBackspace, pressKey, type Pad} from '../../rules/weightPad';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport, selectWeighIn} from '../../store/selectors';
+import DeleteLink from './DeleteLink';
 import EntryHint from './EntryHint';
 import MomentFields from './MomentFields';
 import NearbyStrip from './NearbyStrip';
@@ -36,11 +38,10 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   const isRetyped =
     pad.entry.main !== firstEntry.main ||
     pad.entry.pounds !== firstEntry.pounds;
-  const saveWeighIn = useSaveWeighIn({
-    edited,
-    notation,
-    hasChanges: isRetyped || note !== firstNote || when.isChanged,
-  });
+  const guard = useDiscardGuard(
+    isRetyped || note !== firstNote || when.isChanged,
+  );
+  const saveWeighIn = useSaveWeighIn({edited, notation, guard});
 
   const type = (key: string): void =>
     setPad(old => pressKey(old, key, notation));
@@ -97,6 +98,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
         />
         <MomentFields choice={when} />
         <NoteField note={note} onChange={setNote} />
+        {edited && <DeleteLink weighIn={edited} guard={guard} />}
       </ScrollBody>
     </Page>
   );

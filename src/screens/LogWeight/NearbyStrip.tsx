@@ -48,7 +48,8 @@ const NearbyStrip = ({
       horizontal
       role="radiogroup"
       aria-label="Nearby weights"
-      // For a screen reader, the keys do the same job in far fewer stops.
+      tabIndex={0}
+      // For a screen reader or the Tab key, the number keys do the same job in far fewer stops.
       accessibilityElementsHidden
       importantForAccessibility="no-hide-descendants"
       showsHorizontalScrollIndicator={false}
@@ -59,6 +60,7 @@ const NearbyStrip = ({
       {weightsAround(middleKg, notation.unit).map(kg => (
         <Pill
           key={kg}
+          tabIndex={-1}
           option={{
             value: kg,
             label: labelOf(kg),

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'react-redux';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import type {DiscardGuard} from '../../components/useDiscardGuard';
 import {useShowToast} from '../../contexts/ToastContext';
 import {dayOf} from '../../rules/days';
 import type {WeighIn} from '../../rules/records';
@@ -17,20 +17,19 @@ import {
 type Form = {
   edited: WeighIn | undefined;
   notation: Notation;
-  hasChanges: boolean;
+  guard: DiscardGuard;
 };
 
 /** Saves the weigh-in, says what it meant for each goal, and closes the screen. */
 export const useSaveWeighIn = ({
   edited,
   notation,
-  hasChanges,
+  guard,
 }: Form): ((details: WeighInDetails) => void) => {
   const navigation = useNavigation();
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const guard = useDiscardGuard(hasChanges);
 
   return details => {
     const task = edited ? editWeighIn(edited.id, details) : logWeighIn(details);

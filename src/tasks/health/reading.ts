@@ -1,6 +1,10 @@
 import {DAY_MS} from '../../rules/days';
 import {canRead} from '../../rules/health/access';
-import {unseenSamples, weighInOfSample} from '../../rules/health/samples';
+import {
+  unseenSamples,
+  weighInOfSample,
+  withoutImportedTwins,
+} from '../../rules/health/samples';
 import type {HealthSample, HealthStatus} from '../../rules/health/types';
 import {quickZone} from '../../rules/quickZone';
 import type {Task} from '../../store/createAppStore';
@@ -28,9 +32,13 @@ const takeIn =
     }
     const now = clock.now();
     const zone = quickZone(clock.zone);
-    const added = unseenSamples(samples, weighIns, overruledSamples, now).map(
-      sample => weighInOfSample(sample, random.uuid(), now, zone),
-    );
+    const arrivals = unseenSamples(
+      samples,
+      weighIns,
+      overruledSamples,
+      now,
+    ).map(sample => weighInOfSample(sample, random.uuid(), now, zone));
+    const added = withoutImportedTwins(arrivals, weighIns, overruledSamples);
     const synced = settingsChanged({lastHealthSyncAt: now});
     // The time alone isn't worth a "Could not save" on a full disk.
     dispatch(added.length > 0 ? save(weighInsAdded(added), synced) : synced);

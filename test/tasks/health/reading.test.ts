@@ -6,6 +6,7 @@ import {
   editWeighIn,
   logWeighIn,
 } from '../../../src/tasks/weighIns';
+import {importReadings} from '../../../src/tasks/weightFiles';
 import {aMoment, aWeighIn} from '../../support/builders';
 import {aConnectedPhone, kgsInHealth} from '../../support/health';
 import {openStore, settled} from '../../support/phone';
@@ -84,6 +85,21 @@ test('another app’s copy of a deleted weigh-in doesn’t bring it back', async
 
   expect(kgsInApp()).toEqual([]);
 });
+
+test.each([
+  ['to the minute', 7],
+  ['with only its date', 0],
+])(
+  'a sample that was imported from a file %s isn’t doubled',
+  async (_, hour) => {
+    store.dispatch(importReadings([aWeighIn({hour, weightKg: 75})]));
+    phone.health.addScaleReading(75.03, aMoment().takenAt + 21_000);
+
+    await read();
+
+    expect(kgsInApp()).toEqual([75]);
+  },
+);
 
 describe('a weigh-in from Health', () => {
   beforeEach(() => {
