@@ -12,15 +12,12 @@ import {wallClockText} from '../src/rules/csv/exportText';
 import {layoutOf} from '../src/rules/csv/layout';
 import {openTable, refusalOfSize} from '../src/rules/csv/openTable';
 import {reasonText} from '../src/rules/csv/problems';
-import {
-  readRows,
-  type FileReading,
-  type RowsRead,
-} from '../src/rules/csv/readRows';
+import type {FileReading, RowsRead} from '../src/rules/csv/readRows';
 import type {Table} from '../src/rules/csv/table';
 import {dayOf, systemZone} from '../src/rules/days';
 import {LONGEST_NOTE} from '../src/rules/records';
 import {UNITS} from '../src/rules/weights';
+import {readRows} from './readRows';
 
 const FLAG_FOR: Record<Question['topic'], string> = {
   unit: '--unit kg|lb|st',

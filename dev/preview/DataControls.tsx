@@ -1,5 +1,7 @@
+import {photoFileName} from '../../src/rules/photos';
 import type {Photo, WeighIn} from '../../src/rules/records';
 import {RecordStorage} from '../../src/store/RecordStorage';
+import {vaultPath} from '../../src/tasks/files';
 import {filesAreKept, forgetEverything} from '../browser/keeping';
 import {drawnPicture} from '../browser/pictures';
 import {sampleRecords} from '../sampleData';
@@ -14,8 +16,8 @@ const DataControls = ({device}: ControlsProps) => {
   const samplePhoto = (weighIn: WeighIn, build: number): Photo => {
     const {bytes, width, height} = drawnPicture(build);
     const {id, takenAt, utcOffsetMinutes} = weighIn;
-    const filePath = `${id}.jpg`;
-    files.contents.set(`${files.vaultFolder}/${filePath}`, bytes);
+    const filePath = photoFileName(id);
+    files.contents.set(vaultPath(files, {filePath}), bytes);
     return {
       id,
       filePath,

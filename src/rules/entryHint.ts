@@ -18,7 +18,7 @@ export type EntrySoFar = {
 
 type Hint = {text: string; tone: 'muted' | 'caution' | 'bad'};
 
-const doubt = (
+const slipQuestion = (
   {reading, moment, editedId, notation}: EntrySoFar,
   weighIns: WeighIn[],
   startKg: number | undefined,
@@ -36,7 +36,7 @@ const doubt = (
   return {text: `That is ${jump} from ${known}. Is it right?`, tone: 'caution'};
 };
 
-const context = (
+const targetAndLast = (
   {moment, editedId, notation}: EntrySoFar,
   reports: GoalReport[],
   weighIns: WeighIn[],
@@ -75,7 +75,7 @@ export const entryHint = (
     return {text: reading.problem, tone};
   }
   return (
-    doubt(entry, weighIns, reports.at(0)?.goal.startWeightKg) ??
-    context(entry, reports, weighIns, today)
+    slipQuestion(entry, weighIns, reports.at(0)?.goal.startWeightKg) ??
+    targetAndLast(entry, reports, weighIns, today)
   );
 };

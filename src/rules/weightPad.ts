@@ -26,7 +26,7 @@ const readyForTyping = (pad: Pad): Pad => {
   return pad.field === 'main' ? {...pad, entry: EMPTY_ENTRY} : retyped(pad, '');
 };
 
-/** A point needs a digit before it, so in stone "14.9" is 14 st 9 lb. */
+/** Ignores a key that would make no number, such as a point with no digit before it. */
 const appended = (pad: Pad, key: string): Pad => {
   const text = (pad.entry[pad.field] + key).replace(/^0+(?=\d)/, '');
   return ACCEPTABLE_TEXT.test(text) ? retyped(pad, text) : pad;

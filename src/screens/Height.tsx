@@ -31,13 +31,13 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
   const dispatch = useAppDispatch();
   const notation = useNotation();
   const storedCm = useAppSelector(state => state.settings.heightCm);
-  const [firstEntry] = useState(
+  const [entry, setEntry] = useState(
     heightEntryOf(storedCm, heightUnitFor(notation), notation.decimalMark),
   );
-  const [entry, setEntry] = useState(firstEntry);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const stored = heightEntryOf(storedCm, entry.unit, notation.decimalMark);
   const guard = useDiscardGuard(
-    entry.main !== firstEntry.main || entry.inches !== firstEntry.inches,
+    entry.main !== stored.main || entry.inches !== stored.inches,
   );
   const typedCm = readHeight(entry);
   const problem =

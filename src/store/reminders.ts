@@ -3,7 +3,7 @@ import type {ReminderMode} from '../rules/records';
 
 type Reminders = {
   /** The instants that were outstanding when the system was last told. Null when that isn't known. */
-  scheduled: number[] | null;
+  outstanding: number[] | null;
   /** What the user wants, while the system doesn't allow it. */
   refusedMode: ReminderMode | null;
   /** A tap that has yet to open Log Weight. */
@@ -11,7 +11,7 @@ type Reminders = {
 };
 
 const initialState: Reminders = {
-  scheduled: null,
+  outstanding: null,
   refusedMode: null,
   isTapWaiting: false,
 };

@@ -5,6 +5,7 @@ import {
   healthStatusChanged,
   UNKNOWN_HEALTH_STATUS,
 } from '../store/healthStatus';
+import {remindersChanged} from '../store/reminders';
 import {appWasReset, dataRecovered, recordsReplaced} from '../store/session';
 import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
@@ -44,6 +45,7 @@ export const resetApp =
       return false;
     }
     dispatch(appWasReset());
+    dispatch(remindersChanged({refusedMode: null, isTapWaiting: false}));
     dispatch(healthStatusChanged(UNKNOWN_HEALTH_STATUS));
     await dispatch(forgetSecret());
     await bestEffort(notifications.dismissShown());

@@ -22,15 +22,15 @@ const scheduleIfChanged =
       clock.zone,
     );
     const isUnchanged =
-      outstanding.join() === state.reminders.scheduled?.join();
+      outstanding.join() === state.reminders.outstanding?.join();
     if (isUnchanged || data === 'loading' || data === 'unreadable') {
       return;
     }
     // If this fails part way, the next refresh starts over.
-    dispatch(remindersChanged({scheduled: null}));
+    dispatch(remindersChanged({outstanding: null}));
     const ahead = nextReminders(state, clock.now(), clock.zone);
     await notifications.schedule(ahead.map(at => ({at, ...REMINDER_TEXT})));
-    dispatch(remindersChanged({scheduled: outstanding}));
+    dispatch(remindersChanged({outstanding}));
   };
 
 export const refreshReminders =
@@ -40,10 +40,12 @@ export const refreshReminders =
 
 const applyMode =
   (reminderMode: ReminderMode): Task =>
-  dispatch => {
+  (dispatch, getState) => {
+    const remindersOffered =
+      reminderMode !== 'off' || getState().settings.remindersOffered;
     // The system may have dropped what it was given while it had no permission.
-    dispatch(remindersChanged({refusedMode: null, scheduled: null}));
-    dispatch(saveSettings({reminderMode, remindersOffered: true}));
+    dispatch(remindersChanged({refusedMode: null, outstanding: null}));
+    dispatch(saveSettings({reminderMode, remindersOffered}));
     dispatch(refreshReminders());
   };
 

@@ -20,6 +20,8 @@ export const TYPE = {
   caption: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18},
 };
 
+export const CHART_LABEL_SIZE = 11;
+
 /** How far text that can't scroll away may grow, so that it leaves room for what can. */
 export const PINNED_GROWTH = 1.3;
 

@@ -80,11 +80,23 @@ test('an upward drag on the chart scrolls the list', async ({page}) => {
     .toBeLessThan(y - 80);
 });
 
-test('swiping a row reveals a Delete that works', async ({page}) => {
-  const fingers = await fingersOn(page.getByTestId('weigh-in').first());
-
+const swipeRow = async (page, index) => {
+  const fingers = await fingersOn(page.getByTestId('weigh-in').nth(index));
   await fingers.slide([[100, 0]], [[-100, 0]]);
   await fingers.lift();
+};
+
+test('swiping a second row closes the first', async ({page}) => {
+  await swipeRow(page, 0);
+
+  await swipeRow(page, 1);
+
+  await expect(page.getByRole('button', {name: 'Delete'})).toHaveCount(1);
+});
+
+test('swiping a row reveals a Delete that works', async ({page}) => {
+  await swipeRow(page, 0);
+
   await tap(page, 'Delete');
 
   await expect(visibleText(page, /^Deleted/)).toBeVisible();

@@ -52,7 +52,10 @@ describe('a new diet after a level year', () => {
   });
 
   test('has a likely range that agrees', () => {
-    expect(outlookAfter(35).likely.lowKg).toBeLessThan(80);
+    const {lowKg, highKg} = outlookAfter(35).likely;
+
+    expect(lowKg).toBeLessThan(80);
+    expect(highKg).toBeGreaterThan(80);
   });
 });
 

@@ -70,14 +70,22 @@ test('an unreadable image says so', async () => {
   expect(shown('That image could not be read')).toBe(true);
 });
 
-test('a full disk says so, and leaves no file behind', async () => {
-  const phone = await showVault();
-  phone.disk.isFull = true;
+describe('importing onto a full disk', () => {
+  let phone;
 
-  await tap('Import');
+  beforeEach(async () => {
+    phone = await showVault();
+    phone.disk.isFull = true;
+    await tap('Import');
+  });
 
-  expect(shown('Could not save the photo')).toBe(true);
-  expect(phone.files.contents.size).toBe(0);
+  test('says so', () => {
+    expect(shown('Could not save the photo')).toBe(true);
+  });
+
+  test('leaves no file behind', () => {
+    expect(phone.files.contents.size).toBe(0);
+  });
 });
 
 test('a missing file shows a placeholder', async () => {

@@ -44,25 +44,29 @@ test('permission is asked only on turning them on', async () => {
   expect(notifications.prompts).toBe(1);
 });
 
-test('a refusal is explained, and they stay off', async () => {
-  const {notifications} = await showReminders();
-  notifications.isDenied = true;
+describe('a refusal', () => {
+  let phone;
 
-  await choose('Every day');
+  beforeEach(async () => {
+    phone = await showReminders();
+    phone.notifications.isDenied = true;
+    await choose('Every day');
+  });
 
-  expect(shown('Notifications are off for Weighstone')).toBe(true);
-  expect(screen.getByRole('radio', {name: 'Off'})).toBeChecked();
-});
+  test('is explained', () => {
+    expect(shown('Notifications are off for Weighstone')).toBe(true);
+  });
 
-test('allowing them in system settings after a refusal turns them on', async () => {
-  const phone = await showReminders();
-  phone.notifications.isDenied = true;
-  await choose('Every day');
+  test('leaves them off', () => {
+    expect(screen.getByRole('radio', {name: 'Off'})).toBeChecked();
+  });
 
-  phone.notifications.isDenied = false;
-  await leaveFor(phone, 5);
+  test('that is lifted in system settings turns them on', async () => {
+    phone.notifications.isDenied = false;
+    await leaveFor(phone, 5);
 
-  expect(firstReminder(phone)).toBe(aMoment(1).takenAt);
+    expect(firstReminder(phone)).toBe(aMoment(1).takenAt);
+  });
 });
 
 test('restoring a backup that had them on asks for permission', async () => {

@@ -1,11 +1,9 @@
 import {G, Path, Text} from 'react-native-svg';
 import {usePalette} from '../../contexts/ThemeContext';
 import type {Plot} from '../../rules/chart/plot';
-import {FONTS} from '../../theme/typography';
+import {CHART_LABEL_SIZE, FONTS} from '../../theme/typography';
 
 type AxesProps = {plot: Plot};
-
-const LABEL_SIZE = 11;
 
 const Axes = ({plot}: AxesProps) => {
   const palette = usePalette();
@@ -13,10 +11,13 @@ const Axes = ({plot}: AxesProps) => {
     ({kg}) => `M${plot.left} ${plot.yOf(kg)}H${plot.right}`,
   );
   return (
-    <G fill={palette.muted} fontFamily={FONTS.regular} fontSize={LABEL_SIZE}>
+    <G
+      fill={palette.muted}
+      fontFamily={FONTS.regular}
+      fontSize={CHART_LABEL_SIZE}>
       <Path d={gridLines.join('')} stroke={palette.track} />
       {plot.weightTicks.map(({kg, label}) => (
-        <Text key={kg} x={0} y={plot.yOf(kg) + LABEL_SIZE / 3}>
+        <Text key={kg} x={0} y={plot.yOf(kg) + CHART_LABEL_SIZE / 3}>
           {label}
         </Text>
       ))}
@@ -24,7 +25,7 @@ const Axes = ({plot}: AxesProps) => {
         <Text
           key={time}
           x={plot.xOf(time)}
-          y={plot.height - LABEL_SIZE / 3}
+          y={plot.height - CHART_LABEL_SIZE / 3}
           textAnchor="middle">
           {label}
         </Text>

@@ -1,46 +1,19 @@
-import {isPlainlyDate} from './dateCells';
-import {cellAt, cellsOf, type Row, type Table} from './table';
-import {isPlainlyTime} from './timeCells';
-import {namesBodyWeight, says, type Meaning} from './vocabulary';
-import {isAmount} from './weightCells';
+import {
+  DIGIT,
+  isDateOrTime,
+  isHeaderOfWeights,
+  isValue,
+  labelsOf,
+  looksLikeReading,
+} from './rowKinds';
+import {cellAt, cellsOf, textOf, type Row, type Table} from './table';
+import {bodyUnder} from './tableBody';
+import {says} from './vocabulary';
 
 /** Rows before `titleEnd` are titles, and those from `bodyStart` on are readings. */
 type Head = {headings: string[]; titleEnd: number; bodyStart: number};
 
-const DIGIT = /\d/;
-/** Rules out most rows as headers at little cost. */
-const FIGURES = /^\d+(?:[-/.,:]\d|$)/;
 const ROWS_FOR_WIDTH = 1000;
-
-const isDateOrTime = (cell: string): boolean =>
-  isPlainlyDate(cell) || isPlainlyTime(cell);
-
-const isValue = (cell: string): boolean =>
-  DIGIT.test(cell) && (isAmount(cell) || isDateOrTime(cell));
-
-/** The cells of a row of words that reaches past the first column, else none. */
-const labelsOf = (row: Row | undefined): string[] => {
-  const cells = row ? cellsOf(row) : [];
-  return cells.slice(1).some(Boolean) && !cells.some(isValue) ? cells : [];
-};
-
-const isHeader = (row: Row, dateName: Meaning): boolean =>
-  !row.cells.some(cell => FIGURES.test(cell)) &&
-  labelsOf(row).filter(Boolean).length > 1 &&
-  row.cells.some(cell => says(cell, dateName));
-
-const namesWeights = (label: string): boolean =>
-  namesBodyWeight(label) || says(label, 'unitAlone');
-
-const isHeaderOfWeights = (row: Row): boolean =>
-  isHeader(row, 'date') && row.cells.some(namesWeights);
-
-/** Strict about the date's name, or a remark such as "Rest day" would end a table. */
-const startsTable = (row: Row): boolean => isHeader(row, 'dateAlone');
-
-const isReading = (row: Row): boolean =>
-  cellsOf(row).some(cell => isAmount(cell) && !isPlainlyDate(cell)) &&
-  cellsOf(row).some(isDateOrTime);
 
 /** The last such row before a reading, since a title can name dates and weights too. */
 const headerIndex = (rows: Row[]): number => {
@@ -72,7 +45,7 @@ const headByNames = (rows: Row[]): Head | null => {
 };
 
 const headByContents = (rows: Row[]): Head | null => {
-  let bodyStart = rows.findIndex(isReading);
+  let bodyStart = rows.findIndex(looksLikeReading);
   if (bodyStart < 0) {
     return null;
   }
@@ -93,41 +66,6 @@ const headByContents = (rows: Row[]): Head | null => {
   return {headings: Array(width).fill(''), titleEnd: bodyStart, bodyStart};
 };
 
-const textOf = (row: Row): string => cellsOf(row).join(' ').trim();
-
-/**
- * Keeps the rows under the table's header and under any repeat of it. Another
- * header starts another table, such as one of steps or sleep. So does a repeat
- * that gives an earlier date another weight, which is likely someone else's.
- */
-const bodyOf = (
-  rows: Row[],
-  head: Head,
-): Pick<Table, 'rows' | 'otherHeaders'> => {
-  const header = textOf(rows[head.titleEnd]);
-  const below = rows.slice(head.bodyStart);
-  const first = below.find(isReading);
-  const dateColumn = first ? cellsOf(first).findIndex(isDateOrTime) : 0;
-  const otherHeaders: Row[] = [];
-  let inTable = true;
-  const dates = below.map(row => row.cells[dateColumn] ?? '');
-  const contradictsEarlier = (at: number): boolean =>
-    at < below.length &&
-    textOf(below[dates.indexOf(dates[at])]) !== textOf(below[at]);
-  const body = below.filter((row, at) => {
-    // The test for a digit spares nearly every row the slower one.
-    if (DIGIT.test(dates[at]) || !dates[at] || !startsTable(row)) {
-      return inTable;
-    }
-    inTable = textOf(row) === header && !contradictsEarlier(at + 1);
-    if (!inTable) {
-      otherHeaders.push(row);
-    }
-    return false;
-  });
-  return {rows: body, otherHeaders};
-};
-
 /** The table of weights among a file's titles, comments and other tables. */
 export const findTable = (rows: Row[]): Table | null => {
   const head = headByNames(rows) ?? headByContents(rows);
@@ -135,7 +73,7 @@ export const findTable = (rows: Row[]): Table | null => {
     head && {
       headings: head.headings,
       title: rows.slice(0, head.titleEnd).map(textOf).join(' '),
-      ...bodyOf(rows, head),
+      ...bodyUnder(rows[head.titleEnd], rows.slice(head.bodyStart)),
     }
   );
 };

@@ -141,13 +141,3 @@ export function* readInSlices(
   }
   return result;
 }
-
-/** Reads every row without a pause. */
-export const readRows = (recipe: Recipe, zone: Zone, now: number): RowsRead => {
-  const slices = readInSlices(recipe, zone, now);
-  let step = slices.next();
-  while (!step.done) {
-    step = slices.next();
-  }
-  return step.value;
-};

@@ -15,7 +15,8 @@ const withoutSpaceBeforeQuotes = (text: string, separator: string): string =>
       )
     : text;
 
-const UNQUOTED_LONG_DATE = /^([a-z]{3,9}\.? \d\d?),( \d{4})/gim;
+const UNQUOTED_LONG_DATE =
+  /^((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d\d?),( \d{4}[ ,])/gim;
 
 /** "June 20, 2017" at the start of a row would be split at its comma. */
 const withDatesWhole = (text: string): string =>

@@ -10,7 +10,7 @@ export type Table = {
   /** The text above the table, which may name the unit. */
   title: string;
   rows: Row[];
-  /** The header rows of further tables of weights, whose columns differ. */
+  /** The header rows of the other tables below it, which aren't read. */
   otherHeaders: Row[];
 };
 
@@ -26,6 +26,8 @@ export const cellAt = (row: Row, column: Column): string =>
 
 export const cellsOf = (row: Row): string[] =>
   row.cells.map(cell => cell.trim());
+
+export const textOf = (row: Row): string => cellsOf(row).join(' ').trim();
 
 export const distinctCells = (rows: Row[], column: Column): string[] => [
   ...new Set(rows.map(row => cellAt(row, column))),

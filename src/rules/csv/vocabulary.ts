@@ -36,7 +36,7 @@ const MEANINGS = {
   timeAlone: onlyOf(
     TIME,
     'of|day|measurement|start|local|utc|weigh|in|h|hh|mm|ss',
-    'weighed|measured|recorded|logged|taken|[a-z]{1,2}[sde]t',
+    'weighed|measured|recorded|logged|taken|gmt|bst|ces?t|[ecmp][sd]t',
   ),
   /** A date or time other than that of the reading. */
   otherDate: anyOf(

@@ -6,6 +6,12 @@ export type LockChoices = Pick<
   'lockMode' | 'photoLock' | 'biometricEnabled'
 >;
 
+export const LOCK_MODE_NAMES: Record<LockMode, string> = {
+  off: 'Off',
+  pin: 'PIN',
+  password: 'Password',
+};
+
 export const secretKindFor = (mode: LockMode): SecretKind | undefined =>
   mode === 'off' ? undefined : mode;
 

@@ -5,7 +5,8 @@ export type Tries = Pick<Settings, 'failedAttempts' | 'lockoutUntil'>;
 export const NO_WRONG_TRIES: Tries = {failedAttempts: 0, lockoutUntil: null};
 
 const TRIES_BEFORE_WAIT = 5;
-const WAIT_MS = 30_000;
+export const WAIT_SECONDS = 30;
+const WAIT_MS = WAIT_SECONDS * 1000;
 
 export const afterWrongTry = ({failedAttempts}: Tries, now: number): Tries =>
   failedAttempts + 1 < TRIES_BEFORE_WAIT

@@ -3,7 +3,7 @@ import {usePalette} from '../../contexts/ThemeContext';
 import type {Plot} from '../../rules/chart/plot';
 import type {Series, Summary} from '../../rules/chart/series';
 import {clamp} from '../../rules/numbers';
-import {FONTS} from '../../theme/typography';
+import {CHART_LABEL_SIZE, FONTS} from '../../theme/typography';
 
 type ChartMarksProps = {
   plot: Plot;
@@ -41,7 +41,10 @@ const ChartMarks = ({plot, series, summary, heldIndex}: ChartMarksProps) => {
   );
 
   return (
-    <G fill={palette.primary} fontFamily={FONTS.medium} fontSize={11}>
+    <G
+      fill={palette.primary}
+      fontFamily={FONTS.medium}
+      fontSize={CHART_LABEL_SIZE}>
       {ring(summary.high)}
       {summary.low !== summary.high && (
         <>

@@ -22,21 +22,23 @@ export type Viewport = {
   glide: Glide;
 };
 
-/** A range at the latest end follows new weigh-ins. */
-type View = {range: Range; moved?: undefined} | {range?: Range; moved: Span};
+/** With no `moved` span, the range ends at the latest weigh-in and follows new ones. */
+type Choice = {range: Range; moved?: undefined} | {range?: Range; moved: Span};
 
 /** Which part of the history is on show. */
 export const useViewport = (series: Series): Viewport => {
   const extent = extentOf(series);
-  const [view, setView] = useState<View>(() => ({range: firstRange(extent)}));
+  const [choice, setChoice] = useState<Choice>(() => ({
+    range: firstRange(extent),
+  }));
 
-  const spanOf = (shown: View): Span =>
+  const spanOf = (shown: Choice): Span =>
     shown.moved
       ? keptWithin(shown.moved, extent)
       : spanOfRange(shown.range, extent);
 
   const shift = (share: number): void =>
-    setView(old => {
+    setChoice(old => {
       const moved = keptWithin(shifted(spanOf(old), share), extent);
       return old.range && moved.to === extent.to
         ? {range: old.range}
@@ -45,15 +47,15 @@ export const useViewport = (series: Series): Viewport => {
   const glide = useGlide(shift);
 
   return {
-    span: spanOf(view),
-    range: view.range,
+    span: spanOf(choice),
+    range: choice.range,
     chooseRange: range => {
       glide.stop();
-      setView({range});
+      setChoice({range});
     },
     shift,
     zoom: (scale, anchor) =>
-      setView(old => ({moved: zoomed(spanOf(old), scale, anchor, extent)})),
+      setChoice(old => ({moved: zoomed(spanOf(old), scale, anchor, extent)})),
     glide,
   };
 };

@@ -8,19 +8,22 @@ import ScrollBody from '../../components/ScrollBody';
 import SegmentedSwitch from '../../components/SegmentedSwitch';
 import SwitchRow from '../../components/SwitchRow';
 import type {Routes, ScreenProps} from '../../routes';
-import {hasAnyLock, secretKindFor} from '../../rules/locks/lockChoices';
+import {
+  hasAnyLock,
+  LOCK_MODE_NAMES,
+  secretKindFor,
+} from '../../rules/locks/lockChoices';
 import {SECRET_NAMES} from '../../rules/locks/secret';
-import type {LockMode} from '../../rules/records';
+import {LOCK_MODES, type LockMode} from '../../rules/records';
 import {useAppSelector} from '../../store/hooks';
 import {selectSecretShape} from '../../store/lockSelectors';
 import {selectSettings} from '../../store/selectors';
 import {biometricIcon} from '../Lock/biometricIcon';
 
-const MODE_OPTIONS: Option<LockMode>[] = [
-  {value: 'off', label: 'Off'},
-  {value: 'pin', label: 'PIN'},
-  {value: 'password', label: 'Password'},
-];
+const MODE_OPTIONS: Option<LockMode>[] = LOCK_MODES.map(value => ({
+  value,
+  label: LOCK_MODE_NAMES[value],
+}));
 
 const LockSettings = ({navigation}: ScreenProps<'LockSettings'>) => {
   const settings = useAppSelector(selectSettings);

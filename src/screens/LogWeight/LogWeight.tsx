@@ -1,15 +1,13 @@
 import {useState} from 'react';
 import Button from '../../components/Button';
-import KeyPad from '../../components/KeyPad';
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
-import {useIsKeyboardShown} from '../../components/useIsKeyboardShown';
 import {useNotation} from '../../contexts/useNotation';
 import type {ScreenProps} from '../../routes';
 import {EMPTY_ENTRY, entryOf, readEntry} from '../../rules/weightEntry';
-import {pressBackspace, pressKey, type Pad} from '../../rules/weightPad';
+import type {Pad} from '../../rules/weightPad';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport, selectWeighIn} from '../../store/selectors';
 import DeleteLink from './DeleteLink';
@@ -20,13 +18,13 @@ import NoteField from './NoteField';
 import PadDisplay from './PadDisplay';
 import {useMomentChoice} from './useMomentChoice';
 import {useSaveWeighIn} from './useSaveWeighIn';
+import WeightKeys from './WeightKeys';
 
 const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   const {goalId, day, weighInId} = route.params ?? {};
   const edited = useAppSelector(state => selectWeighIn(state, weighInId));
   const report = useAppSelector(state => selectGoalReport(state, goalId));
   const notation = useNotation(report?.goal.unit);
-  const isKeyboardShown = useIsKeyboardShown();
 
   const firstEntry = edited ? entryOf(edited.weightKg, notation) : EMPTY_ENTRY;
   const firstNote = edited?.note ?? '';
@@ -42,9 +40,6 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
     isRetyped || note !== firstNote || when.isChanged,
   );
   const saveWeighIn = useSaveWeighIn({edited, notation, guard});
-
-  const type = (key: string): void =>
-    setPad(old => pressKey(old, key, notation));
 
   const submit = (): void => {
     if (reading.kg !== null) {
@@ -62,17 +57,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
       }
       footer={
         <>
-          {!isKeyboardShown && (
-            <KeyPad
-              onDigit={type}
-              onBackspace={() => setPad(pressBackspace)}
-              cornerKey={{
-                face: notation.decimalMark,
-                spokenLabel: 'Decimal point',
-                onPress: () => type(notation.decimalMark),
-              }}
-            />
-          )}
+          <WeightKeys notation={notation} onChange={setPad} />
           <Button
             label="Save"
             disabled={reading.kg === null || when.isInFuture}

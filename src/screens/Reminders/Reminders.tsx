@@ -30,7 +30,7 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
     state => state.reminders.refusedMode !== null,
   );
   const hasNoneAhead = useAppSelector(
-    state => state.reminders.scheduled?.length === 0,
+    state => state.reminders.outstanding?.length === 0,
   );
 
   return (

@@ -3,11 +3,10 @@ import LinkRow from '../../components/LinkRow';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import type {Navigation} from '../../routes';
+import {LOCK_MODE_NAMES} from '../../rules/locks/lockChoices';
 import {SECRET_NAMES} from '../../rules/locks/secret';
 import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
-
-const MODE_NAMES = {off: 'Off', pin: 'PIN', password: 'Password'};
 
 const selectLockSummary = ({
   settings: {lockMode, biometricEnabled},
@@ -15,7 +14,7 @@ const selectLockSummary = ({
 }: RootState): string =>
   lockMode !== 'off' && biometricEnabled && locks.biometricMethod
     ? `${locks.biometricMethod} and ${SECRET_NAMES[lockMode]}`
-    : MODE_NAMES[lockMode];
+    : LOCK_MODE_NAMES[lockMode];
 
 const PrivacyRows = () => {
   const navigation = useNavigation<Navigation>();

@@ -1,17 +1,27 @@
 import type {Day} from '../../rules/days';
+import {weighInOfSample} from '../../rules/health/samples';
+import {quickZone} from '../../rules/quickZone';
 import type {WeighIn} from '../../rules/records';
-import {nearestTo} from '../../rules/weighIns';
+import {compareWeighIns, nearestTo} from '../../rules/weighIns';
+import {isValidWeight} from '../../rules/weights';
 import type {Task} from '../../store/createAppStore';
 import {readFromHealth} from './reading';
 
-/** The health store's weigh-in nearest to a day. Imported ones count, since a sample that repeats one is skipped. */
+/** The store's sample nearest to a day. It syncs first, to backfill checkpoints and learn of any trouble. */
 export const nearestInHealth =
   (day: Day): Task<Promise<WeighIn | undefined>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, {device: {clock, health}}) => {
     await dispatch(readFromHealth('everything'));
-    const inHealth = getState().weighIns.filter(
-      ({source, healthSampleId}) =>
-        healthSampleId !== null || source === 'import',
-    );
-    return nearestTo(inHealth, day);
+    const {settings, healthStatus, overruledSamples} = getState();
+    if (!settings.healthRead || healthStatus.lastRead === 'unanswered') {
+      return undefined;
+    }
+    const overruledIds = new Set(overruledSamples.map(({id}) => id));
+    const zone = quickZone(clock.zone);
+    const samples = (await health.querySamples(null).catch(() => []))
+      .filter(
+        ({id, weightKg}) => isValidWeight(weightKg) && !overruledIds.has(id),
+      )
+      .map(sample => weighInOfSample(sample, sample.id, clock.now(), zone));
+    return nearestTo(samples.sort(compareWeighIns), day);
   };

@@ -16,7 +16,12 @@ test('labels at the side don’t end the table', () => {
 
 test.each([
   ['a misspelt repeat of the header', 'Date,Wght', '2026-04-01,82'],
-  ['someone else’s table', 'Date,kg', '2026-03-01,62.1'],
+  ['someone else’s table', 'Date,kg', '2026-02-28,62.3', '2026-03-01,62.1'],
+  [
+    'a table with no heading over its dates',
+    ',Waist cm,Time',
+    '2026-03-01,95,07:00',
+  ],
   ['a row with spaces for its separator', '2026-03-02   82.2', '2026-03-03,82'],
 ])('%s is listed as left out', (_, ...rows) => {
   expect(linesLeftOut(csv('Date,kg', '2026-03-01,82.4', ...rows))).toEqual([3]);
@@ -58,6 +63,14 @@ test.each([
   [
     'a time with a longer heading',
     'Date,Time weighed,kg\n2026-03-14,18:30,82.1',
+  ],
+  [
+    'a time beside a duration',
+    'Date,Fast time,Time,kg\n2026-03-14,16:00,18:30,82.1',
+  ],
+  [
+    'a numbered week before the date',
+    'Week, Date, kg\nWeek 1, 2026-03-14 18:30, 82.1',
   ],
   ['a comma in an unquoted date', 'March 14, 2026 at 06:30PM,82.1,kg'],
   [

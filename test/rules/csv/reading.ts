@@ -1,7 +1,7 @@
+import {readRows} from '../../../dev/readRows';
 import {wallClockText} from '../../../src/rules/csv/exportText';
 import {layoutOf} from '../../../src/rules/csv/layout';
 import {openTable} from '../../../src/rules/csv/openTable';
-import {readRows} from '../../../src/rules/csv/readRows';
 import {bytesOfText} from '../../../src/rules/utf8';
 import {aMoment, UTC} from '../../support/builders';
 

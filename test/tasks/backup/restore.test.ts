@@ -77,14 +77,14 @@ test('only the new photos’ files are left afterwards', async () => {
   expect([...phone.files.contents.keys()]).toEqual(paths);
 });
 
-test('preferences come from the backup, but the lock and Health stay this phone’s', async () => {
+test.each([
+  ['the theme comes from the backup', {theme: 'pink'}],
+  ['the lock stays this phone’s', {lockMode: 'off'}],
+  ['the health connection stays this phone’s', {healthConnected: false}],
+])('%s', async (_, settings) => {
   const phone = await restoreOn(aPhone(), bytes);
 
-  expect((await storedOn(phone)).settings).toMatchObject({
-    theme: 'pink',
-    lockMode: 'off',
-    healthConnected: false,
-  });
+  expect((await storedOn(phone)).settings).toMatchObject(settings);
 });
 
 test('deleted health samples are still remembered on the new phone', async () => {
