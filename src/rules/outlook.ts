@@ -3,7 +3,7 @@ import {forecastBand} from './chart/forecastBand';
 import type {Series} from './chart/series';
 import {WEEK_DAYS, type Day} from './days';
 import {forecastWeight, type Forecast} from './forecast';
-import {intervalsAfter, meetsTarget} from './plan';
+import {intervalsAfter, meetsTarget, towardsGoal} from './plan';
 import type {Checkpoint, Goal, WeighIn} from './records';
 import {currentTrend, recentReadings, type Reading, type Trend} from './trend';
 
@@ -21,14 +21,20 @@ export type Outlook =
 
 const FORTNIGHT_DAYS = 2 * WEEK_DAYS;
 const WIDEST_RANGE_SHARE = 0.2;
+const NEW_PACE_SHARE_A_WEEK = 0.003;
+
+const hasPickedUp = (goal: Goal, before: Trend, since: Trend): boolean =>
+  towardsGoal(goal, since.kgPerDay - before.kgPerDay) * WEEK_DAYS >
+  since.kg * NEW_PACE_SHARE_A_WEEK;
 
 const isTooOldToForecast = (goal: Goal, lastDay: Day, today: Day): boolean =>
   today > lastDay + FORTNIGHT_DAYS &&
   today > intervalsAfter(lastDay, goal.frequency, 1) + WEEK_DAYS;
 
 /**
- * Months of steady weight would hide a new diet's rate, so a goal's own
- * readings take over after a fortnight. Until then its rate is unsettled.
+ * The whole log usually forecasts best, but months of steady weight would hide
+ * a new diet. So if the pace has clearly picked up since the goal began, its
+ * own readings take over after a fortnight. Until then the rate is unsettled.
  */
 const basisFor = (
   goal: Goal,
@@ -36,8 +42,9 @@ const basisFor = (
   overall: Trend,
 ): {readings: Reading[]; kgPerDay: number | null} => {
   const own = readings.filter(({day}) => day >= goal.startDate);
-  const ownTrend = own.length < readings.length && currentTrend(own);
-  if (!ownTrend) {
+  const before = currentTrend(readings.slice(0, readings.length - own.length));
+  const ownTrend = before && currentTrend(own);
+  if (!ownTrend || !hasPickedUp(goal, before, ownTrend)) {
     return {readings, kgPerDay: overall.kgPerDay};
   }
   return ownTrend.day - own[0].day >= FORTNIGHT_DAYS
