@@ -1,3 +1,4 @@
+import {v4} from 'uuid';
 import type {Region} from '../../src/device/Region';
 import {systemZone} from '../../src/rules/days';
 import {FakeClock} from '../fakes/FakeClock';
@@ -43,7 +44,7 @@ export const browserDevice = async (): Promise<FakeDevice> => {
     ...device,
     region: browserRegion(),
     random: {
-      uuid: () => crypto.randomUUID(),
+      uuid: () => v4(),
       bytes: count => crypto.getRandomValues(new Uint8Array(count)),
     },
     openSettings: explainSettings,

@@ -37,9 +37,9 @@ const likelyText = (
     ? `Likely ${weightPairText(likely.lowKg, 'to', likely.highKg, notation)} on ${date} (80% chance).`
     : `${date} is too far off to give a likely weight.`;
 
-const arrivalText = (arrival: Arrival, target: string, today: Day): string =>
+const arrivalText = (arrival: Arrival, today: Day): string =>
   typeof arrival === 'number'
-    ? `Most trends slow, but if this one holds you reach ${target} around ${shortDate(arrival, today)}.`
+    ? `Most trends slow, but if this one holds you reach your target around ${shortDate(arrival, today)}.`
     : NO_ARRIVAL[arrival];
 
 export const outlookText = (
@@ -57,13 +57,7 @@ export const outlookText = (
             shortDate(goal.targetDate, today),
             notation,
           ),
-          figures.isReached
-            ? ''
-            : arrivalText(
-                outlook.arrival,
-                weightText(goal.targetWeightKg, notation),
-                today,
-              ),
+          figures.isReached ? '' : arrivalText(outlook.arrival, today),
         ],
       }
     : NO_FORECAST[outlook.kind];
