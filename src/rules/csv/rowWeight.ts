@@ -39,6 +39,18 @@ const isSplitByComma = (row: Row, {columns, table}: Recipe): boolean => {
   );
 };
 
+const OUNCES_HEADING = /^(?:oz|ounces?)$/i;
+const OUNCES_PER_POUND = 16;
+
+/** The part of a pound in a column of ounces that follows the weight. */
+const poundsOfOunces = (row: Row, {columns, table}: Recipe): number => {
+  const next = columns.weight + 1;
+  const isOunces = OUNCES_HEADING.test(table.headings[next] ?? '');
+  return isOunces
+    ? (readAmount(cellAt(row, next))?.value ?? 0) / OUNCES_PER_POUND
+    : 0;
+};
+
 const TRAILING_NUMBER = /^(.+?)[\s;,]+\d+(?:[.,]\d+)?$/;
 
 /** A row with no weight is a skipped day, unless its weight has run into the date's cell. */
@@ -74,7 +86,10 @@ export const weightOfRow = (
   const kg =
     unit === 'st'
       ? kgOfStoneRow(amount.value, row, recipe)
-      : kgOfAmount(amount.value, unit);
+      : kgOfAmount(
+          amount.value + (unit === 'lb' ? poundsOfOunces(row, recipe) : 0),
+          unit,
+        );
   if (kg === null) {
     const pounds = cellAt(row, recipe.columns.pounds);
     return {problem: 'badWeight', text: `${amount.value} st ${pounds}`};

@@ -72,6 +72,7 @@ test.each([
     'a numbered week before the date',
     'Week, Date, kg\nWeek 1, 2026-03-14 18:30, 82.1',
   ],
+  ['ounces beside pounds', 'Date,lbs,oz\n2026-03-14 18:30,180,15'],
   ['a comma in an unquoted date', 'March 14, 2026 at 06:30PM,82.1,kg'],
   [
     'units between stone and pounds',
