@@ -1,7 +1,6 @@
-import {momentNow} from '../src/device/Clock';
 import type {Device} from '../src/device/Device';
 import {createCheckpoints, judgeCheckpoints} from '../src/rules/checkpoints';
-import {dayOf, momentOn, type Day} from '../src/rules/days';
+import {dayAt, momentOn, type Day} from '../src/rules/days';
 import {
   emptyRecords,
   type Goal,
@@ -82,7 +81,7 @@ export const sampleRecords = (
   device: Device,
   weighInCount: number,
 ): Records => {
-  const today = dayOf(momentNow(device.clock));
+  const today = dayAt(device.clock.now(), device.clock.zone);
   const goals = sampleGoals(device, today);
   const weighIns = sampleWeighIns(device, today, weighInCount);
   const planned = goals.flatMap(goal =>

@@ -1,8 +1,11 @@
+import {movementOf, type Movement} from '../rules/calendar';
 import type {IconName} from './Icon';
 
-export const trendIcon = (change: number): IconName => {
-  if (change === 0) {
-    return 'remove';
-  }
-  return change < 0 ? 'trending-down' : 'trending-up';
+const ICONS: Record<Movement, IconName> = {
+  down: 'trending-down',
+  up: 'trending-up',
+  level: 'remove',
 };
+
+export const trendIcon = (changeKg: number): IconName =>
+  ICONS[movementOf(changeKg)];

@@ -1,12 +1,11 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
-import {spoken} from '../rules/words';
+import {announce} from '../contexts/announce';
 
 /** Has a screen reader say the text whenever it changes. */
 export const useAnnouncement = (text: string | null | undefined): void => {
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(spoken(text));
+      announce(text);
     }
   }, [text]);
 };

@@ -6,8 +6,8 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {spoken} from '../rules/words';
 import {useAppSelector} from '../store/hooks';
+import {announce} from './announce';
 import {useProvided} from './useProvided';
 
 export type Toast = {
@@ -46,9 +46,7 @@ export const ToastProvider = ({children}: PropsWithChildren) => {
       return;
     }
     const {title, lines = []} = toast;
-    AccessibilityInfo.announceForAccessibility(
-      spoken([title, ...lines].join('. ')),
-    );
+    announce([title, ...lines].join('. '));
     const timer = AccessibilityInfo.isScreenReaderEnabled().then(isOn =>
       setTimeout(
         () => showToast(null),

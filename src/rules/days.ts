@@ -38,6 +38,9 @@ export const momentAt = (instant: number, zone: Zone): Moment => ({
   utcOffsetMinutes: zone(instant),
 });
 
+export const dayAt = (instant: number, zone: Zone): Day =>
+  dayOf(momentAt(instant, zone));
+
 /**
  * The moment at which a zone's clocks show this day and minute. A time that a
  * clock change repeats is its first turn; one that it skips moves forward.

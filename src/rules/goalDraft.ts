@@ -12,7 +12,6 @@ import {nearestTo} from './weighIns';
 import {EMPTY_ENTRY, entryOf, readEntry, type WeightEntry} from './weightEntry';
 import {shownChangeKg, type Unit} from './weights';
 import type {Notation} from './weightText';
-import {spoken} from './words';
 
 /** The goal editor's form. */
 export type GoalDraft = Notation & {
@@ -148,7 +147,7 @@ export const problemSummary = (draft: GoalDraft): string => {
   const sentences = FIELD_NAMES.filter(([field]) => problems[field]).map(
     ([field, name]) => `${name}: ${problems[field]}.`,
   );
-  return spoken(sentences.join(' '));
+  return sentences.join(' ');
 };
 
 /** Null until the weights and dates are valid. The name isn't needed yet. */

@@ -1,4 +1,4 @@
-import {dayOf, momentAt, momentOn, type Day, type Zone} from './days';
+import {dayAt, momentOn, type Day, type Zone} from './days';
 import type {Records} from './records';
 import {latestOn} from './weighIns';
 
@@ -35,7 +35,7 @@ export const nextReminders = (
   if (reminderMode === 'off') {
     return [];
   }
-  const today = dayOf(momentAt(now, zone));
+  const today = dayAt(now, zone);
   const days =
     reminderMode === 'daily' ? everyDay(today) : checkpointDays(records, today);
   const instants: number[] = [];

@@ -6,9 +6,8 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type Storage} from 'redux-persist';
-import {momentNow} from '../device/Clock';
 import type {Device} from '../device/Device';
-import {dayOf} from '../rules/days';
+import {dayAt} from '../rules/days';
 import {emptyRecords, type Records} from '../rules/records';
 import {usualUnitIn} from '../rules/weights';
 import {COLLECTIONS, RecordStorage} from './RecordStorage';
@@ -82,7 +81,7 @@ export const createAppStore = (device: Device): AppStore => {
   });
   const {clock, region} = device;
   store.dispatch(recordsReplaced(emptyRecords(usualUnitIn(region.country))));
-  store.dispatch(todayChanged(dayOf(momentNow(clock))));
+  store.dispatch(todayChanged(dayAt(clock.now(), clock.zone)));
   const persistor = persistStore(store);
   return store;
 };

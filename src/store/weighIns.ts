@@ -22,7 +22,7 @@ const withEdited = (weighIns: WeighIn[], edited: WeighIn): WeighIn[] => {
 // The collections have plain reducers rather than slices, since immer would
 // walk and freeze ten years of rows to change one.
 export const weighInsReducer: Reducer<WeighIn[]> = (weighIns = [], action) => {
-  if (weighInsAdded.match(action) && action.payload.length > 0) {
+  if (weighInsAdded.match(action)) {
     return mergeWeighIns(weighIns, action.payload);
   }
   if (weighInEdited.match(action)) {

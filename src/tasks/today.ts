@@ -1,6 +1,5 @@
-import {momentNow} from '../device/Clock';
 import type {Unsubscribe} from '../device/Unsubscribe';
-import {dayOf} from '../rules/days';
+import {dayAt} from '../rules/days';
 import type {Task} from '../store/createAppStore';
 import {todayChanged} from '../store/session';
 import {stopAll} from './stopAll';
@@ -10,7 +9,7 @@ export const watchToday =
   (): Task<Unsubscribe> =>
   (dispatch, _getState, {device: {clock, lifecycle}}) => {
     const refresh = (): void => {
-      dispatch(todayChanged(dayOf(momentNow(clock))));
+      dispatch(todayChanged(dayAt(clock.now(), clock.zone)));
     };
     return stopAll(clock.onMinute(refresh), lifecycle.onChange(refresh));
   };

@@ -4,7 +4,7 @@ import RowGroup from '../../components/RowGroup';
 import {useDevice} from '../../contexts/DeviceContext';
 import {contentsText, losses, type Backup} from '../../rules/backup/restoring';
 import {fullDate} from '../../rules/dateText';
-import {dayOf, momentAt} from '../../rules/days';
+import {dayAt} from '../../rules/days';
 import {listed} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 
@@ -14,9 +14,7 @@ const UNKNOWN_LOSSES =
   'any photos and weigh-ins on this phone that aren’t in this backup';
 
 const RestoreWarning = ({backup}: RestoreWarningProps) => {
-  const made = fullDate(
-    dayOf(momentAt(backup.exportedAt, useDevice().clock.zone)),
-  );
+  const made = fullDate(dayAt(backup.exportedAt, useDevice().clock.zone));
   const lost = useAppSelector(state =>
     state.session.data === 'unreadable'
       ? UNKNOWN_LOSSES

@@ -1,5 +1,5 @@
 import {useDevice} from '../../contexts/DeviceContext';
-import {dayOf, momentAt} from '../../rules/days';
+import {dayAt} from '../../rules/days';
 import {counted} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/selectors';
@@ -11,6 +11,6 @@ export const useLastBackupText = (): string => {
   if (lastBackupAt === null) {
     return 'None yet';
   }
-  const days = today - dayOf(momentAt(lastBackupAt, clock.zone));
+  const days = today - dayAt(lastBackupAt, clock.zone);
   return days > 0 ? `${counted(days, 'day')} ago` : 'Today';
 };

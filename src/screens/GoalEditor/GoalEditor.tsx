@@ -1,9 +1,10 @@
 import {useRef, useState} from 'react';
-import {AccessibilityInfo, type ScrollView} from 'react-native';
+import type {ScrollView} from 'react-native';
 import Button from '../../components/Button';
 import Page from '../../components/Page';
 import ScrollBody from '../../components/ScrollBody';
 import SheetHeader from '../../components/SheetHeader';
+import {announce} from '../../contexts/announce';
 import {useNotation} from '../../contexts/useNotation';
 import type {ScreenProps} from '../../routes';
 import {
@@ -53,7 +54,7 @@ const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
     } else {
       setHasTriedToSave(true);
       form.current?.scrollTo({y: 0});
-      AccessibilityInfo.announceForAccessibility(problemSummary(draft));
+      announce(problemSummary(draft));
     }
   };
 
