@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {HealthStatus} from '../rules/health/types';
+import {appWasReset} from './session';
 
 export const UNKNOWN_HEALTH_STATUS: HealthStatus = {
   access: null,
@@ -19,6 +20,8 @@ const slice = createSlice({
       Object.assign(status, action.payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(appWasReset, () => UNKNOWN_HEALTH_STATUS),
 });
 
 export const {healthStatusChanged} = slice.actions;

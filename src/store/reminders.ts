@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ReminderMode} from '../rules/records';
+import {appWasReset} from './session';
 
 type Reminders = {
   /** The instants that were outstanding when the system was last told. Null when that isn't known. */
@@ -27,6 +28,7 @@ const slice = createSlice({
       Object.assign(reminders, action.payload);
     },
   },
+  extraReducers: builder => builder.addCase(appWasReset, () => initialState),
 });
 
 export const {remindersChanged} = slice.actions;

@@ -1,11 +1,6 @@
 import {emptyRecords, type Records} from '../rules/records';
 import {usualUnitIn} from '../rules/weights';
 import type {Task} from '../store/createAppStore';
-import {
-  healthStatusChanged,
-  UNKNOWN_HEALTH_STATUS,
-} from '../store/healthStatus';
-import {remindersChanged} from '../store/reminders';
 import {appWasReset, dataRecovered, recordsReplaced} from '../store/session';
 import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
@@ -45,8 +40,6 @@ export const resetApp =
       return false;
     }
     dispatch(appWasReset());
-    dispatch(remindersChanged({refusedMode: null, isTapWaiting: false}));
-    dispatch(healthStatusChanged(UNKNOWN_HEALTH_STATUS));
     await dispatch(forgetSecret());
     await bestEffort(notifications.dismissShown());
     return true;

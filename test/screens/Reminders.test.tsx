@@ -178,6 +178,22 @@ test('one that may be running late isn’t cancelled', async () => {
   expect(firstReminder(phone)).toBe(aMoment(7).takenAt);
 });
 
+test('a reset forgets reminders that were waiting for permission', async () => {
+  const phone = aLockedPhone({
+    settings: {lockMode: 'pin', reminderMode: 'daily'},
+  });
+  phone.notifications.isDenied = true;
+  await launch(phone);
+  await tap('Forgot your PIN?');
+  fill('Type ERASE to confirm', 'ERASE');
+  await tap('Erase everything');
+
+  phone.notifications.isDenied = false;
+  await leaveFor(phone, 5);
+
+  expect(firstReminder(phone)).toBeUndefined();
+});
+
 test('unreadable data cancels none', async () => {
   const phone = await launch(aRemindedPhone());
 
