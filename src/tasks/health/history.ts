@@ -7,21 +7,18 @@ import {isValidWeight} from '../../rules/weights';
 import type {Task} from '../../store/createAppStore';
 import {readFromHealth} from './reading';
 
-/** The store's sample nearest to a day. It syncs first, to backfill checkpoints and learn of any trouble. */
+/** The store's sample nearest to a day. The same read backfills the checkpoints. */
 export const nearestInHealth =
   (day: Day): Task<Promise<WeighIn | undefined>> =>
-  async (dispatch, getState, {device: {clock, health}}) => {
-    await dispatch(readFromHealth('everything'));
-    const {settings, healthStatus, overruledSamples} = getState();
-    if (!settings.healthRead || healthStatus.lastRead === 'unanswered') {
-      return undefined;
-    }
+  async (dispatch, getState, {device: {clock}}) => {
+    const samples = await dispatch(readFromHealth('everything'));
+    const {overruledSamples} = getState();
     const overruledIds = new Set(overruledSamples.map(({id}) => id));
     const zone = quickZone(clock.zone);
-    const samples = (await health.querySamples(null).catch(() => []))
+    const usable = samples
       .filter(
         ({id, weightKg}) => isValidWeight(weightKg) && !overruledIds.has(id),
       )
       .map(sample => weighInOfSample(sample, sample.id, clock.now(), zone));
-    return nearestTo(samples.sort(compareWeighIns), day);
+    return nearestTo(usable.sort(compareWeighIns), day);
   };

@@ -16,7 +16,9 @@ import {checkAccess} from './access';
 
 export type Depth = 'recent' | 'everything';
 
-type ReadOutcome = HealthStatus['lastRead'];
+type Read = {outcome: HealthStatus['lastRead']; samples: HealthSample[]};
+
+const UNANSWERED: Read = {outcome: 'unanswered', samples: []};
 
 const READ_TIMEOUT_MS = 10_000;
 
@@ -45,72 +47,76 @@ const takeIn =
   };
 
 const readSince =
-  (since: number | null): Task<Promise<ReadOutcome>> =>
+  (since: number | null): Task<Promise<Read>> =>
   async (dispatch, getState, {device: {health}}) => {
     if (
       !getState().settings.healthRead ||
       !canRead(await dispatch(checkAccess()))
     ) {
-      return 'fine';
+      return {outcome: 'fine', samples: []};
     }
     const samples = await health.querySamples(since);
     dispatch(takeIn(samples));
     const looksEmpty = since === null && samples.every(({isOurs}) => isOurs);
-    return looksEmpty && health.hidesReadRefusal ? 'maybe-refused' : 'fine';
+    return {
+      outcome: looksEmpty && health.hidesReadRefusal ? 'maybe-refused' : 'fine',
+      samples,
+    };
   };
 
 /** Stops waiting after the timeout, but an answer that comes later is still used. */
 const readWithTimeout =
-  (since: number | null): Task<Promise<ReadOutcome>> =>
+  (since: number | null): Task<Promise<Read>> =>
   dispatch =>
     new Promise(resolve => {
-      const report = (lastRead: ReadOutcome): void => {
+      const report = (read: Read): void => {
         clearTimeout(timer);
-        dispatch(healthStatusChanged({lastRead}));
-        resolve(lastRead);
+        dispatch(healthStatusChanged({lastRead: read.outcome}));
+        resolve(read);
       };
-      const timer = setTimeout(() => report('unanswered'), READ_TIMEOUT_MS);
-      dispatch(readSince(since)).then(report, () => report('unanswered'));
+      const timer = setTimeout(() => report(UNANSWERED), READ_TIMEOUT_MS);
+      dispatch(readSince(since)).then(report, () => report(UNANSWERED));
     });
-
-/** The whole history lands in one update. If it is slow, recent samples needn't wait for it. */
-const readFirstTime =
-  (since: number): Task<Promise<void>> =>
-  async dispatch => {
-    if ((await dispatch(readWithTimeout(null))) === 'unanswered') {
-      await dispatch(readWithTimeout(since));
-    }
-  };
 
 /** Recent samples come first, so that a long history can't keep today's out. */
 const readAgain =
-  (since: number, depth: Depth): Task<Promise<void>> =>
+  (since: number, depth: Depth): Task<Promise<Read>> =>
   async (dispatch, getState) => {
     // A read that went wrong may have missed samples of any age.
     const wantsAll =
       depth === 'everything' || getState().healthStatus.lastRead !== 'fine';
-    await dispatch(readWithTimeout(since));
-    if (wantsAll) {
-      await dispatch(readWithTimeout(null));
-    }
+    const recent = await dispatch(readWithTimeout(since));
+    return wantsAll ? dispatch(readWithTimeout(null)) : recent;
   };
 
+/** The whole history lands in one update. If it is slow, recent samples needn't wait for it. */
+const readFirstTime =
+  (since: number): Task<Promise<Read>> =>
+  async dispatch => {
+    const all = await dispatch(readWithTimeout(null));
+    return all.outcome === 'unanswered'
+      ? dispatch(readAgain(since, 'everything'))
+      : all;
+  };
+
+/** Takes in what is new, and gives the samples that it read. */
 export const readFromHealth =
-  (depth: Depth): Task<Promise<void>> =>
+  (depth: Depth): Task<Promise<HealthSample[]>> =>
   (dispatch, getState, {device: {clock}, turns}) =>
     turns.healthReads(async () => {
       const {healthRead, lastHealthSyncAt} = getState().settings;
       if (!healthRead) {
-        return;
+        return [];
       }
       const since =
         Math.min(lastHealthSyncAt ?? Infinity, clock.now()) - OVERLAP_MS;
 
       dispatch(healthStatusChanged({isReading: true}));
-      await dispatch(
+      const {samples} = await dispatch(
         lastHealthSyncAt === null
           ? readFirstTime(since)
           : readAgain(since, depth),
       );
       dispatch(healthStatusChanged({isReading: false}));
+      return samples;
     });

@@ -46,6 +46,15 @@ test('a recent read finds a sample that the scale uploaded weeks late', async ()
   expect(kgsInApp()).toEqual([75]);
 });
 
+test('a first read that fails is tried again for the old samples', async () => {
+  weigh(90, -900);
+  jest.spyOn(phone.health, 'querySamples').mockRejectedValueOnce(new Error());
+
+  await read();
+
+  expect(kgsInApp()).toEqual([90]);
+});
+
 test('weights outside 20 to 400 kg are skipped', async () => {
   weigh(4.5);
   weigh(750);
