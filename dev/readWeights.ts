@@ -12,11 +12,11 @@ import {wallClockText} from '../src/rules/csv/exportText';
 import {layoutOf} from '../src/rules/csv/layout';
 import {openTable, refusalOfSize} from '../src/rules/csv/openTable';
 import {reasonText} from '../src/rules/csv/problems';
-import type {FileReading, RowsRead} from '../src/rules/csv/readRows';
+import type {ParsedWeighIn, RowsRead} from '../src/rules/csv/readRows';
 import type {Table} from '../src/rules/csv/table';
-import {dayOf, systemZone} from '../src/rules/days';
-import {LONGEST_NOTE} from '../src/rules/records';
-import {UNITS} from '../src/rules/weights';
+import {LONGEST_NOTE} from '../src/rules/records/records';
+import {dayOf, systemZone} from '../src/rules/time/days';
+import {UNITS} from '../src/rules/weights/weights';
 import {readRows} from './readRows';
 
 const FLAG_FOR: Record<Question['topic'], string> = {
@@ -84,20 +84,20 @@ const readFile = (path: string, flags: Flags): RowsRead => {
     throw new Error(opened.refusal);
   }
   const {table} = opened;
-  const {questions, recipe} = layoutOf(table, choicesOf(flags, table));
-  if (!recipe) {
+  const {questions, parseOptions} = layoutOf(table, choicesOf(flags, table));
+  if (!parseOptions) {
     const open = questions.filter(question => !question.answered);
     throw new Error(open.map(questionText).join('\n'));
   }
-  return readRows(recipe, systemZone, Date.now());
+  return readRows(parseOptions, systemZone, Date.now());
 };
 
-const readingText = (reading: FileReading): string => {
-  const {date, time} = wallClockText(reading);
-  return `${date} ${time.slice(0, 5)} ${reading.weightKg.toFixed(2)}`;
+const weighInText = (weighIn: ParsedWeighIn): string => {
+  const {date, time} = wallClockText(weighIn);
+  return `${date} ${time.slice(0, 5)} ${weighIn.weightKg.toFixed(2)}`;
 };
 
-const report = ({readings, unusable, shortenedNotes}: RowsRead): void => {
+const report = ({weighIns, unusable, shortenedNotes}: RowsRead): void => {
   for (const row of unusable) {
     const reason = reasonText(row, {unit: 'kg', decimalMark: '.'});
     console.error(`Line ${row.line} left out: ${reason}`);
@@ -105,11 +105,11 @@ const report = ({readings, unusable, shortenedNotes}: RowsRead): void => {
   for (const line of shortenedNotes) {
     console.error(`Line ${line}: note cut to ${LONGEST_NOTE} characters.`);
   }
-  if (readings.length === 0) {
+  if (weighIns.length === 0) {
     throw new Error('No row of this file has a usable date and weight.');
   }
-  readings.sort((a, b) => dayOf(a) - dayOf(b) || a.takenAt - b.takenAt);
-  console.log(readings.map(readingText).join('\n'));
+  weighIns.sort((a, b) => dayOf(a) - dayOf(b) || a.takenAt - b.takenAt);
+  console.log(weighIns.map(weighInText).join('\n'));
 };
 
 try {

@@ -1,12 +1,15 @@
 import type {Device} from '../src/device/Device';
-import {createCheckpoints, judgeCheckpoints} from '../src/rules/checkpoints';
-import {dayAt, momentOn, type Day} from '../src/rules/days';
+import {
+  createCheckpoints,
+  judgeCheckpoints,
+} from '../src/rules/goals/checkpoints';
 import {
   emptyRecords,
   type Goal,
   type Records,
   type WeighIn,
-} from '../src/rules/records';
+} from '../src/rules/records/records';
+import {dayAt, momentOn, type Day} from '../src/rules/time/days';
 
 /** Days are counted from today. */
 const SAMPLE_GOALS = [

@@ -4,8 +4,8 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {DeviceContext} from './contexts/DeviceContext';
 import type {Device} from './device/Device';
-import BackgroundTasks from './screens/BackgroundTasks';
-import Gate from './screens/Gate';
+import BackgroundTasks from './navigation/BackgroundTasks';
+import Gate from './navigation/Gate';
 import {createAppStore} from './store/createAppStore';
 
 type AppProps = {device: Device};

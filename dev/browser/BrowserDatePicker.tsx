@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {DatePickerProps} from '../../src/device/nativeViews';
-import {isoDate, timeOfDay} from '../../src/rules/dateText';
-import {DAY_MS, MINUTE_MS} from '../../src/rules/days';
+import {isoDate, timeOfDay} from '../../src/rules/time/dateText';
+import {DAY_MS, MINUTE_MS} from '../../src/rules/time/days';
 
 /** The browser's input lies unseen over the app's own text, and shows while it has the focus. */
 const BrowserDatePicker = (props: DatePickerProps) => {

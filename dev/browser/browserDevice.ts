@@ -1,11 +1,15 @@
 import {v4} from 'uuid';
 import type {Region} from '../../src/device/Region';
-import {systemZone} from '../../src/rules/days';
+import {systemZone} from '../../src/rules/time/days';
 import {FakeClock} from '../fakes/FakeClock';
 import {fakeDevice, type FakeDevice} from '../fakes/fakeDevice';
 import BrowserDatePicker from './BrowserDatePicker';
 import BrowserGradient from './BrowserGradient';
-import {keepAcrossReloads, mapInIndexedDb, mapInLocalStorage} from './keeping';
+import {
+  keepAcrossReloads,
+  mapInIndexedDb,
+  mapInLocalStorage,
+} from './persistence';
 import {choosePictures, drawnPicture} from './pictures';
 import {chooseUserFile, download} from './userFiles';
 

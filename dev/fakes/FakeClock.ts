@@ -1,5 +1,5 @@
 import type {Clock} from '../../src/device/Clock';
-import type {Zone} from '../../src/rules/days';
+import type {Zone} from '../../src/rules/time/days';
 import {Listeners} from './Listeners';
 
 /** Another clock, running or stopped, that can be set forward and back. */

@@ -1,7 +1,7 @@
 import type {HealthStore} from '../../src/device/HealthStore';
-import type {Moment} from '../../src/rules/days';
 import {accessOf, canRead, canWrite} from '../../src/rules/health/access';
 import type {HealthAccess, HealthSample} from '../../src/rules/health/types';
+import type {Moment} from '../../src/rules/time/days';
 import {Listeners} from './Listeners';
 
 type State = {

@@ -1,8 +1,8 @@
-import {photoFileName} from '../../src/rules/photos';
-import type {Photo, WeighIn} from '../../src/rules/records';
-import {RecordStorage} from '../../src/store/RecordStorage';
+import {photoFileName} from '../../src/rules/photos/photos';
+import type {Photo, WeighIn} from '../../src/rules/records/records';
+import {RecordStorage} from '../../src/store/persistence/RecordStorage';
 import {vaultPath} from '../../src/tasks/files';
-import {filesAreKept, forgetEverything} from '../browser/keeping';
+import {filesAreKept, forgetEverything} from '../browser/persistence';
 import {drawnPicture} from '../browser/pictures';
 import {sampleRecords} from '../sampleData';
 import type {ControlsProps} from './ControlsProps';

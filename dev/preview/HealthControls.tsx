@@ -1,4 +1,4 @@
-import {DAY_MS} from '../../src/rules/days';
+import {DAY_MS} from '../../src/rules/time/days';
 import type {ControlsProps} from './ControlsProps';
 import Flag from './Flag';
 import {timestamp} from './timestamp';

@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS, WEEK_DAYS} from '../../src/rules/days';
+import {DAY_MS, MINUTE_MS, WEEK_DAYS} from '../../src/rules/time/days';
 import type {ControlsProps} from './ControlsProps';
 import {timestamp} from './timestamp';
 

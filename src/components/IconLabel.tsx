@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Icon, {type IconName} from './Icon';
-import Row from './Row';
+import Row from './layout/Row';
 import TitledText from './TitledText';
 
 export type IconLabelProps = {icon?: IconName; label: string; caption?: string};

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import AppText from './AppText';
-import Card from './Card';
 import Icon, {type IconName} from './Icon';
+import Card from './layout/Card';
 
 type TileProps = {icon: IconName; value: string; caption: string};
 

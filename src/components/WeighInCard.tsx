@@ -1,16 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../contexts/DeviceContext';
-import {useNotation} from '../contexts/useNotation';
-import {useRoom} from '../contexts/useRoom';
-import {momentName} from '../rules/dateText';
-import {bmiText} from '../rules/height';
-import {weightText} from '../rules/weightText';
+import {useBreakpoints} from '../hooks/useBreakpoints';
+import {useNotation} from '../hooks/useNotation';
+import {bmiText} from '../rules/body/height';
+import {momentName} from '../rules/time/dateText';
+import {weightText} from '../rules/weights/weightText';
 import {useAppSelector} from '../store/hooks';
-import {selectToday} from '../store/selectors';
+import {selectToday} from '../store/slices/session';
 import type {WeighInDetails} from '../tasks/weighIns';
 import AppText from './AppText';
-import Card from './Card';
-import Row from './Row';
+import Card from './layout/Card';
+import Row from './layout/Row';
 import TitledText from './TitledText';
 
 type WeighInCardProps = {weighIn: WeighInDetails; detail?: string};
@@ -23,7 +23,7 @@ const WeighInCard = ({weighIn, detail}: WeighInCardProps) => {
   const heightCm = useAppSelector(state => state.settings.heightCm);
   return (
     <Card testID="weigh-in" style={styles.card}>
-      <Row spread={useRoom().hasLargeText}>
+      <Row spread={useBreakpoints().hasLargeText}>
         <TitledText
           title={momentName(weighIn, today, uses24Hours)}
           captions={[detail]}

@@ -1,4 +1,4 @@
-import {movementOf, type Movement} from '../rules/calendar';
+import {movementOf, type Movement} from '../rules/time/calendar';
 import type {IconName} from './Icon';
 
 const ICONS: Record<Movement, IconName> = {

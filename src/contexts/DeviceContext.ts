@@ -1,7 +1,7 @@
 import {createContext} from 'react';
 import type {Device} from '../device/Device';
-import {useProvided} from './useProvided';
+import {useRequiredContext} from './useRequiredContext';
 
 export const DeviceContext = createContext<Device | null>(null);
 
-export const useDevice = (): Device => useProvided(DeviceContext);
+export const useDevice = (): Device => useRequiredContext(DeviceContext);

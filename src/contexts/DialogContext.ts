@@ -1,5 +1,5 @@
 import {createContext} from 'react';
-import {useProvided} from './useProvided';
+import {useRequiredContext} from './useRequiredContext';
 
 export type Choice = {
   label: string;
@@ -19,4 +19,4 @@ type Ask = (question: Question) => void;
 export const DialogContext = createContext<Ask | null>(null);
 
 /** Opens a dialog over the current screen. */
-export const useAsk = (): Ask => useProvided(DialogContext);
+export const useAsk = (): Ask => useRequiredContext(DialogContext);

@@ -8,7 +8,7 @@ import {
 import {AccessibilityInfo} from 'react-native';
 import {useAppSelector} from '../store/hooks';
 import {announce} from './announce';
-import {useProvided} from './useProvided';
+import {useRequiredContext} from './useRequiredContext';
 
 export type Toast = {
   title: string;
@@ -67,4 +67,5 @@ export const ToastProvider = ({children}: PropsWithChildren) => {
 
 export const useToast = (): Toast | null => useContext(ToastContext);
 
-export const useShowToast = (): ShowToast => useProvided(ShowToastContext);
+export const useShowToast = (): ShowToast =>
+  useRequiredContext(ShowToastContext);

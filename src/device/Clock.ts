@@ -1,4 +1,4 @@
-import {momentAt, type Moment, type Zone} from '../rules/days';
+import {momentAt, type Moment, type Zone} from '../rules/time/days';
 import type {Unsubscribe} from './Unsubscribe';
 
 export type Clock = {

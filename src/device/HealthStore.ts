@@ -1,5 +1,5 @@
-import type {Moment} from '../rules/days';
 import type {HealthAccess, HealthSample} from '../rules/health/types';
+import type {Moment} from '../rules/time/days';
 import type {Unsubscribe} from './Unsubscribe';
 
 /** HealthKit or Health Connect. A call that fails rejects; `access` then tells why. */

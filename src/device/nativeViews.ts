@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import type {Day} from '../rules/days';
+import type {Day} from '../rules/time/days';
 import type {Palette} from '../theme/palettes';
 
 /** Fills its parent, from the top left corner to the bottom right. */

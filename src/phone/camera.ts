@@ -8,7 +8,7 @@ import {
 } from 'react-native-image-picker';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import type {Camera, ImagePick, PickedImage} from '../device/Camera';
-import {isJpeg} from '../rules/photos';
+import {isJpeg} from '../rules/photos/photos';
 import {files} from './files';
 import {pathOfUri} from './paths';
 

@@ -1,6 +1,6 @@
 import type {Clock} from '../device/Clock';
 import type {Unsubscribe} from '../device/Unsubscribe';
-import {MINUTE_MS} from '../rules/days';
+import {MINUTE_MS} from '../rules/time/days';
 import {phoneZone} from './phoneZone';
 
 const untilNextMinute = (): number => MINUTE_MS - (Date.now() % MINUTE_MS);

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '../rules/days';
+import {MINUTE_MS} from '../rules/time/days';
 
 const LARGEST_OFFSET_MINUTES = 14 * 60;
 

@@ -1,5 +1,5 @@
 import {getTimeZone} from 'react-native-localize';
-import {systemZone, type Zone} from '../rules/days';
+import {systemZone, type Zone} from '../rules/time/days';
 import {offsetIn} from './namedZones';
 
 const zoneAtLaunch = getTimeZone();

@@ -8,3 +8,24 @@ export const mapIfChanged = <Item>(
     ? items
     : updated;
 };
+
+/**
+ * How many items at the front of a list pass a test, by binary search. Those
+ * that pass must all come before those that fail.
+ */
+export const partitionPoint = <Item>(
+  items: ArrayLike<Item>,
+  passes: (item: Item) => boolean,
+): number => {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (passes(items[middle])) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+};

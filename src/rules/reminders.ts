@@ -1,6 +1,6 @@
-import {dayAt, momentOn, type Day, type Zone} from './days';
-import type {Records} from './records';
-import {latestOn} from './weighIns';
+import type {Records} from './records/records';
+import {dayAt, momentOn, type Day, type Zone} from './time/days';
+import {latestOn} from './weighIns/weighIns';
 
 /** iOS keeps 64 scheduled notifications at most. */
 const MOST_REMINDERS = 60;

@@ -1,10 +1,10 @@
 import {Platform} from 'react-native';
 import {version} from '../../app.json';
+import Notice from '../components/feedback/Notice';
 import Footnote from '../components/Footnote';
-import Notice from '../components/Notice';
-import Page from '../components/Page';
-import PageHeader from '../components/PageHeader';
-import ScrollBody from '../components/ScrollBody';
+import Page from '../components/layout/Page';
+import PageHeader from '../components/layout/PageHeader';
+import ScrollBody from '../components/layout/ScrollBody';
 import {useDevice} from '../contexts/DeviceContext';
 import type {ScreenProps} from '../routes';
 

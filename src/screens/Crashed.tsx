@@ -1,18 +1,18 @@
 import type {FallbackProps} from 'react-error-boundary';
-import Button from '../components/Button';
-import Page from '../components/Page';
-import Prompt from '../components/Prompt';
-import ScrollBody from '../components/ScrollBody';
+import EmptyState from '../components/feedback/EmptyState';
+import Button from '../components/forms/Button';
+import Page from '../components/layout/Page';
+import ScrollBody from '../components/layout/ScrollBody';
 
 const Crashed = ({resetErrorBoundary}: FallbackProps) => (
   <Page>
     <ScrollBody>
-      <Prompt
+      <EmptyState
         icon="construct-outline"
         title="Something went wrong"
         message="That screen could not be shown. Everything you saved is still here.">
         <Button label="Back to Home" onPress={resetErrorBoundary} />
-      </Prompt>
+      </EmptyState>
     </ScrollBody>
   </Page>
 );

@@ -1,24 +1,24 @@
 import {useState} from 'react';
-import Button from '../components/Button';
-import Field from '../components/Field';
 import Footnote from '../components/Footnote';
-import MeasureInput from '../components/MeasureInput';
-import Page from '../components/Page';
-import type {Option} from '../components/Pill';
-import ScrollBody from '../components/ScrollBody';
-import SegmentedSwitch from '../components/SegmentedSwitch';
-import SheetHeader from '../components/SheetHeader';
-import {useAnnouncement} from '../components/useAnnouncement';
-import {useDiscardGuard} from '../components/useDiscardGuard';
-import {useNotation} from '../contexts/useNotation';
+import Button from '../components/forms/Button';
+import Field from '../components/forms/Field';
+import MeasureInput from '../components/forms/MeasureInput';
+import type {Option} from '../components/forms/Pill';
+import SegmentedSwitch from '../components/forms/SegmentedSwitch';
+import Page from '../components/layout/Page';
+import ScrollBody from '../components/layout/ScrollBody';
+import SheetHeader from '../components/layout/SheetHeader';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useDiscardGuard} from '../hooks/useDiscardGuard';
+import {useNotation} from '../hooks/useNotation';
 import type {ScreenProps} from '../routes';
 import {
   HEIGHT_RULES,
   heightEntryOf,
   heightUnitFor,
-  readHeight,
+  parseHeight,
   type HeightUnit,
-} from '../rules/height';
+} from '../rules/body/height';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {saveSettings} from '../tasks/save';
 
@@ -39,7 +39,7 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
   const guard = useDiscardGuard(
     entry.main !== stored.main || entry.inches !== stored.inches,
   );
-  const typedCm = readHeight(entry);
+  const typedCm = parseHeight(entry);
   const problem =
     hasTriedToSave && typedCm === null ? HEIGHT_RULES[entry.unit] : null;
   useAnnouncement(problem);

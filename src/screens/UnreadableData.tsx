@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import Button from '../components/Button';
-import Page from '../components/Page';
-import Prompt from '../components/Prompt';
-import ScrollBody from '../components/ScrollBody';
+import EmptyState from '../components/feedback/EmptyState';
+import Button from '../components/forms/Button';
+import Page from '../components/layout/Page';
+import ScrollBody from '../components/layout/ScrollBody';
 import {useShowToast} from '../contexts/ToastContext';
 import type {ScreenProps} from '../routes';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
@@ -31,7 +31,7 @@ const UnreadableData = ({navigation}: ScreenProps<'UnreadableData'>) => {
   return (
     <Page>
       <ScrollBody>
-        <Prompt
+        <EmptyState
           icon="alert-circle-outline"
           title="Your data could not be read"
           message={`${why} Nothing has been changed or erased.`.trim()}>
@@ -46,7 +46,7 @@ const UnreadableData = ({navigation}: ScreenProps<'UnreadableData'>) => {
             label="Reset Weighstone"
             onPress={() => setWantsReset(true)}
           />
-        </Prompt>
+        </EmptyState>
       </ScrollBody>
     </Page>
   );

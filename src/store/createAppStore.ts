@@ -7,13 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 import {persistReducer, persistStore, type Storage} from 'redux-persist';
 import type {Device} from '../device/Device';
-import {dayAt} from '../rules/days';
-import {emptyRecords, type Records} from '../rules/records';
-import {usualUnitIn} from '../rules/weights';
-import {COLLECTIONS, RecordStorage} from './RecordStorage';
+import {emptyRecords, type Records} from '../rules/records/records';
+import {dayAt} from '../rules/time/days';
+import {usualUnitIn} from '../rules/weights/weights';
+import {COLLECTIONS, RecordStorage} from './persistence/RecordStorage';
 import {rootReducer, type RootState} from './rootReducer';
-import {recordsReplaced, todayChanged} from './session';
-import {takeTurns, type InTurn} from './takeTurns';
+import {createSerialQueue, type SerialQueue} from './serialQueue';
+import {recordsReplaced, todayChanged} from './slices/session';
 
 /** What every task is handed. */
 type Services = {
@@ -21,7 +21,7 @@ type Services = {
   recordStorage: RecordStorage;
   /** Tries to write pending changes before it returns. */
   flush: () => void;
-  turns: Record<'healthReads' | 'healthWrites' | 'reminders', InTurn>;
+  queues: Record<'healthReads' | 'healthWrites' | 'reminders', SerialQueue>;
 };
 
 export type Task<Result = void> = ThunkAction<
@@ -62,10 +62,10 @@ export const createAppStore = (device: Device): AppStore => {
     device,
     recordStorage,
     flush: () => persistor.flush(),
-    turns: {
-      healthReads: takeTurns(),
-      healthWrites: takeTurns(),
-      reminders: takeTurns(),
+    queues: {
+      healthReads: createSerialQueue(),
+      healthWrites: createSerialQueue(),
+      reminders: createSerialQueue(),
     },
   };
   const store = configureStore({

@@ -1,16 +1,19 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 import {REHYDRATE} from 'redux-persist';
-import {judgeCheckpoints} from '../rules/checkpoints';
-import {linkPhotos} from '../rules/photos';
-import {checkpointsReducer, goalsReducer} from './goals';
-import {healthQueueReducer, overruledSamplesReducer} from './healthRecords';
-import {healthStatusReducer} from './healthStatus';
-import {locksReducer} from './locks';
-import {photosReducer} from './photos';
-import {remindersReducer} from './reminders';
-import {recordsReplaced, sessionReducer} from './session';
-import {settingsReducer} from './settings';
-import {weighInsReducer} from './weighIns';
+import {judgeCheckpoints} from '../rules/goals/checkpoints';
+import {linkPhotos} from '../rules/photos/photos';
+import {checkpointsReducer, goalsReducer} from './slices/goals';
+import {
+  healthQueueReducer,
+  overruledSamplesReducer,
+} from './slices/healthRecords';
+import {healthStatusReducer} from './slices/healthStatus';
+import {locksReducer} from './slices/locks';
+import {photosReducer} from './slices/photos';
+import {remindersReducer} from './slices/reminders';
+import {recordsReplaced, sessionReducer} from './slices/session';
+import {settingsReducer} from './slices/settings';
+import {weighInsReducer} from './slices/weighIns';
 
 const slicesReducer = combineReducers({
   goals: goalsReducer,

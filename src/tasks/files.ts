@@ -1,5 +1,5 @@
 import type {Files} from '../device/Files';
-import type {Photo} from '../rules/records';
+import type {Photo} from '../rules/records/records';
 
 export const vaultPath = (
   files: Files,

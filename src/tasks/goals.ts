@@ -1,11 +1,11 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {checkpointsOfGoal, createCheckpoints} from '../rules/checkpoints';
-import {editedGoal, type GoalChoices} from '../rules/goalDraft';
-import {hasEntries, type Goal} from '../rules/records';
+import {checkpointsOfGoal, createCheckpoints} from '../rules/goals/checkpoints';
+import {editedGoal, type GoalChoices} from '../rules/goals/goalDraft';
+import {hasEntries, type Goal} from '../rules/records/records';
 import type {Task} from '../store/createAppStore';
-import {goalDeleted, goalSaved} from '../store/goals';
-import {selectToday} from '../store/selectors';
-import {settingsChanged} from '../store/settings';
+import {goalDeleted, goalSaved} from '../store/slices/goals';
+import {selectToday} from '../store/slices/session';
+import {settingsChanged} from '../store/slices/settings';
 import {save, type Undoable} from './save';
 
 const saveWithCheckpoints =

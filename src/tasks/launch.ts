@@ -1,4 +1,4 @@
-import {hasEntries} from '../rules/records';
+import {hasEntries} from '../rules/records/records';
 import type {Task} from '../store/createAppStore';
 import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
@@ -14,7 +14,7 @@ const forgetSecretOfEarlierInstall =
   };
 
 /** Clears away whatever an interrupted job or an earlier install left behind. */
-export const tidyAtLaunch =
+export const cleanUpAtLaunch =
   (): Task =>
   (dispatch, getState, {device: {files}}) => {
     const state = getState();

@@ -1,13 +1,13 @@
 import type {ImagePick, PickedImage} from '../device/Camera';
 import {momentNow} from '../device/Clock';
-import {DAY_MS, dayOf, type Day} from '../rules/days';
-import {photoFileName} from '../rules/photos';
-import type {Photo} from '../rules/records';
+import {photoFileName} from '../rules/photos/photos';
+import type {Photo} from '../rules/records/records';
+import {DAY_MS, dayOf, type Day} from '../rules/time/days';
 import type {Task} from '../store/createAppStore';
-import {photoDeleted, photoSaved} from '../store/photos';
+import {photoDeleted, photoSaved} from '../store/slices/photos';
 import {bestEffort} from './bestEffort';
 import {vaultPath} from './files';
-import {onTrip} from './locks/absence';
+import {withSystemUi} from './locks/autoLock';
 import {save} from './save';
 
 export type PhotoSource = 'camera' | 'library';
@@ -47,7 +47,7 @@ export const addPhotos =
   async (dispatch, _getState, {device: {camera, files}}) => {
     const open =
       source === 'camera' ? camera.takePhoto : camera.pickFromLibrary;
-    const pick = await dispatch(onTrip(open));
+    const pick = await dispatch(withSystemUi(open));
     const images = pick.outcome === 'picked' ? pick.images : [];
     let count = 0;
     while (count < images.length && (await dispatch(keep(images[count])))) {

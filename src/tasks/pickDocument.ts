@@ -1,9 +1,9 @@
 import type {PickedDocument} from '../device/Documents';
 import type {Files} from '../device/Files';
-import {Refusal} from '../rules/Refusal';
+import {UserFacingError} from '../rules/errors';
 import type {Task} from '../store/createAppStore';
 import {bestEffort} from './bestEffort';
-import {onTrip} from './locks/absence';
+import {withSystemUi} from './locks/autoLock';
 
 /** `bytesAt` gives a binary string, which is shorter at the end of the file. */
 export type OpenDocument = {
@@ -14,11 +14,11 @@ export type OpenDocument = {
 export const pickDocument =
   (): Task<Promise<PickedDocument | null>> =>
   (dispatch, _getState, {device}) =>
-    dispatch(onTrip(device.documents.pick));
+    dispatch(withSystemUi(device.documents.pick));
 
 const copyIn = (document: PickedDocument): Promise<string> =>
   document.copyIn().catch(() => {
-    throw new Refusal(
+    throw new UserFacingError(
       'It could not be copied. If it is on a cloud drive, download it first, and check that your phone has room.',
     );
   });

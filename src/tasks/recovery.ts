@@ -1,7 +1,11 @@
-import {emptyRecords, type Records} from '../rules/records';
-import {usualUnitIn} from '../rules/weights';
+import {emptyRecords, type Records} from '../rules/records/records';
+import {usualUnitIn} from '../rules/weights/weights';
 import type {Task} from '../store/createAppStore';
-import {appWasReset, dataRecovered, recordsReplaced} from '../store/session';
+import {
+  appWasReset,
+  dataRecovered,
+  recordsReplaced,
+} from '../store/slices/session';
 import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
 import {forgetSecret} from './locks/secret';

@@ -1,12 +1,12 @@
 import type {Unsubscribe} from '../device/Unsubscribe';
-import {MINUTE_MS} from '../rules/days';
-import type {ReminderMode} from '../rules/records';
+import type {ReminderMode} from '../rules/records/records';
 import {nextReminders, REMINDER_TEXT} from '../rules/reminders';
+import {MINUTE_MS} from '../rules/time/days';
 import type {Task} from '../store/createAppStore';
-import {remindersChanged} from '../store/reminders';
+import {remindersChanged} from '../store/slices/reminders';
 import {bestEffort} from './bestEffort';
 import {saveSettings} from './save';
-import {stopAll} from './stopAll';
+import {unsubscribeAll} from './unsubscribeAll';
 
 /** Android can show a reminder this late, and scheduling again would cancel it. */
 const LATENESS_MS = 60 * MINUTE_MS;
@@ -35,8 +35,8 @@ const scheduleIfChanged =
 
 export const refreshReminders =
   (): Task<Promise<unknown>> =>
-  (dispatch, _getState, {turns}) =>
-    bestEffort(turns.reminders(() => dispatch(scheduleIfChanged())));
+  (dispatch, _getState, {queues}) =>
+    bestEffort(queues.reminders(() => dispatch(scheduleIfChanged())));
 
 const applyMode =
   (reminderMode: ReminderMode): Task =>
@@ -74,7 +74,7 @@ export const watchReminders =
       dispatch(refreshReminders());
     };
     refresh();
-    return stopAll(
+    return unsubscribeAll(
       clock.onMinute(refresh),
       lifecycle.onChange(refresh),
       notifications.onTap(() =>

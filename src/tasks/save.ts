@@ -1,8 +1,8 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {recordsIn, type Settings} from '../rules/records';
+import {pickRecords, type Settings} from '../rules/records/records';
 import type {Task} from '../store/createAppStore';
-import {recordsReplaced, saveFailed} from '../store/session';
-import {settingsChanged} from '../store/settings';
+import {recordsReplaced, saveFailed} from '../store/slices/session';
+import {settingsChanged} from '../store/slices/settings';
 
 /** A task that gives the task that undoes it, or null if it couldn't be saved. */
 export type Undoable = Task<Task<unknown> | null>;
@@ -14,7 +14,7 @@ export type Undoable = Task<Task<unknown> | null>;
 export const save =
   (...changes: UnknownAction[]): Task<boolean> =>
   (dispatch, getState, {recordStorage, flush}) => {
-    const before = recordsIn(getState());
+    const before = pickRecords(getState());
     changes.forEach(change => dispatch(change));
     flush();
     if (recordStorage.holds(getState())) {

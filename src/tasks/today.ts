@@ -1,8 +1,8 @@
 import type {Unsubscribe} from '../device/Unsubscribe';
-import {dayAt} from '../rules/days';
+import {dayAt} from '../rules/time/days';
 import type {Task} from '../store/createAppStore';
-import {todayChanged} from '../store/session';
-import {stopAll} from './stopAll';
+import {todayChanged} from '../store/slices/session';
+import {unsubscribeAll} from './unsubscribeAll';
 
 /** Moves "today" on at midnight, and on return from the background. */
 export const watchToday =
@@ -11,5 +11,5 @@ export const watchToday =
     const refresh = (): void => {
       dispatch(todayChanged(dayAt(clock.now(), clock.zone)));
     };
-    return stopAll(clock.onMinute(refresh), lifecycle.onChange(refresh));
+    return unsubscribeAll(clock.onMinute(refresh), lifecycle.onChange(refresh));
   };

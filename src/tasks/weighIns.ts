@@ -1,16 +1,20 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Device} from '../device/Device';
-import type {Moment} from '../rules/days';
-import type {WeighIn} from '../rules/records';
+import type {WeighIn} from '../rules/records/records';
+import type {Moment} from '../rules/time/days';
 import type {Task} from '../store/createAppStore';
-import {selectWeighIn} from '../store/selectors';
-import {weighInEdited, weighInsAdded, weighInsDeleted} from '../store/weighIns';
+import {
+  selectWeighIn,
+  weighInEdited,
+  weighInsAdded,
+  weighInsDeleted,
+} from '../store/slices/weighIns';
 import {bestEffort} from './bestEffort';
 import {
+  enqueueHealthWrite,
   isSharedWithHealth,
-  overruling,
-  queueing,
-} from './health/knockOnChanges';
+  tombstoneWeighIn,
+} from './health/syncActions';
 import {writeToHealth} from './health/writing';
 import {save, type Undoable} from './save';
 
@@ -49,7 +53,7 @@ const saveAndShare =
 const add =
   (weighIn: WeighIn, isShared: boolean): Task<boolean> =>
   (dispatch, getState) => {
-    const queued = isShared ? queueing(weighIn, getState()) : [];
+    const queued = isShared ? enqueueHealthWrite(weighIn, getState()) : [];
     return dispatch(saveAndShare(weighInsAdded([weighIn]), ...queued));
   };
 
@@ -77,8 +81,12 @@ export const editWeighIn =
       ...detailsIn(details),
       writtenToHealth: false,
     });
-    const queued = isSharedWithHealth(old, state) ? queueing(old, state) : [];
-    return dispatch(saveAndShare(edit, ...queued, ...overruling(old, state)))
+    const queued = isSharedWithHealth(old, state)
+      ? enqueueHealthWrite(old, state)
+      : [];
+    return dispatch(
+      saveAndShare(edit, ...queued, ...tombstoneWeighIn(old, state)),
+    )
       ? editWeighIn(id, old)
       : null;
   };
@@ -91,7 +99,10 @@ export const deleteWeighIn =
     if (!old) {
       return null;
     }
-    const knockOn = [...queueing(old, state), ...overruling(old, state)];
+    const knockOn = [
+      ...enqueueHealthWrite(old, state),
+      ...tombstoneWeighIn(old, state),
+    ];
     return dispatch(saveAndShare(weighInsDeleted([id]), ...knockOn))
       ? add({...old, writtenToHealth: false}, isSharedWithHealth(old, state))
       : null;

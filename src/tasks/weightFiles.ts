@@ -1,22 +1,22 @@
 import type {PickedDocument} from '../device/Documents';
 import {exportText} from '../rules/csv/exportText';
-import type {Recipe} from '../rules/csv/layout';
+import type {ParseOptions} from '../rules/csv/layout';
 import {openTable, refusalOfSize} from '../rules/csv/openTable';
 import {
   readInSlices,
-  type FileReading,
+  type ParsedWeighIn,
   type RowsRead,
 } from '../rules/csv/readRows';
 import {splitRepeats} from '../rules/csv/repeats';
 import type {Table} from '../rules/csv/table';
-import {isoDate} from '../rules/dateText';
-import {Refusal} from '../rules/Refusal';
+import {UserFacingError} from '../rules/errors';
+import {isoDate} from '../rules/time/dateText';
 import {bytesOfText} from '../rules/utf8';
 import type {Task} from '../store/createAppStore';
-import {selectToday} from '../store/selectors';
-import {weighInsAdded, weighInsDeleted} from '../store/weighIns';
-import {handOver, type Destination} from './handOver';
-import {carryOn, type Job} from './Job';
+import {selectToday} from '../store/slices/session';
+import {weighInsAdded, weighInsDeleted} from '../store/slices/weighIns';
+import {exportFile, type Destination} from './exportFile';
+import {throwIfAborted, type Job} from './Job';
 import {readDocument} from './pickDocument';
 import {save, type Undoable} from './save';
 import {newWeighIn} from './weighIns';
@@ -27,7 +27,7 @@ const letScreenDraw = (): Promise<void> =>
 const checkSize = (size: number): void => {
   const refusal = refusalOfSize(size);
   if (refusal) {
-    throw new Refusal(refusal);
+    throw new UserFacingError(refusal);
   }
 };
 
@@ -42,31 +42,33 @@ export const openWeightFile =
     );
     const opened = openTable(bytes);
     if ('refusal' in opened) {
-      throw new Refusal(opened.refusal);
+      throw new UserFacingError(opened.refusal);
     }
     return opened.table;
   };
 
 export const readWeightRows =
-  (recipe: Recipe, job: Job): Task<Promise<RowsRead>> =>
+  (parseOptions: ParseOptions, job: Job): Task<Promise<RowsRead>> =>
   async (_dispatch, _getState, {device: {clock}}) => {
-    const slices = readInSlices(recipe, clock.zone, clock.now());
+    const slices = readInSlices(parseOptions, clock.zone, clock.now());
     let step = slices.next();
     while (!step.done) {
-      carryOn(job, step.value);
+      throwIfAborted(job.signal);
+      job.onProgress(step.value);
       await letScreenDraw();
       step = slices.next();
     }
-    carryOn(job, 1);
+    throwIfAborted(job.signal);
+    job.onProgress(1);
     return step.value;
   };
 
 /** Repeats are left out here too, so that a second tap on Import adds nothing. */
-export const importReadings =
-  (readings: FileReading[]): Undoable =>
+export const importWeighIns =
+  (weighIns: ParsedWeighIn[]): Undoable =>
   (dispatch, getState, {device}) => {
-    const {fresh} = splitRepeats(readings, getState().weighIns);
-    const added = fresh.map(reading => newWeighIn(reading, 'import', device));
+    const {fresh} = splitRepeats(weighIns, getState().weighIns);
+    const added = fresh.map(weighIn => newWeighIn(weighIn, 'import', device));
     return added.length > 0 && dispatch(save(weighInsAdded(added)))
       ? save(weighInsDeleted(added.map(({id}) => id)))
       : null;
@@ -81,7 +83,7 @@ export const exportWeights =
     );
     const name = `weighstone-weights-${isoDate(selectToday(state))}.csv`;
     return dispatch(
-      handOver(
+      exportFile(
         {name, mimeType: 'text/csv', write: append => append(bytes)},
         destination,
         job,

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {DAY_MS} from '../../src/rules/days';
+import {DAY_MS} from '../../src/rules/time/days';
 import {fingersOn} from './fingers';
 import {loadSampleData, tap, test, visibleText} from './preview';
 

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {TEST_PIN} from '../../dev/testSecrets';
-import {DAY_MS} from '../../src/rules/days';
+import {DAY_MS} from '../../src/rules/time/days';
 import {
   downloadBackup,
   loadSampleData,

@@ -1,6 +1,6 @@
 import {getTimeZone} from 'react-native-localize';
 import {phoneZone} from '../../src/phone/phoneZone';
-import {systemZone} from '../../src/rules/days';
+import {systemZone} from '../../src/rules/time/days';
 
 jest.mock('react-native-localize', () => ({
   getTimeZone: jest.fn(() => 'Europe/Berlin'),

@@ -1,6 +1,6 @@
-import {isoDate, timeOfDay} from '../../src/rules/dateText';
-import {dayOf, minuteOf, momentAt} from '../../src/rules/days';
 import {nextReminders} from '../../src/rules/reminders';
+import {isoDate, timeOfDay} from '../../src/rules/time/dateText';
+import {dayOf, minuteOf, momentAt} from '../../src/rules/time/days';
 import {
   aGoal,
   aMoment,

@@ -1,7 +1,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import App from '../../src/App';
-import {DAY_MS} from '../../src/rules/days';
+import {DAY_MS} from '../../src/rules/time/days';
 import {START} from './builders';
 import {aPhone, settled} from './phone';
 import {resizeWindow} from './window';

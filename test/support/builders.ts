@@ -1,8 +1,11 @@
-import {createCheckpoints, judgeCheckpoints} from '../../src/rules/checkpoints';
-import {calendarDay, momentOn} from '../../src/rules/days';
-import {goalReport} from '../../src/rules/goalReport';
-import {emptyRecords} from '../../src/rules/records';
-import {kgOf} from '../../src/rules/weights';
+import {
+  createCheckpoints,
+  judgeCheckpoints,
+} from '../../src/rules/goals/checkpoints';
+import {goalReport} from '../../src/rules/goals/goalReport';
+import {emptyRecords} from '../../src/rules/records/records';
+import {calendarDay, momentOn} from '../../src/rules/time/days';
+import {kgOf} from '../../src/rules/weights/weights';
 
 /** Monday 4 January 2027. Builders count their days from here. */
 export const START = calendarDay(2027, 1, 4);

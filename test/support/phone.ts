@@ -1,7 +1,7 @@
 import {FakeClock} from '../../dev/fakes/FakeClock';
 import {fakeDevice} from '../../dev/fakes/fakeDevice';
 import {createAppStore} from '../../src/store/createAppStore';
-import {RecordStorage} from '../../src/store/RecordStorage';
+import {RecordStorage} from '../../src/store/persistence/RecordStorage';
 import {aMoment, jpegBytes, someRecords, UTC} from './builders';
 
 export const storageOf = phone =>

@@ -1,9 +1,9 @@
-import {tidyAtLaunch} from '../../src/tasks/launch';
+import {cleanUpAtLaunch} from '../../src/tasks/launch';
 import {aPhoto} from '../support/builders';
 import {aPhone, damageWeighIns, openStore, settled} from '../support/phone';
 
 const filesAfterLaunch = async phone => {
-  (await openStore(phone)).dispatch(tidyAtLaunch());
+  (await openStore(phone)).dispatch(cleanUpAtLaunch());
   await settled();
   return [...phone.files.contents.keys()];
 };

@@ -5,11 +5,11 @@ import {dotsPath, linePath} from '../../rules/chart/paths';
 import type {Plot} from '../../rules/chart/plot';
 import {countBefore} from '../../rules/chart/series';
 import {clamp} from '../../rules/numbers';
+import {useAppSelector} from '../../store/hooks';
 import {
   selectTrendSeries,
   selectWeighInSeries,
-} from '../../store/chartSelectors';
-import {useAppSelector} from '../../store/hooks';
+} from '../../store/slices/weighIns';
 import Axes from './Axes';
 
 /** Children are drawn on top. */

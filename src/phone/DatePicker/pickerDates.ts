@@ -1,6 +1,6 @@
 import {endOfDay} from 'date-fns';
 import type {DatePickerProps} from '../../device/nativeViews';
-import {dateOfDay, dayOfDate, minuteOf} from '../../rules/days';
+import {dateOfDay, dayOfDate, minuteOf} from '../../rules/time/days';
 
 export type Choice = Pick<DatePickerProps, 'mode' | 'value' | 'latest'>;
 

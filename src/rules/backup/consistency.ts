@@ -1,20 +1,20 @@
-import {checkpointsOfGoal} from '../checkpoints';
-import {draftOf, planOf} from '../goalDraft';
-import {checkpointDates, plannedKgOn} from '../plan';
+import {UserFacingError} from '../errors';
+import {checkpointsOfGoal} from '../goals/checkpoints';
+import {draftOf, planOf} from '../goals/goalDraft';
+import {checkpointDates, plannedKgOn} from '../goals/plan';
 import {
   LONGEST_NAME,
   type Checkpoint,
   type Goal,
   type Records,
-} from '../records';
-import {Refusal} from '../Refusal';
-import {compareWeighIns} from '../weighIns';
+} from '../records/records';
+import {compareWeighIns} from '../weighIns/weighIns';
 
 const SAME_TARGET_KG = 0.001;
 
 const checkUnique = (values: string[], noun: string): void => {
   if (new Set(values).size < values.length) {
-    throw new Refusal(`Two of its ${noun} share an id.`);
+    throw new UserFacingError(`Two of its ${noun} share an id.`);
   }
 };
 
@@ -29,7 +29,7 @@ const followsPlan = (checkpoints: Checkpoint[], goal: Goal): boolean =>
 
 const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
   if (goal.name.trim() === '' || goal.name.length > LONGEST_NAME) {
-    throw new Refusal(
+    throw new UserFacingError(
       `It has a goal whose name isn’t 1 to ${LONGEST_NAME} characters.`,
     );
   }
@@ -38,7 +38,9 @@ const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
     !hasValidPlan ||
     !followsPlan(checkpointsOfGoal(checkpoints, goal.id), goal)
   ) {
-    throw new Refusal(`The plan of its goal “${goal.name}” doesn’t add up.`);
+    throw new UserFacingError(
+      `The plan of its goal “${goal.name}” doesn’t add up.`,
+    );
   }
 };
 
@@ -49,7 +51,7 @@ const checkPhotoLinks = ({photos, weighIns}: Records): void => {
       ({weighInId}) => weighInId !== null && !weighInIds.has(weighInId),
     )
   ) {
-    throw new Refusal('It has a photo of a weigh-in that isn’t in it.');
+    throw new UserFacingError('It has a photo of a weigh-in that isn’t in it.');
   }
 };
 

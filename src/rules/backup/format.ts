@@ -1,7 +1,7 @@
-import {isoDate} from '../dateText';
-import type {Day} from '../days';
 import {NO_WRONG_TRIES} from '../locks/tries';
-import type {Photo, Records} from '../records';
+import type {Photo, Records} from '../records/records';
+import {isoDate} from '../time/dateText';
+import type {Day} from '../time/days';
 import {bytesOfText} from '../utf8';
 
 // A backup is written in pieces, as binary strings: the opening, each photo,

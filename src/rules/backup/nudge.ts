@@ -1,5 +1,5 @@
-import {dayOf, type Day} from '../days';
-import type {Photo, Settings, WeighIn} from '../records';
+import type {Photo, Settings, WeighIn} from '../records/records';
+import {dayOf, type Day} from '../time/days';
 
 const NUDGE_AFTER_DAYS = 30;
 

@@ -1,10 +1,10 @@
-import {isJpeg} from '../photos';
-import {Refusal} from '../Refusal';
-import {isObject, type Unchecked} from '../soundRecords';
+import {UserFacingError} from '../errors';
+import {isJpeg} from '../photos/photos';
+import {isObject, type Unchecked} from '../records/validateRecords';
 import {textOfBytes} from '../utf8';
 import {LARGEST_BACKUP_BYTES} from './format';
 
-// Each of these throws a Refusal that names what is wrong with the file.
+// Each of these throws a UserFacingError that names what is wrong with the file.
 
 const FOREIGN = 'It isn’t a Weighstone backup.';
 const CUT_SHORT = 'It is cut short or damaged. Try another copy.';
@@ -17,13 +17,17 @@ const MOST_HELD_BYTES = 100_000_000;
 
 export const checkSize = (bytes: number): void => {
   if (bytes > LARGEST_BACKUP_BYTES) {
-    throw new Refusal('It is over 2 GB, which is more than a backup can hold.');
+    throw new UserFacingError(
+      'It is over 2 GB, which is more than a backup can hold.',
+    );
   }
 };
 
 export const checkHeld = (bytes: number): void => {
   if (bytes > MOST_HELD_BYTES) {
-    throw new Refusal('It has over 100 MB of records, or a photo that large.');
+    throw new UserFacingError(
+      'It has over 100 MB of records, or a photo that large.',
+    );
   }
 };
 
@@ -31,10 +35,10 @@ export const checkHeld = (bytes: number): void => {
 export const checkFirstBytes = (bytes: string): void => {
   const start = bytes.replace(/^\xEF\xBB\xBF/, '').trimStart();
   if (start === '') {
-    throw new Refusal('It is empty.');
+    throw new UserFacingError('It is empty.');
   }
   if (!start.startsWith('{')) {
-    throw new Refusal(
+    throw new UserFacingError(
       'It isn’t a Weighstone backup, which is JSON saved as UTF-8.',
     );
   }
@@ -44,7 +48,7 @@ const parsed = (json: string): unknown => {
   try {
     return JSON.parse(json);
   } catch {
-    throw new Refusal(CUT_SHORT);
+    throw new UserFacingError(CUT_SHORT);
   }
 };
 
@@ -56,7 +60,7 @@ export const photoBase64 = (jsonString: string): string => {
     !/[^A-Za-z0-9+/=]/.test(base64) &&
     (padding < 0 || /^==?$/.test(base64.slice(padding)));
   if (!isBase64 || !isJpeg(base64)) {
-    throw new Refusal(DAMAGED_PHOTO);
+    throw new UserFacingError(DAMAGED_PHOTO);
   }
   return base64;
 };
@@ -65,24 +69,26 @@ export const photoBase64 = (jsonString: string): string => {
 const withFile = (photo: unknown, photoFiles: string[]): Unchecked => {
   const {base64: place, ...details} = isObject(photo) ? photo : {base64: null};
   if (typeof place !== 'number') {
-    throw new Refusal(DAMAGED_PHOTO);
+    throw new UserFacingError(DAMAGED_PHOTO);
   }
   return {...details, filePath: photoFiles[place]};
 };
 
-/** The backup's contents, from what `PhotoLifter` left and the files made of what it lifted. */
+/** The backup's contents, from what `PhotoExtractor` left and the files made of what it extracted. */
 export const parseRemainder = (
   bytes: string,
   photoFiles: string[],
 ): Unchecked => {
   const text = textOfBytes(bytes);
   if (text === null) {
-    throw new Refusal(bytes.trimEnd().endsWith('}') ? NOT_UTF8 : CUT_SHORT);
+    throw new UserFacingError(
+      bytes.trimEnd().endsWith('}') ? NOT_UTF8 : CUT_SHORT,
+    );
   }
   // Trimming also drops a byte-order mark.
   const backup = parsed(text.trim());
   if (!isObject(backup) || !('formatVersion' in backup)) {
-    throw new Refusal(FOREIGN);
+    throw new UserFacingError(FOREIGN);
   }
   const photos =
     Array.isArray(backup.photos) &&
@@ -93,7 +99,7 @@ export const parseRemainder = (
 export const exportTime = ({exportedAt}: Unchecked): number => {
   const time = typeof exportedAt === 'string' ? Date.parse(exportedAt) : NaN;
   if (Number.isNaN(time)) {
-    throw new Refusal('It has no valid “exportedAt”.');
+    throw new UserFacingError('It has no valid “exportedAt”.');
   }
   return time;
 };

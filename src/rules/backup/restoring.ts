@@ -1,4 +1,4 @@
-import type {Records, Settings} from '../records';
+import type {Records, Settings} from '../records/records';
 import {counted, listed} from '../words';
 
 /** A backup that has been read and checked. */

@@ -1,5 +1,5 @@
-import {formatDay} from '../dateText';
-import {calendarDay, type Day} from '../days';
+import {formatDay} from '../time/dateText';
+import {calendarDay, type Day} from '../time/days';
 import {noonOf, type Span} from './series';
 
 export type DateTick = {time: number; label: string};

@@ -1,5 +1,5 @@
-import type {Unit} from '../weights';
-import type {Notation} from '../weightText';
+import type {Unit} from '../weights/weights';
+import type {Notation} from '../weights/weightText';
 import {dateTicks, type DateTick} from './dateAxis';
 import type {Span} from './series';
 import {weightTicks, type WeightTick} from './weightAxis';

@@ -1,7 +1,7 @@
-import {wallTimeOf, type Day} from '../days';
-import type {WeighIn} from '../records';
-import {countLeading} from '../sortedLists';
-import {dailyReadings, trendLine, type Reading} from '../trend';
+import {partitionPoint} from '../lists';
+import type {WeighIn} from '../records/records';
+import {wallTimeOf, type Day} from '../time/days';
+import {dailyWeights, trendLine, type DailyWeight} from '../trend/trend';
 
 /** Points to draw, oldest first. Times are in days, as `wallTimeOf` gives them. */
 export type Series = {times: number[]; kgs: number[]};
@@ -25,22 +25,22 @@ export const seriesOfWeighIns = (weighIns: WeighIn[]): Series => ({
   kgs: weighIns.map(({weightKg}) => weightKg),
 });
 
-export const seriesOfReadings = (readings: Reading[]): Series => ({
-  times: readings.map(({day}) => noonOf(day)),
-  kgs: readings.map(({kg}) => kg),
+export const seriesOfDailyWeights = (weights: DailyWeight[]): Series => ({
+  times: weights.map(({day}) => noonOf(day)),
+  kgs: weights.map(({kg}) => kg),
 });
 
 /** The trend line, with a point under each day's first weigh-in. */
 export const trendSeriesOf = (weighIns: WeighIn[]): Series => {
-  const readings = dailyReadings(weighIns);
+  const weights = dailyWeights(weighIns);
   return {
-    times: readings.map(({time}) => time),
-    kgs: trendLine(readings).map(({kg}) => kg),
+    times: weights.map(({time}) => time),
+    kgs: trendLine(weights).map(({kg}) => kg),
   };
 };
 
 export const countBefore = (series: Series, time: number): number =>
-  countLeading(series.times, other => other < time);
+  partitionPoint(series.times, other => other < time);
 
 /** Covers every point in the span, however few are drawn. Null if it has none. */
 export const summarise = (series: Series, span: Span): Summary | null => {

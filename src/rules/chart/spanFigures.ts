@@ -1,5 +1,5 @@
-import {fullDate} from '../dateText';
-import {NO_FIGURE, weightText, type Notation} from '../weightText';
+import {fullDate} from '../time/dateText';
+import {NO_FIGURE, weightText, type Notation} from '../weights/weightText';
 import {counted, spoken} from '../words';
 import type {Series, Span, Summary} from './series';
 

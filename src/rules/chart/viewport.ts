@@ -1,5 +1,5 @@
-import {monthsAfter} from '../days';
 import {clamp} from '../numbers';
+import {monthsAfter} from '../time/days';
 import type {Series, Span} from './series';
 
 const RANGE_MONTHS = {'1M': 1, '3M': 3, '1Y': 12};

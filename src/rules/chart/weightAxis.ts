@@ -1,5 +1,5 @@
-import {amountOf, kgOf, stoneAndPounds} from '../weights';
-import {oneDecimal, type Notation} from '../weightText';
+import {amountOf, kgOf, stoneAndPounds} from '../weights/weights';
+import {oneDecimal, type Notation} from '../weights/weightText';
 
 export type WeightTick = {kg: number; label: string};
 

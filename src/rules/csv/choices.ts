@@ -1,4 +1,4 @@
-import type {Unit} from '../weights';
+import type {Unit} from '../weights/weights';
 import type {PickedColumns} from './columns';
 import type {DateOrder} from './dateCells';
 

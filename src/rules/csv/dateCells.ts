@@ -1,4 +1,4 @@
-import {calendarDay, DAY_MS, MINUTE_MS, type Day} from '../days';
+import {calendarDay, DAY_MS, MINUTE_MS, type Day} from '../time/days';
 import {readTime, type Time} from './timeCells';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import {MINUTE_MS, type Moment} from '../days';
-import type {WeighIn} from '../records';
-import {amountOf, POUNDS_PER_STONE, type Unit} from '../weights';
+import type {WeighIn} from '../records/records';
+import {MINUTE_MS, type Moment} from '../time/days';
+import {amountOf, POUNDS_PER_STONE, type Unit} from '../weights/weights';
 import {NEEDS_APOSTROPHE} from './noteCells';
 
 const HEADINGS = ['Date', 'Time', 'Weight', 'Unit', 'Source', 'Note'];

@@ -4,7 +4,7 @@ import {
   isHeaderOfWeights,
   isValue,
   labelsOf,
-  looksLikeReading,
+  looksLikeWeighIn,
 } from './rowKinds';
 import {cellAt, cellsOf, textOf, type Row, type Table} from './table';
 import {bodyUnder} from './tableBody';
@@ -45,7 +45,7 @@ const headByNames = (rows: Row[]): Head | null => {
 };
 
 const headByContents = (rows: Row[]): Head | null => {
-  let bodyStart = rows.findIndex(looksLikeReading);
+  let bodyStart = rows.findIndex(looksLikeWeighIn);
   if (bodyStart < 0) {
     return null;
   }

@@ -1,19 +1,19 @@
-import type {Choices, Question} from './choices';
-import {findColumns, type Columns, type CompleteColumns} from './columns';
-import type {DateOrder} from './dateCells';
 import {
   settleDateOrder,
   settlePerson,
   settleStoneStyle,
   settleUnit,
   settleUtc,
-} from './doubts';
+} from './ambiguities';
+import type {Choices, Question} from './choices';
+import {findColumns, type Columns, type CompleteColumns} from './columns';
+import type {DateOrder} from './dateCells';
 import {askColumn} from './questions';
 import type {Table} from './table';
 import type {FileUnit} from './vocabulary';
 
 /** Everything needed to read the rows, with no doubt left. */
-export type Recipe = {
+export type ParseOptions = {
   /** Narrowed to the chosen person's rows. */
   table: Table;
   columns: CompleteColumns;
@@ -29,21 +29,21 @@ export type Layout = {
   /** Every question that the file raises, answered or not. */
   questions: Question[];
   /** Null until every question is answered. */
-  recipe: Recipe | null;
+  parseOptions: ParseOptions | null;
 };
 
 const settleRest = (
   table: Table,
   columns: CompleteColumns,
   choices: Choices,
-): {recipe: Recipe; questions: Question[]} => {
+): {parseOptions: ParseOptions; questions: Question[]} => {
   const person = settlePerson(table, columns, choices);
   const unit = settleUnit(table, columns, choices);
   const stone = settleStoneStyle(table, columns, choices, unit.value);
   const order = settleDateOrder(table, columns, choices);
   const utc = settleUtc(table, columns, choices);
   return {
-    recipe: {
+    parseOptions: {
       table: person.value,
       columns,
       dateOrder: order.value,
@@ -66,11 +66,15 @@ export const layoutOf = (table: Table, choices: Choices): Layout => {
     .map(role => askColumn(choices, table, role));
   const {date, weight} = columns;
   if (date === null || weight === null) {
-    return {columns, questions: columnQuestions, recipe: null};
+    return {columns, questions: columnQuestions, parseOptions: null};
   }
 
   const rest = settleRest(table, {...columns, date, weight}, choices);
   const questions = [...columnQuestions, ...rest.questions];
   const isSettled = questions.every(question => question.answered);
-  return {columns, questions, recipe: isSettled ? rest.recipe : null};
+  return {
+    columns,
+    questions,
+    parseOptions: isSettled ? rest.parseOptions : null,
+  };
 };

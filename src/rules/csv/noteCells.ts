@@ -1,4 +1,4 @@
-import {LONGEST_NOTE} from '../records';
+import {LONGEST_NOTE} from '../records/records';
 
 /**
  * Notes that are exported behind an apostrophe: those that a spreadsheet would

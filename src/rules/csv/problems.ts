@@ -1,4 +1,4 @@
-import {validRangeText, type Notation} from '../weightText';
+import {validRangeText, type Notation} from '../weights/weightText';
 
 type Problem =
   | 'noDate'

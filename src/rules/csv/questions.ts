@@ -1,4 +1,4 @@
-import {UNITS} from '../weights';
+import {UNITS} from '../weights/weights';
 import type {Choices, Option, Question} from './choices';
 import {columnNames} from './columns';
 import type {DateOrder} from './dateCells';

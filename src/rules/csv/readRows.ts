@@ -1,8 +1,8 @@
-import type {Day, Moment, Zone} from '../days';
-import {quickZone} from '../quickZone';
-import {LONGEST_NOTE} from '../records';
+import {LONGEST_NOTE} from '../records/records';
+import {cachedZone} from '../time/cachedZone';
+import type {Day, Moment, Zone} from '../time/days';
 import {readDate} from './dateCells';
-import type {Recipe} from './layout';
+import type {ParseOptions} from './layout';
 import {readNote, shortenNote} from './noteCells';
 import type {Fault, UnusableRow} from './problems';
 import {dateOfRow, momentOfRow} from './rowMoment';
@@ -10,7 +10,7 @@ import {weightOfRow} from './rowWeight';
 import {cellAt, isFilled, type Row} from './table';
 import {isPlainlyTime} from './timeCells';
 
-export type FileReading = Moment & {
+export type ParsedWeighIn = Moment & {
   weightKg: number;
   note: string;
   /** If not, it was put at the start of its local day. */
@@ -19,7 +19,7 @@ export type FileReading = Moment & {
 
 export type RowsRead = {
   /** In the file's order. */
-  readings: FileReading[];
+  weighIns: ParsedWeighIn[];
   unusable: UnusableRow[];
   /** Lines whose reading was kept with its note cut to fit. */
   shortenedNotes: number[];
@@ -27,7 +27,7 @@ export type RowsRead = {
 
 /** One pass down the rows. */
 type Pass = {
-  recipe: Recipe;
+  parseOptions: ParseOptions;
   zone: Zone;
   now: number;
   /** From a date on a row of its own, until a row brings another. */
@@ -39,7 +39,7 @@ type Pass = {
 
 const ROWS_PER_SLICE = 1000;
 
-const noteOfRow = (row: Row, {columns, table}: Recipe): string => {
+const noteOfRow = (row: Row, {columns, table}: ParseOptions): string => {
   if (columns.note === null || !row.cells[columns.note]) {
     return '';
   }
@@ -52,23 +52,28 @@ const noteOfRow = (row: Row, {columns, table}: Recipe): string => {
   );
 };
 
-const readingOf = (row: Row, pass: Pass): FileReading | Fault | null => {
-  const {recipe} = pass;
-  const weightKg = weightOfRow(row, recipe);
+const readingOf = (row: Row, pass: Pass): ParsedWeighIn | Fault | null => {
+  const {parseOptions} = pass;
+  const weightKg = weightOfRow(row, parseOptions);
   if (typeof weightKg !== 'number') {
     return weightKg;
   }
-  const date = dateOfRow(row, recipe, pass.dayAbove);
+  const date = dateOfRow(row, parseOptions, pass.dayAbove);
   if ('problem' in date) {
     return date;
   }
-  const {takenAt, utcOffsetMinutes} = momentOfRow(row, recipe, date, pass.zone);
+  const {takenAt, utcOffsetMinutes} = momentOfRow(
+    row,
+    parseOptions,
+    date,
+    pass.zone,
+  );
   if (takenAt > pass.now) {
-    const {date: dateColumn, time} = recipe.columns;
+    const {date: dateColumn, time} = parseOptions.columns;
     const text = `${cellAt(row, dateColumn)} ${cellAt(row, time)}`.trim();
     return {problem: 'future', text};
   }
-  const note = noteOfRow(row, recipe);
+  const note = noteOfRow(row, parseOptions);
   return {
     takenAt,
     utcOffsetMinutes,
@@ -83,7 +88,7 @@ const readingOf = (row: Row, pass: Pass): FileReading | Fault | null => {
  * date's run, so that no row takes a wrong day.
  */
 const followDates = (row: Row, pass: Pass): void => {
-  const {columns, dateOrder} = pass.recipe;
+  const {columns, dateOrder} = pass.parseOptions;
   const cell = cellAt(row, columns.date);
   if (!cell || isPlainlyTime(cell)) {
     return;
@@ -109,25 +114,25 @@ const takeRow = (row: Row, pass: Pass): void => {
     outcome.note = shortenNote(outcome.note);
     pass.result.shortenedNotes.push(row.line);
   }
-  pass.result.readings.push(outcome);
+  pass.result.weighIns.push(outcome);
 };
 
 /** Pauses before each slice of rows with the share done so far, from 0 to 1. */
 export function* readInSlices(
-  recipe: Recipe,
+  parseOptions: ParseOptions,
   zone: Zone,
   now: number,
 ): Generator<number, RowsRead, void> {
-  const {rows, otherHeaders} = recipe.table;
+  const {rows, otherHeaders} = parseOptions.table;
   const unusable = otherHeaders.map(({line}): UnusableRow => ({
     line,
     problem: 'otherTable',
     text: '',
   }));
-  const result: RowsRead = {readings: [], unusable, shortenedNotes: []};
+  const result: RowsRead = {weighIns: [], unusable, shortenedNotes: []};
   const pass: Pass = {
-    recipe,
-    zone: quickZone(zone),
+    parseOptions,
+    zone: cachedZone(zone),
     now,
     dayAbove: null,
     rowsHaveOwnDates: false,

@@ -1,16 +1,16 @@
-import type {WeighIn} from '../records';
-import {repeatTest} from '../repeats';
-import type {FileReading} from './readRows';
+import type {WeighIn} from '../records/records';
+import {repeatTest} from '../weighIns/repeats';
+import type {ParsedWeighIn} from './readRows';
 
 export const splitRepeats = (
-  readings: FileReading[],
-  weighIns: WeighIn[],
-): {fresh: FileReading[]; repeats: FileReading[]} => {
-  const isRepeat = repeatTest(weighIns);
-  const fresh: FileReading[] = [];
-  const repeats: FileReading[] = [];
-  readings.forEach(reading =>
-    (isRepeat(reading, reading.hasTime) ? repeats : fresh).push(reading),
+  weighIns: ParsedWeighIn[],
+  stored: WeighIn[],
+): {fresh: ParsedWeighIn[]; repeats: ParsedWeighIn[]} => {
+  const isRepeat = repeatTest(stored);
+  const fresh: ParsedWeighIn[] = [];
+  const repeats: ParsedWeighIn[] = [];
+  weighIns.forEach(weighIn =>
+    (isRepeat(weighIn, weighIn.hasTime) ? repeats : fresh).push(weighIn),
   );
   return {fresh, repeats};
 };

@@ -34,6 +34,6 @@ export const isHeaderOfWeights = (row: Row): boolean =>
 /** Strict about the date's name, or a remark such as "Rest day" would end a table. */
 export const startsTable = (row: Row): boolean => isHeader(row, 'dateAlone');
 
-export const looksLikeReading = (row: Row): boolean =>
+export const looksLikeWeighIn = (row: Row): boolean =>
   cellsOf(row).some(cell => isAmount(cell) && !isPlainlyDate(cell)) &&
   cellsOf(row).some(isDateOrTime);

@@ -6,9 +6,9 @@ import {
   type Day,
   type Moment,
   type Zone,
-} from '../days';
+} from '../time/days';
 import {readDate, type DateAndTime} from './dateCells';
-import type {Recipe} from './layout';
+import type {ParseOptions} from './layout';
 import type {Fault} from './problems';
 import {cellAt, isFilled, type Column, type Row} from './table';
 import {isPlainlyTime, readOffset, readPlainTime, readTime} from './timeCells';
@@ -28,7 +28,7 @@ const halfOfDay = (row: Row, time: Column): string => {
 /** `dayAbove` is from a date on a row of its own, if this row comes under one. */
 export const dateOfRow = (
   row: Row,
-  {columns, dateOrder}: Recipe,
+  {columns, dateOrder}: ParseOptions,
   dayAbove: Day | null,
 ): DateAndTime | Fault => {
   const text = cellAt(row, columns.date);
@@ -55,16 +55,16 @@ export const dateOfRow = (
 /** UTC moves to the row's own offset or else the phone's zone. Other offsets are kept. */
 export const momentOfRow = (
   row: Row,
-  recipe: Recipe,
+  parseOptions: ParseOptions,
   {day, time}: DateAndTime,
   zone: Zone,
 ): Moment => {
   if (!time) {
     return momentOn(day, 0, zone);
   }
-  const offsetCell = cellAt(row, recipe.columns.offset);
+  const offsetCell = cellAt(row, parseOptions.columns.offset);
   const rowOffset = offsetCell ? readOffset(offsetCell) : null;
-  const offset = time.offset ?? (recipe.timesAreUtc ? 'utc' : rowOffset);
+  const offset = time.offset ?? (parseOptions.timesAreUtc ? 'utc' : rowOffset);
   if (offset === null) {
     return momentOn(day, time.minute, zone);
   }

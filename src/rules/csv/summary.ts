@@ -1,11 +1,11 @@
-import {fullDate} from '../dateText';
-import {dayOf} from '../days';
-import {LONGEST_NOTE} from '../records';
+import {LONGEST_NOTE} from '../records/records';
+import {fullDate} from '../time/dateText';
+import {dayOf} from '../time/days';
 import {counted} from '../words';
-import type {FileReading, RowsRead} from './readRows';
+import type {ParsedWeighIn, RowsRead} from './readRows';
 
-const datesText = (readings: FileReading[]): string => {
-  const days = readings.map(dayOf);
+const datesText = (weighIns: ParsedWeighIn[]): string => {
+  const days = weighIns.map(dayOf);
   const first = days.reduce((a, b) => Math.min(a, b));
   const last = days.reduce((a, b) => Math.max(a, b));
   return first === last
@@ -15,13 +15,13 @@ const datesText = (readings: FileReading[]): string => {
 
 /** What an import would add, and what it would leave out. */
 export const importSummary = (
-  {readings, shortenedNotes}: RowsRead,
-  fresh: FileReading[],
+  {weighIns, shortenedNotes}: RowsRead,
+  fresh: ParsedWeighIn[],
 ): {title: string; message: string} => {
-  const repeats = readings.length - fresh.length;
+  const repeats = weighIns.length - fresh.length;
   const sentences = [
     fresh.length > 0 && datesText(fresh),
-    readings.length === 0 &&
+    weighIns.length === 0 &&
       'No row has a usable date and weight. Try other columns.',
     repeats > 0 &&
       `Leaving out ${counted(repeats, 'weigh-in')} that you already have.`,

@@ -1,4 +1,4 @@
-import {DIGIT, isDateOrTime, looksLikeReading, startsTable} from './rowKinds';
+import {DIGIT, isDateOrTime, looksLikeWeighIn, startsTable} from './rowKinds';
 import {cellAt, cellsOf, textOf, type Row, type Table} from './table';
 import {isAmount} from './weightCells';
 
@@ -6,7 +6,7 @@ type Block = {header: Row; rows: Row[]};
 
 /** Starts a block at each further header. Labels off to the side of the readings are none. */
 const blocksOf = (header: Row, rows: Row[]): Block[] => {
-  const cells = cellsOf(rows.find(looksLikeReading) ?? header);
+  const cells = cellsOf(rows.find(looksLikeWeighIn) ?? header);
   const date = Math.max(0, cells.findIndex(isDateOrTime));
   const amount = cells.findIndex(
     (cell, column) => column !== date && isAmount(cell),
@@ -32,7 +32,7 @@ const withoutContradictions = (blocks: Block[]): Block[] => {
   const textAt = new Map<string, string>();
   return blocks.filter(({rows}) => {
     const readings = rows
-      .filter(looksLikeReading)
+      .filter(looksLikeWeighIn)
       .map(row => [whenOf(row), textOf(row)]);
     const agrees = readings.every(
       ([when, text]) => (textAt.get(when) ?? text) === text,

@@ -1,4 +1,4 @@
-import type {Unit} from '../weights';
+import type {Unit} from '../weights/weights';
 
 /** Some exports count in grams, which the app itself never shows. */
 export type FileUnit = Unit | 'g';

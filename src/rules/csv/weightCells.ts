@@ -1,4 +1,9 @@
-import {isValidWeight, kgOf, kgOfStone, POUNDS_PER_STONE} from '../weights';
+import {
+  isValidWeight,
+  kgOf,
+  kgOfStone,
+  POUNDS_PER_STONE,
+} from '../weights/weights';
 import {unitOfWord, type FileUnit} from './vocabulary';
 
 /** `unit` is null for a bare number. */

@@ -1,4 +1,4 @@
-import {kgOfStone, POUNDS_PER_STONE, UNITS} from '../weights';
+import {kgOfStone, POUNDS_PER_STONE, UNITS} from '../weights/weights';
 import {
   cellAt,
   distinctCells,

@@ -1,4 +1,4 @@
-import type {Settings} from '../records';
+import type {Settings} from '../records/records';
 import {canRead, canWrite} from './access';
 import type {HealthAccess, HealthStatus} from './types';
 

@@ -1,7 +1,7 @@
-import {minuteOf, type Zone} from '../days';
-import type {OverruledSample, WeighIn} from '../records';
-import {repeatTest} from '../repeats';
-import {isValidWeight} from '../weights';
+import type {OverruledSample, WeighIn} from '../records/records';
+import {minuteOf, type Zone} from '../time/days';
+import {repeatTest} from '../weighIns/repeats';
+import {isValidWeight} from '../weights/weights';
 import type {HealthSample} from './types';
 
 /** Stores convert between units, which can change a weight's last digits. */

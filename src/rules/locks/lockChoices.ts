@@ -1,4 +1,4 @@
-import type {LockMode, Settings} from '../records';
+import type {LockMode, Settings} from '../records/records';
 import type {SecretKind} from './secret';
 
 export type LockChoices = Pick<

@@ -1,5 +1,5 @@
 import {PBKDF2} from 'crypto-es';
-import {isObject} from '../soundRecords';
+import {isObject} from '../records/validateRecords';
 
 export type SecretKind = 'pin' | 'password';
 

@@ -1,4 +1,4 @@
-import type {Settings} from '../records';
+import type {Settings} from '../records/records';
 
 export type Tries = Pick<Settings, 'failedAttempts' | 'lockoutUntil'>;
 

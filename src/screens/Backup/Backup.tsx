@@ -1,18 +1,18 @@
-import Button from '../../components/Button';
+import JobStatus from '../../components/feedback/JobStatus';
+import Button from '../../components/forms/Button';
 import IconLabel from '../../components/IconLabel';
-import JobStatus from '../../components/JobStatus';
-import Page from '../../components/Page';
-import RowGroup from '../../components/RowGroup';
-import ScrollBody from '../../components/ScrollBody';
-import SheetHeader from '../../components/SheetHeader';
-import {useJob} from '../../components/useJob';
+import Page from '../../components/layout/Page';
+import RowGroup from '../../components/layout/RowGroup';
+import ScrollBody from '../../components/layout/ScrollBody';
+import SheetHeader from '../../components/layout/SheetHeader';
 import {useShowToast, type Toast} from '../../contexts/ToastContext';
+import {useJob} from '../../hooks/useJob';
 import type {ScreenProps} from '../../routes';
 import {contentsText} from '../../rules/backup/restoring';
 import {counted} from '../../rules/words';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {backUp} from '../../tasks/backup/backUp';
-import type {Destination} from '../../tasks/handOver';
+import type {Destination} from '../../tasks/exportFile';
 import {useVaultVisit} from '../Lock/useVaultVisit';
 import {useLastBackupText} from './useLastBackupText';
 

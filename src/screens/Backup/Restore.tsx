@@ -1,10 +1,10 @@
-import Button from '../../components/Button';
+import JobStatus from '../../components/feedback/JobStatus';
 import Footnote from '../../components/Footnote';
-import JobStatus from '../../components/JobStatus';
-import Page from '../../components/Page';
-import ScrollBody from '../../components/ScrollBody';
-import SheetHeader from '../../components/SheetHeader';
-import {useJob} from '../../components/useJob';
+import Button from '../../components/forms/Button';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import SheetHeader from '../../components/layout/SheetHeader';
+import {useJob} from '../../hooks/useJob';
 import type {ScreenProps} from '../../routes';
 import {useVaultVisit} from '../Lock/useVaultVisit';
 import Restored from './Restored';

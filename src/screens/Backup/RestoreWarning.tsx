@@ -1,10 +1,10 @@
+import Notice from '../../components/feedback/Notice';
 import IconLabel from '../../components/IconLabel';
-import Notice from '../../components/Notice';
-import RowGroup from '../../components/RowGroup';
+import RowGroup from '../../components/layout/RowGroup';
 import {useDevice} from '../../contexts/DeviceContext';
 import {contentsText, losses, type Backup} from '../../rules/backup/restoring';
-import {fullDate} from '../../rules/dateText';
-import {dayAt} from '../../rules/days';
+import {fullDate} from '../../rules/time/dateText';
+import {dayAt} from '../../rules/time/days';
 import {listed} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import {useAnnouncement} from '../../components/useAnnouncement';
+import EmptyState from '../../components/feedback/EmptyState';
+import Button from '../../components/forms/Button';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Navigation, Routes} from '../../routes';
 import {contentsText, type Backup} from '../../rules/backup/restoring';
 import {hasAnyLock, secretKindFor} from '../../rules/locks/lockChoices';
 import {useAppSelector} from '../../store/hooks';
-import {selectSettings} from '../../store/selectors';
+import {selectSettings} from '../../store/slices/settings';
 
 type RestoredProps = {backup: Backup};
 
@@ -43,14 +43,14 @@ const Restored = ({backup: {records}}: RestoredProps) => {
   return (
     <Page>
       <ScrollBody>
-        <Prompt icon="checkmark-circle" title="Restored" message={message}>
+        <EmptyState icon="checkmark-circle" title="Restored" message={message}>
           {offersLock && <Button label="Set a lock" onPress={setSameLocks} />}
           <Button
             look={offersLock ? 'link' : 'primary'}
             label="Done"
             onPress={() => navigation.reset({routes: [{name: 'Home'}]})}
           />
-        </Prompt>
+        </EmptyState>
       </ScrollBody>
     </Page>
   );

@@ -1,8 +1,8 @@
 import {useDevice} from '../../contexts/DeviceContext';
-import {dayAt} from '../../rules/days';
+import {dayAt} from '../../rules/time/days';
 import {counted} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
 
 export const useLastBackupText = (): string => {
   const {clock} = useDevice();

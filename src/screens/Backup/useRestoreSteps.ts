@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
-import type {JobRunner} from '../../components/useJob';
 import {useShowToast} from '../../contexts/ToastContext';
+import type {JobRunner} from '../../hooks/useJob';
 import type {Backup} from '../../rules/backup/restoring';
 import {useAppDispatch} from '../../store/hooks';
 import {discardStaged, readBackup} from '../../tasks/backup/readBackup';

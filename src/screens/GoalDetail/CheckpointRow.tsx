@@ -1,17 +1,22 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import Card from '../../components/Card';
-import Chip, {type Tone} from '../../components/Chip';
-import Row from '../../components/Row';
+import Chip, {type Tone} from '../../components/feedback/Chip';
+import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
 import TitledText from '../../components/TitledText';
-import {useNotation} from '../../contexts/useNotation';
-import {useRoom} from '../../contexts/useRoom';
-import {checkpointDetail, STATUS_NAMES} from '../../rules/checkpointText';
-import {dayName} from '../../rules/dateText';
-import {onlyTheReadingMissed} from '../../rules/outlook';
-import type {Checkpoint, CheckpointStatus, Goal} from '../../rules/records';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {useNotation} from '../../hooks/useNotation';
+import {checkpointDetail, STATUS_NAMES} from '../../rules/goals/checkpointText';
+import type {
+  Checkpoint,
+  CheckpointStatus,
+  Goal,
+} from '../../rules/records/records';
+import {dayName} from '../../rules/time/dateText';
+import {onlyTheWeighInMissed} from '../../rules/trend/outlook';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday, selectWeighIns} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import {GAP} from '../../theme/sizes';
 
 type CheckpointRowProps = {goal: Goal; checkpoint: Checkpoint};
@@ -30,12 +35,12 @@ const CheckpointRow = ({goal, checkpoint}: CheckpointRowProps) => {
   const weighIns = useAppSelector(selectWeighIns);
   return (
     <Card accessible testID="checkpoint" style={styles.card}>
-      <Row spread={useRoom().hasLargeText}>
+      <Row spread={useBreakpoints().hasLargeText}>
         <TitledText
           title={dayName(date, today)}
           captions={[
             checkpointDetail(checkpoint, notation),
-            onlyTheReadingMissed(checkpoint, goal, weighIns) &&
+            onlyTheWeighInMissed(checkpoint, goal, weighIns) &&
               'Your trend was on target',
           ]}
         />

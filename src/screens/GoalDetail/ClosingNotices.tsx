@@ -1,8 +1,8 @@
-import Notice from '../../components/Notice';
-import {useNotation} from '../../contexts/useNotation';
-import {finalResult} from '../../rules/checkpointText';
-import type {GoalReport} from '../../rules/goalReport';
-import {endingDetail} from '../../rules/standingText';
+import Notice from '../../components/feedback/Notice';
+import {useNotation} from '../../hooks/useNotation';
+import {finalResult} from '../../rules/goals/checkpointText';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {endingDetail} from '../../rules/goals/standingText';
 import {useArchiveChoice} from './useArchiveChoice';
 
 type ClosingNoticesProps = {report: GoalReport};

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import IconButton from '../../components/IconButton';
+import IconButton from '../../components/forms/IconButton';
 import {useAsk, type Choice} from '../../contexts/DialogContext';
 import {useShowToast} from '../../contexts/ToastContext';
 import type {Navigation} from '../../routes';
-import type {Goal} from '../../rules/records';
+import type {Goal} from '../../rules/records/records';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteGoal} from '../../tasks/goals';
 import {useArchiveChoice} from './useArchiveChoice';

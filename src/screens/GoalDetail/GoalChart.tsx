@@ -1,19 +1,19 @@
 import {StyleSheet, View} from 'react-native';
 import {Path} from 'react-native-svg';
 import WeightChart from '../../components/chart/WeightChart';
-import {useMeasuredWidth} from '../../components/useMeasuredWidth';
 import {usePalette} from '../../contexts/ThemeContext';
-import {useNotation} from '../../contexts/useNotation';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
+import {useNotation} from '../../hooks/useNotation';
 import {outlinePath} from '../../rules/chart/paths';
 import {plotOf} from '../../rules/chart/plot';
 import {
-  seriesOfReadings,
+  seriesOfDailyWeights,
   summarise,
   type Series,
 } from '../../rules/chart/series';
-import type {Goal} from '../../rules/records';
-import {selectWeighInSeries} from '../../store/chartSelectors';
+import type {Goal} from '../../rules/records/records';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInSeries} from '../../store/slices/weighIns';
 import {GAP} from '../../theme/sizes';
 
 /** `band` outlines the forecast's likely range. */
@@ -28,7 +28,7 @@ const GoalChart = ({goal, band}: GoalChartProps) => {
   const [width, onLayout] = useMeasuredWidth();
 
   const span = {from: goal.startDate, to: goal.targetDate + 1};
-  const plan = seriesOfReadings([
+  const plan = seriesOfDailyWeights([
     {day: goal.startDate, kg: goal.startWeightKg},
     {day: goal.targetDate, kg: goal.targetWeightKg},
   ]);

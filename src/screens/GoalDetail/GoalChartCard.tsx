@@ -1,12 +1,12 @@
 import {StyleSheet} from 'react-native';
-import Card from '../../components/Card';
+import Card from '../../components/layout/Card';
 import TitledText from '../../components/TitledText';
-import {useNotation} from '../../contexts/useNotation';
-import type {GoalReport} from '../../rules/goalReport';
-import type {Outlook} from '../../rules/outlook';
-import {outlookText} from '../../rules/outlookText';
+import {useNotation} from '../../hooks/useNotation';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import type {Outlook} from '../../rules/trend/outlook';
+import {outlookText} from '../../rules/trend/outlookText';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
 import GoalChart from './GoalChart';
 
 /** A goal that isn't under way has no outlook. */

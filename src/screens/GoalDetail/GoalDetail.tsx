@@ -1,10 +1,10 @@
-import Backdrop from '../../components/Backdrop';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import PageHeader from '../../components/PageHeader';
+import Button from '../../components/forms/Button';
+import Backdrop from '../../components/layout/Backdrop';
+import Page from '../../components/layout/Page';
+import PageHeader from '../../components/layout/PageHeader';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
-import {selectGoalReport} from '../../store/selectors';
+import {selectGoalReport} from '../../store/slices/goals';
 import HealthBanner from '../Health/HealthBanner';
 import GoalActions from './GoalActions';
 import GoalBody from './GoalBody';

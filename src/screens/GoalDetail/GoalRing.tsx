@@ -2,14 +2,14 @@ import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import {useDevice} from '../../contexts/DeviceContext';
-import {useNotation} from '../../contexts/useNotation';
-import {useRoom} from '../../contexts/useRoom';
-import {momentName} from '../../rules/dateText';
-import type {GoalReport} from '../../rules/goalReport';
-import {weightParts, weightText} from '../../rules/weightText';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {useNotation} from '../../hooks/useNotation';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {momentName} from '../../rules/time/dateText';
+import {weightParts, weightText} from '../../rules/weights/weightText';
 import {spoken} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
 import Confetti from './Confetti';
 import Ring from './Ring';
 
@@ -25,7 +25,7 @@ const GoalRing = ({report: {goal, figures, standing}}: GoalRingProps) => {
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
   const {uses24Hours} = useDevice().region;
-  const growth = useRoom().hasLargeText ? MOST_GROWTH : 1;
+  const growth = useBreakpoints().hasLargeText ? MOST_GROWTH : 1;
   const capped = {maxFontSizeMultiplier: growth};
   const when = latest ? momentName(latest, today, uses24Hours) : 'Start weight';
 

@@ -1,11 +1,11 @@
-import Columns from '../../components/Columns';
+import Columns from '../../components/layout/Columns';
 import Tile from '../../components/Tile';
 import {trendIcon} from '../../components/trendIcon';
-import {useNotation} from '../../contexts/useNotation';
-import {useRoom} from '../../contexts/useRoom';
-import type {GoalReport} from '../../rules/goalReport';
-import {isLoss, plannedWeeklyKg} from '../../rules/plan';
-import {differenceText, paceText} from '../../rules/weightText';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {useNotation} from '../../hooks/useNotation';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {isLoss, plannedWeeklyKg} from '../../rules/goals/plan';
+import {differenceText, paceText} from '../../rules/weights/weightText';
 import {counted} from '../../rules/words';
 
 type GoalTilesProps = {report: GoalReport};
@@ -14,7 +14,7 @@ const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
   const notation = useNotation(goal.unit);
   const stillTo = isLoss(goal) ? 'to lose' : 'to gain';
   return (
-    <Columns stacked={useRoom().hasLargeText}>
+    <Columns stacked={useBreakpoints().hasLargeText}>
       <Tile
         icon="flag"
         value={differenceText(figures.toGoKg, notation)}

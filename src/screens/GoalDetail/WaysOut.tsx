@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 import type {Choice} from '../../contexts/DialogContext';
 import {useShowToast} from '../../contexts/ToastContext';
 import type {Navigation} from '../../routes';
-import {dateThatFits} from '../../rules/arrival';
-import {fullDate} from '../../rules/dateText';
-import type {Outlook} from '../../rules/outlook';
-import type {Goal} from '../../rules/records';
+import type {Goal} from '../../rules/records/records';
+import {fullDate} from '../../rules/time/dateText';
+import {dateThatFits} from '../../rules/trend/arrival';
+import type {Outlook} from '../../rules/trend/outlook';
 import {useAppDispatch} from '../../store/hooks';
 import {editGoal} from '../../tasks/goals';
 

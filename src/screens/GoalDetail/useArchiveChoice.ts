@@ -1,6 +1,6 @@
 import type {Choice} from '../../contexts/DialogContext';
 import {useShowToast} from '../../contexts/ToastContext';
-import type {Goal} from '../../rules/records';
+import type {Goal} from '../../rules/records/records';
 import {useAppDispatch} from '../../store/hooks';
 import {setArchived} from '../../tasks/goals';
 

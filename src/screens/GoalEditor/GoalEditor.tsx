@@ -1,24 +1,22 @@
 import {useRef, useState} from 'react';
 import type {ScrollView} from 'react-native';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import ScrollBody from '../../components/ScrollBody';
-import SheetHeader from '../../components/SheetHeader';
+import Button from '../../components/forms/Button';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import SheetHeader from '../../components/layout/SheetHeader';
 import {announce} from '../../contexts/announce';
-import {useNotation} from '../../contexts/useNotation';
+import {useNotation} from '../../hooks/useNotation';
 import type {ScreenProps} from '../../routes';
 import {
   choicesOf,
   draftOf,
   newDraft,
   problemSummary,
-} from '../../rules/goalDraft';
+} from '../../rules/goals/goalDraft';
 import {useAppSelector} from '../../store/hooks';
-import {
-  selectGoalReport,
-  selectToday,
-  selectWeighIns,
-} from '../../store/selectors';
+import {selectGoalReport} from '../../store/slices/goals';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import GoalForm from './GoalForm';
 import PlanPreview from './PlanPreview';
 import {useSaveGoal} from './useSaveGoal';

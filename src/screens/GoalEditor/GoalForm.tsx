@@ -1,23 +1,23 @@
-import Columns from '../../components/Columns';
-import DateField from '../../components/DateField';
-import Field from '../../components/Field';
-import Input from '../../components/Input';
-import OptionPills from '../../components/OptionPills';
-import type {Option} from '../../components/Pill';
-import RowGroup from '../../components/RowGroup';
-import SegmentedSwitch from '../../components/SegmentedSwitch';
-import SwitchRow from '../../components/SwitchRow';
-import {UNIT_OPTIONS} from '../../components/unitOptions';
-import {useRoom} from '../../contexts/useRoom';
+import DateField from '../../components/forms/DateField';
+import Field from '../../components/forms/Field';
+import Input from '../../components/forms/Input';
+import OptionPills from '../../components/forms/OptionPills';
+import type {Option} from '../../components/forms/Pill';
+import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
+import SwitchRow from '../../components/forms/SwitchRow';
+import {UNIT_OPTIONS} from '../../components/forms/unitOptions';
+import Columns from '../../components/layout/Columns';
+import RowGroup from '../../components/layout/RowGroup';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {
   draftInUnit,
   draftProblems,
   withStartDate,
   type GoalDraft,
-} from '../../rules/goalDraft';
-import {LONGEST_NAME, type Frequency} from '../../rules/records';
+} from '../../rules/goals/goalDraft';
+import {LONGEST_NAME, type Frequency} from '../../rules/records/records';
 import {useAppSelector} from '../../store/hooks';
-import {selectWeighIns} from '../../store/selectors';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import HealthHistoryLink from './HealthHistoryLink';
 import WeightField from './WeightField';
 
@@ -39,7 +39,7 @@ const FREQUENCY_OPTIONS: Option<Frequency>[] = [
 const WIDTH_FOR_STONE_BESIDE_DATE = 385;
 
 const GoalForm = ({draft, showsProblems, onChange}: GoalFormProps) => {
-  const {hasLargeText, width} = useRoom();
+  const {hasLargeText, width} = useBreakpoints();
   const isStacked =
     hasLargeText ||
     (draft.unit === 'st' && width < WIDTH_FOR_STONE_BESIDE_DATE);

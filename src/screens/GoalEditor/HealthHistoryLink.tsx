@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import Row from '../../components/Row';
+import Button from '../../components/forms/Button';
+import Row from '../../components/layout/Row';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useAsk} from '../../contexts/DialogContext';
-import {fullDate} from '../../rules/dateText';
-import {dayOf} from '../../rules/days';
-import type {GoalDraft} from '../../rules/goalDraft';
+import type {GoalDraft} from '../../rules/goals/goalDraft';
 import {canRead} from '../../rules/health/access';
 import {accessAdvice, readAdvice} from '../../rules/health/advice';
-import type {WeightEntry} from '../../rules/weightEntry';
+import {fullDate} from '../../rules/time/dateText';
+import {dayOf} from '../../rules/time/days';
+import type {WeightEntry} from '../../rules/weights/weightEntry';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSettings} from '../../store/selectors';
-import {connectHealth, switchReading} from '../../tasks/health/connection';
+import {selectSettings} from '../../store/slices/settings';
+import {connectHealth, setHealthRead} from '../../tasks/health/connection';
 import AdviceNotice from '../Health/AdviceNotice';
 import {useHealthSearch} from './useHealthSearch';
 
@@ -31,7 +31,7 @@ const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
 
   const connectAndFind = async (): Promise<void> => {
     await (healthConnected
-      ? dispatch(switchReading(true))
+      ? dispatch(setHealthRead(true))
       : dispatch(connectHealth()));
     await find();
   };

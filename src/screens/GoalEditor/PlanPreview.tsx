@@ -1,9 +1,9 @@
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 import {trendIcon} from '../../components/trendIcon';
-import {planOf, type GoalDraft} from '../../rules/goalDraft';
-import {bmiText, isUnderweight} from '../../rules/height';
-import {plannedWeeklyKg} from '../../rules/plan';
-import {isFastPlan, planDetail, planHeadline} from '../../rules/planText';
+import {bmiText, isUnderweight} from '../../rules/body/height';
+import {planOf, type GoalDraft} from '../../rules/goals/goalDraft';
+import {plannedWeeklyKg} from '../../rules/goals/plan';
+import {isFastPlan, planDetail, planHeadline} from '../../rules/goals/planText';
 import {useAppSelector} from '../../store/hooks';
 
 type PlanPreviewProps = {draft: GoalDraft};

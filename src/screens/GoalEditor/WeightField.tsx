@@ -1,7 +1,7 @@
-import Field from '../../components/Field';
-import MeasureInput from '../../components/MeasureInput';
-import {withTyped, type WeightEntry} from '../../rules/weightEntry';
-import type {Unit} from '../../rules/weights';
+import Field from '../../components/forms/Field';
+import MeasureInput from '../../components/forms/MeasureInput';
+import {withTyped, type WeightEntry} from '../../rules/weights/weightEntry';
+import type {Unit} from '../../rules/weights/weights';
 
 type WeightFieldProps = {
   label: string;

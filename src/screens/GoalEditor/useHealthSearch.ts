@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
-import type {GoalDraft} from '../../rules/goalDraft';
-import type {WeighIn} from '../../rules/records';
-import {entryOf, type WeightEntry} from '../../rules/weightEntry';
+import type {GoalDraft} from '../../rules/goals/goalDraft';
+import type {WeighIn} from '../../rules/records/records';
+import {entryOf, type WeightEntry} from '../../rules/weights/weightEntry';
 import {useAppDispatch} from '../../store/hooks';
 import {nearestInHealth} from '../../tasks/health/history';
 

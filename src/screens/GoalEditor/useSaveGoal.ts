@@ -1,14 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useAsk} from '../../contexts/DialogContext';
-import {useRoom} from '../../contexts/useRoom';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {Navigation} from '../../routes';
-import {countChangedResults} from '../../rules/checkpoints';
-import {editedGoal, type GoalChoices} from '../../rules/goalDraft';
-import type {GoalReport} from '../../rules/goalReport';
+import {countChangedResults} from '../../rules/goals/checkpoints';
+import {editedGoal, type GoalChoices} from '../../rules/goals/goalDraft';
+import type {GoalReport} from '../../rules/goals/goalReport';
 import {counted} from '../../rules/words';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectToday, selectWeighIns} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import {createGoal, editGoal} from '../../tasks/goals';
 
 /** Saves the editor's goal and leaves for its detail, asking first if past results would change. */
@@ -20,7 +21,7 @@ export const useSaveGoal = (
   const dispatch = useAppDispatch();
   const ask = useAsk();
   const guard = useDiscardGuard(hasChanges);
-  const {isTablet} = useRoom();
+  const {isTablet} = useBreakpoints();
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
 

@@ -1,4 +1,4 @@
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 import {useDevice} from '../../contexts/DeviceContext';
 import type {Advice} from '../../rules/health/advice';
 import {useAppSelector} from '../../store/hooks';

@@ -1,13 +1,13 @@
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import PageHeader from '../../components/PageHeader';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
+import EmptyState from '../../components/feedback/EmptyState';
+import Button from '../../components/forms/Button';
+import Page from '../../components/layout/Page';
+import PageHeader from '../../components/layout/PageHeader';
+import ScrollBody from '../../components/layout/ScrollBody';
 import {useDevice} from '../../contexts/DeviceContext';
 import type {ScreenProps} from '../../routes';
 import {accessAdvice, readAdvice, syncAdvice} from '../../rules/health/advice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSettings} from '../../store/selectors';
+import {selectSettings} from '../../store/slices/settings';
 import {connectHealth} from '../../tasks/health/connection';
 import AdviceNotice from './AdviceNotice';
 import SyncRows from './SyncRows';
@@ -31,12 +31,12 @@ const Health = ({navigation}: ScreenProps<'Health'>) => {
         {settings.healthConnected ? (
           <SyncRows />
         ) : (
-          <Prompt
+          <EmptyState
             icon="heart"
             title={`Sync with ${name}`}
             message="Readings from your smart scale arrive by themselves, and the weights you log go out. Only weight is shared, and only once you connect.">
             <Button label="Connect" onPress={() => dispatch(connectHealth())} />
-          </Prompt>
+          </EmptyState>
         )}
       </ScrollBody>
     </Page>

@@ -1,7 +1,7 @@
 import {useDevice} from '../../contexts/DeviceContext';
 import {syncAdvice} from '../../rules/health/advice';
 import {useAppSelector} from '../../store/hooks';
-import {selectSettings} from '../../store/selectors';
+import {selectSettings} from '../../store/slices/settings';
 import AdviceNotice from './AdviceNotice';
 
 /** Shows nothing while sync is going well. */

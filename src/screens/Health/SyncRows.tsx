@@ -1,17 +1,18 @@
-import Button from '../../components/Button';
 import Footnote from '../../components/Footnote';
+import Button from '../../components/forms/Button';
+import SwitchRow from '../../components/forms/SwitchRow';
 import IconLabel from '../../components/IconLabel';
-import RowGroup from '../../components/RowGroup';
-import SwitchRow from '../../components/SwitchRow';
+import RowGroup from '../../components/layout/RowGroup';
 import {useDevice} from '../../contexts/DeviceContext';
-import {momentName} from '../../rules/dateText';
-import {momentAt} from '../../rules/days';
+import {momentName} from '../../rules/time/dateText';
+import {momentAt} from '../../rules/time/days';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSettings, selectToday} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
+import {selectSettings} from '../../store/slices/settings';
 import {
   disconnectHealth,
-  switchReading,
-  switchWriting,
+  setHealthRead,
+  setHealthWrite,
 } from '../../tasks/health/connection';
 import {syncHealth} from '../../tasks/health/sync';
 
@@ -39,14 +40,14 @@ const SyncRows = () => {
           label="Read weights"
           caption="From your scale and other apps"
           isOn={healthRead}
-          onChange={isOn => dispatch(switchReading(isOn))}
+          onChange={isOn => dispatch(setHealthRead(isOn))}
         />
         <SwitchRow
           icon="arrow-up-circle"
           label="Write weights"
           caption="Those you log while this is on"
           isOn={healthWrite}
-          onChange={isOn => dispatch(switchWriting(isOn))}
+          onChange={isOn => dispatch(setHealthWrite(isOn))}
         />
         {healthRead && (
           <IconLabel icon="time" label="Last sync" caption={lastSync} />

@@ -1,14 +1,15 @@
 import AppText from '../../components/AppText';
 import Figure from '../../components/Figure';
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import {useDevice} from '../../contexts/DeviceContext';
-import {useNotation} from '../../contexts/useNotation';
+import {useNotation} from '../../hooks/useNotation';
 import type {Span} from '../../rules/chart/series';
 import {spanDates, type SpanFigures} from '../../rules/chart/spanFigures';
-import {momentName} from '../../rules/dateText';
-import {weightText} from '../../rules/weightText';
+import {momentName} from '../../rules/time/dateText';
+import {weightText} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday, selectWeighIns} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 
 type ChartFiguresProps = {
   span: Span;

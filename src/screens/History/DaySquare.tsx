@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import Tappable from '../../components/forms/Tappable';
 import Icon from '../../components/Icon';
-import Tappable from '../../components/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
-import type {Movement} from '../../rules/calendar';
-import {formatDay, longDate} from '../../rules/dateText';
-import type {Day} from '../../rules/days';
+import type {Movement} from '../../rules/time/calendar';
+import {formatDay, longDate} from '../../rules/time/dateText';
+import type {Day} from '../../rules/time/days';
 import {MOVEMENT_ICONS} from './movementIcons';
 
 type DaySquareProps = {

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
-import Page from '../../components/Page';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import TabHeader from '../../components/TabHeader';
+import EmptyState from '../../components/feedback/EmptyState';
+import Button from '../../components/forms/Button';
+import IconButton from '../../components/forms/IconButton';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TabHeader from '../../components/layout/TabHeader';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
 import CalendarView from './CalendarView';
@@ -19,12 +19,12 @@ const History = ({navigation}: ScreenProps<'History'>) => {
     return (
       <Page tab="History" header={<TabHeader title="History" />}>
         <ScrollBody>
-          <Prompt
+          <EmptyState
             icon="analytics"
             title="No weigh-ins yet"
             message="Log your weight, and your chart and calendar start here.">
             <Button label="Log weight" onPress={logWeight} />
-          </Prompt>
+          </EmptyState>
         </ScrollBody>
       </Page>
     );

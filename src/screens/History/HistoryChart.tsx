@@ -1,18 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Card from '../../components/Card';
 import WeightChart from '../../components/chart/WeightChart';
-import type {Option} from '../../components/Pill';
-import SegmentedSwitch from '../../components/SegmentedSwitch';
-import {useMeasuredWidth} from '../../components/useMeasuredWidth';
-import {useNotation} from '../../contexts/useNotation';
-import {useRoom} from '../../contexts/useRoom';
+import type {Option} from '../../components/forms/Pill';
+import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
+import Card from '../../components/layout/Card';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
+import {useNotation} from '../../hooks/useNotation';
 import {plotOf} from '../../rules/chart/plot';
 import {kgsInView, summarise} from '../../rules/chart/series';
 import {spanFigures, spokenSpan} from '../../rules/chart/spanFigures';
 import type {Range} from '../../rules/chart/viewport';
-import {selectWeighInSeries} from '../../store/chartSelectors';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInSeries} from '../../store/slices/weighIns';
 import {GAP} from '../../theme/sizes';
 import ChartFigures from './ChartFigures';
 import ChartMarks from './ChartMarks';
@@ -32,7 +32,7 @@ const HistoryChart = () => {
   const notation = useNotation();
   const series = useAppSelector(selectWeighInSeries);
   const [width, onLayout] = useMeasuredWidth();
-  const height = useRoom().isTablet ? 300 : 210;
+  const height = useBreakpoints().isTablet ? 300 : 210;
   const viewport = useViewport(series);
 
   const summary = summarise(series, viewport.span);

@@ -1,21 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
+import IconButton from '../../components/forms/IconButton';
+import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
 import {useDevice} from '../../contexts/DeviceContext';
-import {useNotation} from '../../contexts/useNotation';
+import {useNotation} from '../../hooks/useNotation';
 import {
   daysOfMonth,
   firstOfMonth,
   movementOn,
   weeksOfMonth,
-} from '../../rules/calendar';
-import {formatDay} from '../../rules/dateText';
-import {monthsAfter, type Day} from '../../rules/days';
-import {latestOn} from '../../rules/weighIns';
+} from '../../rules/time/calendar';
+import {formatDay} from '../../rules/time/dateText';
+import {monthsAfter, type Day} from '../../rules/time/days';
+import {latestOn} from '../../rules/weighIns/weighIns';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday, selectWeighIns} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import DaySquare from './DaySquare';
 import MonthKey from './MonthKey';
 

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
-import Row from '../../components/Row';
+import Row from '../../components/layout/Row';
 import {MOVEMENT_ICONS} from './movementIcons';
 
 type MonthKeyProps = {loggedDays: number; days: number};

@@ -1,6 +1,6 @@
 import {useState, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {useAnnouncement} from '../../components/useAnnouncement';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 type SpokenChartProps = PropsWithChildren<{
   summary: string;

@@ -4,7 +4,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import AppText from '../../components/AppText';
-import Tappable from '../../components/Tappable';
+import Tappable from '../../components/forms/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
 import {CORNER, GAP, GUTTER} from '../../theme/sizes';
 import {PINNED_GROWTH} from '../../theme/typography';

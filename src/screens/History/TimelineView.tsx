@@ -1,12 +1,13 @@
 import {useMemo} from 'react';
 import {FlatList, StyleSheet, type ListRenderItem} from 'react-native';
 import AppText from '../../components/AppText';
-import {firstOfMonth} from '../../rules/calendar';
-import {monthName} from '../../rules/dateText';
-import {dayOf, type Day} from '../../rules/days';
-import type {WeighIn} from '../../rules/records';
+import type {WeighIn} from '../../rules/records/records';
+import {firstOfMonth} from '../../rules/time/calendar';
+import {monthName} from '../../rules/time/dateText';
+import {dayOf, type Day} from '../../rules/time/days';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday, selectWeighIns} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import {GAP, GUTTER} from '../../theme/sizes';
 import HealthBanner from '../Health/HealthBanner';
 import HistoryChart from './HistoryChart';

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useDeleteWeighIn} from '../../components/useDeleteWeighIn';
 import WeighInCard from '../../components/WeighInCard';
-import {useNotation} from '../../contexts/useNotation';
+import {useDeleteWeighIn} from '../../hooks/useDeleteWeighIn';
+import {useNotation} from '../../hooks/useNotation';
 import type {Navigation} from '../../routes';
-import type {WeighIn} from '../../rules/records';
-import {weighInBefore} from '../../rules/weighIns';
-import {weighInDetail} from '../../rules/weighInText';
+import type {WeighIn} from '../../rules/records/records';
+import {weighInBefore} from '../../rules/weighIns/weighIns';
+import {weighInDetail} from '../../rules/weighIns/weighInText';
 import {useAppSelector} from '../../store/hooks';
 import SwipeRow from './SwipeRow';
 

@@ -1,5 +1,5 @@
 import type {IconName} from '../../components/Icon';
-import type {Movement} from '../../rules/calendar';
+import type {Movement} from '../../rules/time/calendar';
 
 export const MOVEMENT_ICONS: Record<Movement, IconName> = {
   down: 'caret-down',

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 import {useDevice} from '../../contexts/DeviceContext';
 import type {Navigation} from '../../routes';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsBackupOverdue} from '../../store/selectors';
+import {selectIsBackupOverdue} from '../../store/slices/settings';
 import {saveSettings} from '../../tasks/save';
 
 const BackupNudge = () => {

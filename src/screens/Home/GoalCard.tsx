@@ -1,25 +1,25 @@
 import {StyleSheet} from 'react-native';
-import Card from '../../components/Card';
+import Meter from '../../components/feedback/Meter';
+import StandingChip from '../../components/feedback/StandingChip';
 import Figure from '../../components/Figure';
-import Meter from '../../components/Meter';
-import Row from '../../components/Row';
-import StandingChip from '../../components/StandingChip';
-import Tappable from '../../components/Tappable';
+import Tappable from '../../components/forms/Tappable';
+import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
 import TitledText from '../../components/TitledText';
 import {usePalette} from '../../contexts/ThemeContext';
-import {useNotation} from '../../contexts/useNotation';
-import {useRoom} from '../../contexts/useRoom';
-import {nextCheckpoint} from '../../rules/checkpoints';
-import {finalResult} from '../../rules/checkpointText';
-import {shortDate} from '../../rules/dateText';
-import type {GoalReport} from '../../rules/goalReport';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {useNotation} from '../../hooks/useNotation';
+import {nextCheckpoint} from '../../rules/goals/checkpoints';
+import {finalResult} from '../../rules/goals/checkpointText';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {shortDate} from '../../rules/time/dateText';
 import {
   differenceText,
   weightPairText,
   weightText,
-} from '../../rules/weightText';
+} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
 
 type GoalCardProps = {
   report: GoalReport;
@@ -30,7 +30,7 @@ type GoalCardProps = {
 const GoalCard = ({report, isChosen, onPress}: GoalCardProps) => {
   const {goal, checkpoints, figures, standing} = report;
   const palette = usePalette();
-  const {hasLargeText} = useRoom();
+  const {hasLargeText} = useBreakpoints();
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
 

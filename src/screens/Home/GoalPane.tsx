@@ -1,6 +1,6 @@
-import Pane from '../../components/Pane';
-import TabHeader from '../../components/TabHeader';
-import type {GoalReport} from '../../rules/goalReport';
+import Pane from '../../components/layout/Pane';
+import TabHeader from '../../components/layout/TabHeader';
+import type {GoalReport} from '../../rules/goals/goalReport';
 import GoalActions from '../GoalDetail/GoalActions';
 import GoalBody from '../GoalDetail/GoalBody';
 

@@ -1,16 +1,17 @@
 import {useState} from 'react';
-import Button from '../../components/Button';
-import IconButton from '../../components/IconButton';
-import Pane from '../../components/Pane';
-import ScrollBody from '../../components/ScrollBody';
-import SegmentedSwitch from '../../components/SegmentedSwitch';
-import Stage from '../../components/Stage';
-import TabHeader from '../../components/TabHeader';
-import {useRoom} from '../../contexts/useRoom';
+import Button from '../../components/forms/Button';
+import IconButton from '../../components/forms/IconButton';
+import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
+import Pane from '../../components/layout/Pane';
+import ScreenLayout from '../../components/layout/ScreenLayout';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TabHeader from '../../components/layout/TabHeader';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
 import type {ScreenProps} from '../../routes';
-import {longDate} from '../../rules/dateText';
+import {longDate} from '../../rules/time/dateText';
 import {useAppSelector} from '../../store/hooks';
-import {selectGoalReports, selectToday} from '../../store/selectors';
+import {selectGoalReports} from '../../store/slices/goals';
+import {selectToday} from '../../store/slices/session';
 import HealthBanner from '../Health/HealthBanner';
 import BackupNudge from './BackupNudge';
 import GoalCard from './GoalCard';
@@ -25,7 +26,7 @@ const SHELVES = [
 ];
 
 const Home = ({navigation, route}: ScreenProps<'Home'>) => {
-  const {isTablet} = useRoom();
+  const {isTablet} = useBreakpoints();
   const today = useAppSelector(selectToday);
   const reports = useAppSelector(selectGoalReports);
   const [showsArchived, setShowsArchived] = useState(false);
@@ -48,7 +49,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
   const logWeight = (): void => navigation.navigate('LogWeight');
 
   return (
-    <Stage tab="Home">
+    <ScreenLayout tab="Home">
       <Pane
         maxWidth={beside && LIST_WIDTH_BESIDE_GOAL}
         header={
@@ -94,7 +95,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
         </ScrollBody>
       </Pane>
       {beside && <GoalPane key={beside.goal.id} report={beside} />}
-    </Stage>
+    </ScreenLayout>
   );
 };
 

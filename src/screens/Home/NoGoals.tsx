@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from '../../components/Button';
-import Prompt from '../../components/Prompt';
+import EmptyState from '../../components/feedback/EmptyState';
+import Button from '../../components/forms/Button';
 import type {Navigation} from '../../routes';
 
 type NoGoalsProps = {
@@ -13,7 +13,7 @@ const NoGoals = ({isFirst, showsArchived, onAddGoal}: NoGoalsProps) => {
   const navigation = useNavigation<Navigation>();
   if (showsArchived && !isFirst) {
     return (
-      <Prompt
+      <EmptyState
         icon="archive-outline"
         title="No archived goals"
         message="Archive a goal when you are done with it, and it is kept here."
@@ -21,7 +21,7 @@ const NoGoals = ({isFirst, showsArchived, onAddGoal}: NoGoalsProps) => {
     );
   }
   return (
-    <Prompt
+    <EmptyState
       title={isFirst ? 'Create your first goal' : 'Ready for the next one?'}
       message="Pick a weight and a date. Weighstone gives you a target for every weigh-in on the way.">
       <Button label="New goal" onPress={onAddGoal} />
@@ -39,7 +39,7 @@ const NoGoals = ({isFirst, showsArchived, onAddGoal}: NoGoalsProps) => {
           />
         </>
       )}
-    </Prompt>
+    </EmptyState>
   );
 };
 

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
+import EmptyState from '../../components/feedback/EmptyState';
+import Button from '../../components/forms/Button';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
 import {useAppDispatch} from '../../store/hooks';
 import {inspectLocks} from '../../tasks/locks/secret';
 
@@ -13,13 +13,13 @@ const KeystoreTrouble = ({header, onReset}: KeystoreTroubleProps) => {
   return (
     <Page header={header}>
       <ScrollBody>
-        <Prompt
+        <EmptyState
           icon="lock-closed"
           title="The lock can’t be checked"
           message="Your phone’s secure keystore could not be read, so Weighstone stays locked. Restarting the phone often helps.">
           <Button label="Try again" onPress={() => dispatch(inspectLocks())} />
           <Button look="link" label="Reset Weighstone" onPress={onReset} />
-        </Prompt>
+        </EmptyState>
       </ScrollBody>
     </Page>
   );

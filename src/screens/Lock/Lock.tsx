@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {BackHandler} from 'react-native';
-import SheetHeader from '../../components/SheetHeader';
-import {useBackButton} from '../../components/useBackButton';
+import SheetHeader from '../../components/layout/SheetHeader';
+import {useBackButton} from '../../hooks/useBackButton';
 import {useAppDispatch} from '../../store/hooks';
-import {locksChanged} from '../../store/locks';
+import {locksChanged} from '../../store/slices/locks';
 import SecretCheck from './SecretCheck';
 
 /** Where both locks are shut, one right answer opens both. */

@@ -1,4 +1,4 @@
-import Button from '../../components/Button';
+import Button from '../../components/forms/Button';
 import PasswordField from './PasswordField';
 import type {TypedSecretProps} from './secretEntryProps';
 import SecretPage from './SecretPage';

@@ -1,5 +1,5 @@
-import Field from '../../components/Field';
-import Input from '../../components/Input';
+import Field from '../../components/forms/Field';
+import Input from '../../components/forms/Input';
 
 type PasswordFieldProps = {
   text: string;

@@ -1,5 +1,5 @@
-import Button from '../../components/Button';
-import KeyPad from '../../components/KeyPad';
+import Button from '../../components/forms/Button';
+import KeyPad from '../../components/forms/KeyPad';
 import {LONGEST_PIN} from '../../rules/locks/secret';
 import {biometricIcon} from './biometricIcon';
 import PinDots from './PinDots';

@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/forms/Button';
 import {SECRET_NAMES} from '../../rules/locks/secret';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSecretShape} from '../../store/lockSelectors';
+import {selectSecretShape} from '../../store/slices/locks';
 import {trySecret} from '../../tasks/locks/unlocking';
 import KeystoreTrouble from './KeystoreTrouble';
 import ResetForm from './ResetForm';

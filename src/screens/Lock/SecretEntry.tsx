@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useAnnouncement} from '../../components/useAnnouncement';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {WAIT_SECONDS} from '../../rules/locks/tries';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsAway} from '../../store/lockSelectors';
+import {selectIsAway} from '../../store/slices/locks';
 import PasswordEntry from './PasswordEntry';
 import PinEntry from './PinEntry';
 import type {SecretEntryProps} from './secretEntryProps';

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import ProblemText from '../../components/feedback/ProblemText';
 import Icon from '../../components/Icon';
-import Page from '../../components/Page';
-import ProblemText from '../../components/ProblemText';
-import ScrollBody from '../../components/ScrollBody';
-import {useRoom} from '../../contexts/useRoom';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {GAP} from '../../theme/sizes';
 import {PINNED_GROWTH} from '../../theme/typography';
 import type {SecretEntryProps} from './secretEntryProps';
@@ -29,7 +29,7 @@ const SecretPage = ({
   footer,
   children,
 }: SecretPageProps) => {
-  const {isShort} = useRoom();
+  const {isShort} = useBreakpoints();
   return (
     <Page header={header} footer={footer} maxWidth={WIDEST}>
       <ScrollBody>

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import type {BiometricMethod} from '../../device/Biometrics';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsAway} from '../../store/lockSelectors';
+import {selectIsAway} from '../../store/slices/locks';
 import {tryBiometrics} from '../../tasks/locks/unlocking';
 
 export type BiometricOffer = {method: BiometricMethod; prompt: () => void};

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useAppDispatch} from '../../store/hooks';
-import {locksChanged} from '../../store/locks';
+import {locksChanged} from '../../store/slices/locks';
 
 /** For a screen by which the vault is entered: leaving it shuts the vault again. */
 export const useVaultVisit = (): void => {

@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import SheetHeader from '../../components/SheetHeader';
+import SheetHeader from '../../components/layout/SheetHeader';
 import {useShowToast} from '../../contexts/ToastContext';
 import type {ScreenProps} from '../../routes';
 import {hasAnyLock} from '../../rules/locks/lockChoices';
 import {SECRET_NAMES, type SecretKind} from '../../rules/locks/secret';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectIsAway} from '../../store/lockSelectors';
-import {selectSettings} from '../../store/selectors';
+import {selectIsAway} from '../../store/slices/locks';
+import {selectSettings} from '../../store/slices/settings';
 import {changeLocks, changeLocksAndSecret} from '../../tasks/locks/secret';
 import SecretCheck from '../Lock/SecretCheck';
 import NewSecret from './NewSecret';

@@ -1,12 +1,12 @@
 import Footnote from '../../components/Footnote';
-import LinkRow from '../../components/LinkRow';
-import Page from '../../components/Page';
-import PageHeader from '../../components/PageHeader';
-import type {Option} from '../../components/Pill';
-import RowGroup from '../../components/RowGroup';
-import ScrollBody from '../../components/ScrollBody';
-import SegmentedSwitch from '../../components/SegmentedSwitch';
-import SwitchRow from '../../components/SwitchRow';
+import LinkRow from '../../components/forms/LinkRow';
+import type {Option} from '../../components/forms/Pill';
+import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
+import SwitchRow from '../../components/forms/SwitchRow';
+import Page from '../../components/layout/Page';
+import PageHeader from '../../components/layout/PageHeader';
+import RowGroup from '../../components/layout/RowGroup';
+import ScrollBody from '../../components/layout/ScrollBody';
 import type {Routes, ScreenProps} from '../../routes';
 import {
   hasAnyLock,
@@ -14,10 +14,10 @@ import {
   secretKindFor,
 } from '../../rules/locks/lockChoices';
 import {SECRET_NAMES} from '../../rules/locks/secret';
-import {LOCK_MODES, type LockMode} from '../../rules/records';
+import {LOCK_MODES, type LockMode} from '../../rules/records/records';
 import {useAppSelector} from '../../store/hooks';
-import {selectSecretShape} from '../../store/lockSelectors';
-import {selectSettings} from '../../store/selectors';
+import {selectSecretShape} from '../../store/slices/locks';
+import {selectSettings} from '../../store/slices/settings';
 import {biometricIcon} from '../Lock/biometricIcon';
 
 const MODE_OPTIONS: Option<LockMode>[] = LOCK_MODES.map(value => ({

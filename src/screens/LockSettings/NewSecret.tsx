@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/forms/Button';
 import {
   isValidSecret,
   SECRET_NAMES,

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from '../../components/Button';
-import {useDeleteWeighIn} from '../../components/useDeleteWeighIn';
-import type {DiscardGuard} from '../../components/useDiscardGuard';
-import type {WeighIn} from '../../rules/records';
+import Button from '../../components/forms/Button';
+import {useDeleteWeighIn} from '../../hooks/useDeleteWeighIn';
+import type {DiscardGuard} from '../../hooks/useDiscardGuard';
+import type {WeighIn} from '../../rules/records/records';
 
 type DeleteLinkProps = {weighIn: WeighIn; guard: DiscardGuard};
 

@@ -1,13 +1,11 @@
 import AppText from '../../components/AppText';
-import {useAnnouncement} from '../../components/useAnnouncement';
-import {entryHint, type EntrySoFar} from '../../rules/entryHint';
-import type {GoalReport} from '../../rules/goalReport';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {entryHint, type EntrySoFar} from '../../rules/weighIns/entryHint';
 import {useAppSelector} from '../../store/hooks';
-import {
-  selectActiveReports,
-  selectToday,
-  selectWeighIns,
-} from '../../store/selectors';
+import {selectActiveReports} from '../../store/slices/goals';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
 
 type EntryHintProps = EntrySoFar & {
   /** The goal that the user came from, if any. */

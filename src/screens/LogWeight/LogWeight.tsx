@@ -1,15 +1,20 @@
 import {useState} from 'react';
-import Button from '../../components/Button';
-import Page from '../../components/Page';
-import ScrollBody from '../../components/ScrollBody';
-import SheetHeader from '../../components/SheetHeader';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
-import {useNotation} from '../../contexts/useNotation';
+import Button from '../../components/forms/Button';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import SheetHeader from '../../components/layout/SheetHeader';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useNotation} from '../../hooks/useNotation';
 import type {ScreenProps} from '../../routes';
-import {EMPTY_ENTRY, entryOf, readEntry} from '../../rules/weightEntry';
-import type {Pad} from '../../rules/weightPad';
+import {
+  EMPTY_ENTRY,
+  entryOf,
+  parseEntry,
+} from '../../rules/weights/weightEntry';
+import type {Pad} from '../../rules/weights/weightPad';
 import {useAppSelector} from '../../store/hooks';
-import {selectGoalReport, selectWeighIn} from '../../store/selectors';
+import {selectGoalReport} from '../../store/slices/goals';
+import {selectWeighIn} from '../../store/slices/weighIns';
 import DeleteLink from './DeleteLink';
 import EntryHint from './EntryHint';
 import MomentFields from './MomentFields';
@@ -32,7 +37,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   const [note, setNote] = useState(firstNote);
   const when = useMomentChoice(edited, day);
 
-  const reading = readEntry(pad.entry, notation);
+  const parsed = parseEntry(pad.entry, notation);
   const isRetyped =
     pad.entry.main !== firstEntry.main ||
     pad.entry.pounds !== firstEntry.pounds;
@@ -42,8 +47,8 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   const saveWeighIn = useSaveWeighIn({edited, notation, guard});
 
   const submit = (): void => {
-    if (reading.kg !== null) {
-      saveWeighIn({...when.current(), weightKg: reading.kg, note: note.trim()});
+    if (parsed.kg !== null) {
+      saveWeighIn({...when.current(), weightKg: parsed.kg, note: note.trim()});
     }
   };
 
@@ -60,7 +65,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
           <WeightKeys notation={notation} onChange={setPad} />
           <Button
             label="Save"
-            disabled={reading.kg === null || when.isInFuture}
+            disabled={parsed.kg === null || when.isInFuture}
             onPress={submit}
           />
         </>
@@ -68,7 +73,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
       <ScrollBody>
         <PadDisplay pad={pad} unit={notation.unit} onChange={setPad} />
         <EntryHint
-          reading={pad.entry.main === '' ? null : reading}
+          parsed={pad.entry.main === '' ? null : parsed}
           moment={when.current()}
           isInFuture={when.isInFuture}
           editedId={edited?.id}
@@ -77,7 +82,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
         />
         <NearbyStrip
           aroundKg={edited?.weightKg}
-          chosenKg={reading.kg}
+          chosenKg={parsed.kg}
           notation={notation}
           onChoose={kg => setPad({entry: entryOf(kg, notation), field: 'main'})}
         />

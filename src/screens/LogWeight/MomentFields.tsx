@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
-import Card from '../../components/Card';
-import Columns from '../../components/Columns';
-import DateInput from '../../components/DateInput';
+import DateInput from '../../components/forms/DateInput';
+import Card from '../../components/layout/Card';
+import Columns from '../../components/layout/Columns';
 import {useDevice} from '../../contexts/DeviceContext';
-import {useRoom} from '../../contexts/useRoom';
-import {shortDate, timeOfDay} from '../../rules/dateText';
-import {dayOf, minuteOf} from '../../rules/days';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {shortDate, timeOfDay} from '../../rules/time/dateText';
+import {dayOf, minuteOf} from '../../rules/time/days';
 import {useAppSelector} from '../../store/hooks';
-import {selectToday} from '../../store/selectors';
+import {selectToday} from '../../store/slices/session';
 import type {MomentChoice} from './useMomentChoice';
 
 type MomentFieldsProps = {choice: MomentChoice};
@@ -18,7 +18,7 @@ const MomentFields = ({choice}: MomentFieldsProps) => {
   const day = dayOf(choice.current());
   const minute = minuteOf(choice.current());
   return (
-    <Columns stacked={useRoom().hasLargeText}>
+    <Columns stacked={useBreakpoints().hasLargeText}>
       <Card style={styles.card}>
         <DateInput
           mode="date"

@@ -1,9 +1,13 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import Pill from '../../components/Pill';
+import Pill from '../../components/forms/Pill';
 import {useDevice} from '../../contexts/DeviceContext';
-import {weightsAround} from '../../rules/nearbyWeights';
-import {amountText, weightText, type Notation} from '../../rules/weightText';
+import {weightsAround} from '../../rules/weighIns/nearbyWeights';
+import {
+  amountText,
+  weightText,
+  type Notation,
+} from '../../rules/weights/weightText';
 import {spoken} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import Card from '../../components/Card';
+import Input from '../../components/forms/Input';
 import Icon from '../../components/Icon';
-import Input from '../../components/Input';
-import {LONGEST_NOTE} from '../../rules/records';
+import Card from '../../components/layout/Card';
+import {LONGEST_NOTE} from '../../rules/records/records';
 
 type NoteFieldProps = {note: string; onChange: (note: string) => void};
 

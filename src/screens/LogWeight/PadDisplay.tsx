@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import Tappable from '../../components/Tappable';
-import {useAnnouncement} from '../../components/useAnnouncement';
+import Tappable from '../../components/forms/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
-import type {Pad} from '../../rules/weightPad';
-import type {Unit} from '../../rules/weights';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import type {Pad} from '../../rules/weights/weightPad';
+import type {Unit} from '../../rules/weights/weights';
 import {spoken} from '../../rules/words';
 import {GUTTER} from '../../theme/sizes';
 import PadNumber from './PadNumber';

@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import {useRoom} from '../../contexts/useRoom';
-import type {Unit} from '../../rules/weights';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import type {Unit} from '../../rules/weights/weights';
 
 type PadNumberProps = {text: string; unit: Unit; isOneOfTwo?: boolean};
 
 const PadNumber = ({text, unit, isOneOfTwo}: PadNumberProps) => (
   <View style={styles.number}>
     <AppText
-      type={useRoom().isShort || isOneOfTwo ? 'smallPad' : 'pad'}
+      type={useBreakpoints().isShort || isOneOfTwo ? 'smallPad' : 'pad'}
       color={text ? 'text' : 'muted'}
       maxFontSizeMultiplier={1}>
       {text || '0'}

@@ -1,7 +1,11 @@
-import KeyPad from '../../components/KeyPad';
-import {useIsKeyboardShown} from '../../components/useIsKeyboardShown';
-import {pressBackspace, pressKey, type Pad} from '../../rules/weightPad';
-import type {Notation} from '../../rules/weightText';
+import KeyPad from '../../components/forms/KeyPad';
+import {useIsKeyboardShown} from '../../hooks/useIsKeyboardShown';
+import {
+  pressBackspace,
+  pressKey,
+  type Pad,
+} from '../../rules/weights/weightPad';
+import type {Notation} from '../../rules/weights/weightText';
 
 type WeightKeysProps = {
   notation: Notation;

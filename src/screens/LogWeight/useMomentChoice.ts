@@ -7,7 +7,7 @@ import {
   momentOn,
   type Day,
   type Moment,
-} from '../../rules/days';
+} from '../../rules/time/days';
 
 export type MomentChoice = {
   /** Until the user picks a time, this keeps up with the clock. */

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from 'react-redux';
-import type {DiscardGuard} from '../../components/useDiscardGuard';
 import {useShowToast} from '../../contexts/ToastContext';
-import {dayOf} from '../../rules/days';
-import type {WeighIn} from '../../rules/records';
-import {weightText, type Notation} from '../../rules/weightText';
+import type {DiscardGuard} from '../../hooks/useDiscardGuard';
+import type {WeighIn} from '../../rules/records/records';
+import {dayOf} from '../../rules/time/days';
+import {weightText, type Notation} from '../../rules/weights/weightText';
 import {useAppDispatch} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
-import {selectResultLines} from '../../store/selectors';
+import {selectResultLines} from '../../store/slices/goals';
 import {
   editWeighIn,
   logWeighIn,

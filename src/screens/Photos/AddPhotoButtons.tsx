@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import Button from '../../components/Button';
-import Columns from '../../components/Columns';
-import {useRoom} from '../../contexts/useRoom';
+import Button from '../../components/forms/Button';
+import Columns from '../../components/layout/Columns';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {ROUND} from '../../theme/sizes';
 import type {PhotoAdder} from './useAddPhotos';
 
@@ -13,7 +13,7 @@ const SOURCES = [
 ] as const;
 
 const AddPhotoButtons = ({adder}: AddPhotoButtonsProps) => (
-  <Columns stacked={useRoom().hasLargeText}>
+  <Columns stacked={useBreakpoints().hasLargeText}>
     {SOURCES.map(({source, ...face}) => (
       <Button
         key={source}

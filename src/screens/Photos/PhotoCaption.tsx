@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
-import {fullDate} from '../../rules/dateText';
-import {dayOf} from '../../rules/days';
-import type {Photo} from '../../rules/records';
+import type {Photo} from '../../rules/records/records';
+import {fullDate} from '../../rules/time/dateText';
+import {dayOf} from '../../rules/time/days';
 import {usePhotoWeightText} from './usePhotoWeightText';
 
 type PhotoCaptionProps = {photo: Photo};

@@ -1,12 +1,12 @@
 import {useMemo, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import Tappable from '../../components/forms/Tappable';
 import Icon from '../../components/Icon';
-import Tappable from '../../components/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
-import {useRoom} from '../../contexts/useRoom';
-import {oldestFirst} from '../../rules/photos';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
+import {oldestFirst} from '../../rules/photos/photos';
 import {useAppSelector} from '../../store/hooks';
-import {selectPhotos} from '../../store/selectors';
+import {selectPhotos} from '../../store/slices/photos';
 import {CORNER, GAP, GUTTER} from '../../theme/sizes';
 import PhotoCaption from './PhotoCaption';
 import VaultImage from './VaultImage';
@@ -24,7 +24,7 @@ const PhotoGrid = ({top, pickedIds, onPress}: PhotoGridProps) => {
   const palette = usePalette();
   const photos = useAppSelector(selectPhotos);
   const newestFirst = useMemo(() => oldestFirst(photos).reverse(), [photos]);
-  const {width, isCramped} = useRoom();
+  const {width, isCramped} = useBreakpoints();
   const columns = Math.max(isCramped ? 2 : 3, Math.ceil(width / WIDEST_TILE));
 
   return (

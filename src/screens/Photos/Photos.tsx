@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import EmptyState from '../../components/feedback/EmptyState';
+import Button from '../../components/forms/Button';
 import Icon from '../../components/Icon';
-import Page from '../../components/Page';
-import PageHeader from '../../components/PageHeader';
-import Prompt from '../../components/Prompt';
-import ScrollBody from '../../components/ScrollBody';
-import TabHeader from '../../components/TabHeader';
-import {useAnnouncement} from '../../components/useAnnouncement';
+import Page from '../../components/layout/Page';
+import PageHeader from '../../components/layout/PageHeader';
+import ScrollBody from '../../components/layout/ScrollBody';
+import TabHeader from '../../components/layout/TabHeader';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
 import {useVaultVisit} from '../Lock/useVaultVisit';
@@ -76,7 +76,7 @@ const Photos = ({navigation, route}: ScreenProps<'Photos'>) => {
       ) : (
         <ScrollBody>
           {top}
-          <Prompt
+          <EmptyState
             icon="images-outline"
             title="No photos yet"
             message="A photo every few weeks shows what the scale can’t."

@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {useDevice} from '../../contexts/DeviceContext';
 import {usePalette} from '../../contexts/ThemeContext';
-import type {Photo} from '../../rules/records';
+import type {Photo} from '../../rules/records/records';
 import {vaultPath} from '../../tasks/files';
 
 type VaultImageProps = {photo: Photo; fit: 'cover' | 'contain'};

@@ -1,13 +1,13 @@
 import Tile from '../../components/Tile';
 import {trendIcon} from '../../components/trendIcon';
-import {useNotation} from '../../contexts/useNotation';
-import {movementOf} from '../../rules/calendar';
-import {approximately, weightAt} from '../../rules/photos';
-import type {Photo} from '../../rules/records';
-import {shownChangeKg} from '../../rules/weights';
-import {differenceText, NO_FIGURE} from '../../rules/weightText';
+import {useNotation} from '../../hooks/useNotation';
+import {approximately, weightAt} from '../../rules/photos/photos';
+import type {Photo} from '../../rules/records/records';
+import {movementOf} from '../../rules/time/calendar';
+import {shownChangeKg} from '../../rules/weights/weights';
+import {differenceText, NO_FIGURE} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
-import {selectWeighIns} from '../../store/selectors';
+import {selectWeighIns} from '../../store/slices/weighIns';
 
 type WeightChangeTileProps = {before: Photo; after: Photo};
 

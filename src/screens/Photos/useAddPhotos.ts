@@ -6,7 +6,7 @@ import {useShowToast, type Toast} from '../../contexts/ToastContext';
 import type {Navigation} from '../../routes';
 import {counted} from '../../rules/words';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {locksChanged} from '../../store/locks';
+import {locksChanged} from '../../store/slices/locks';
 import {
   addPhotos,
   type PhotosAdded,

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Notice from '../../components/Notice';
+import Notice from '../../components/feedback/Notice';
 import type {Navigation} from '../../routes';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {setReminderMode} from '../../tasks/reminders';

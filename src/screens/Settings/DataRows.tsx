@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import LinkRow from '../../components/LinkRow';
-import RowGroup from '../../components/RowGroup';
+import LinkRow from '../../components/forms/LinkRow';
+import RowGroup from '../../components/layout/RowGroup';
 import type {Navigation} from '../../routes';
 import {useLastBackupText} from '../Backup/useLastBackupText';
 

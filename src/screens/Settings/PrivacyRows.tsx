@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import LinkRow from '../../components/LinkRow';
-import RowGroup from '../../components/RowGroup';
-import SwitchRow from '../../components/SwitchRow';
+import LinkRow from '../../components/forms/LinkRow';
+import SwitchRow from '../../components/forms/SwitchRow';
+import RowGroup from '../../components/layout/RowGroup';
 import type {Navigation} from '../../routes';
 import {LOCK_MODE_NAMES} from '../../rules/locks/lockChoices';
 import {SECRET_NAMES} from '../../rules/locks/secret';

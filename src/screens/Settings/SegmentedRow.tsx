@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
+import type {ChooserProps} from '../../components/forms/Pill';
+import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
 import type {IconName} from '../../components/Icon';
 import IconLabel from '../../components/IconLabel';
-import type {ChooserProps} from '../../components/Pill';
-import SegmentedSwitch from '../../components/SegmentedSwitch';
-import {useRoom} from '../../contexts/useRoom';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
 
 type SegmentedRowProps<Value> = ChooserProps<Value> & {icon: IconName};
 
 const SegmentedRow = <Value,>({icon, ...chooser}: SegmentedRowProps<Value>) => {
-  const {isCramped, hasLargeText} = useRoom();
+  const {isCramped, hasLargeText} = useBreakpoints();
   const isInline = !isCramped && !hasLargeText;
   return (
     <View style={isInline ? styles.inline : styles.stacked}>

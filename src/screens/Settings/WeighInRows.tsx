@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import LinkRow from '../../components/LinkRow';
-import RowGroup from '../../components/RowGroup';
+import LinkRow from '../../components/forms/LinkRow';
+import RowGroup from '../../components/layout/RowGroup';
 import {useDevice} from '../../contexts/DeviceContext';
 import type {Navigation} from '../../routes';
-import {timeOfDay} from '../../rules/dateText';
-import type {Settings} from '../../rules/records';
+import type {Settings} from '../../rules/records/records';
+import {timeOfDay} from '../../rules/time/dateText';
 import {useAppSelector} from '../../store/hooks';
-import {selectSettings} from '../../store/selectors';
+import {selectSettings} from '../../store/slices/settings';
 
 const healthSummary = ({
   healthConnected,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import Button from '../../components/Button';
-import OptionPills from '../../components/OptionPills';
-import type {Option} from '../../components/Pill';
+import Button from '../../components/forms/Button';
+import OptionPills from '../../components/forms/OptionPills';
+import type {Option} from '../../components/forms/Pill';
 import type {Choices} from '../../rules/csv/choices';
 import {columnNames, ROLES, type Role} from '../../rules/csv/columns';
 import type {ImportDraft} from './useImportDraft';

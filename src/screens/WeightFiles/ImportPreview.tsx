@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
-import Notice from '../../components/Notice';
-import {useAnnouncement} from '../../components/useAnnouncement';
+import Notice from '../../components/feedback/Notice';
 import WeighInCard from '../../components/WeighInCard';
-import type {FileReading, RowsRead} from '../../rules/csv/readRows';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import type {ParsedWeighIn, RowsRead} from '../../rules/csv/readRows';
 import {importSummary} from '../../rules/csv/summary';
 
-type ImportPreviewProps = {rows: RowsRead; fresh: FileReading[]};
+type ImportPreviewProps = {rows: RowsRead; fresh: ParsedWeighIn[]};
 
 const ROWS_SHOWN = 3;
 
@@ -15,8 +15,8 @@ const ImportPreview = ({rows, fresh}: ImportPreviewProps) => {
   return (
     <>
       <Notice icon="document-text" {...summary} />
-      {fresh.slice(0, ROWS_SHOWN).map((reading, index) => (
-        <WeighInCard key={index} weighIn={reading} />
+      {fresh.slice(0, ROWS_SHOWN).map((weighIn, index) => (
+        <WeighInCard key={index} weighIn={weighIn} />
       ))}
     </>
   );

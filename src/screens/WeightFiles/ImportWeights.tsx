@@ -1,16 +1,16 @@
-import Button from '../../components/Button';
+import JobStatus from '../../components/feedback/JobStatus';
 import Footnote from '../../components/Footnote';
-import JobStatus from '../../components/JobStatus';
-import OptionPills from '../../components/OptionPills';
-import Page from '../../components/Page';
-import ScrollBody from '../../components/ScrollBody';
-import SheetHeader from '../../components/SheetHeader';
-import {useJob} from '../../components/useJob';
+import Button from '../../components/forms/Button';
+import OptionPills from '../../components/forms/OptionPills';
+import Page from '../../components/layout/Page';
+import ScrollBody from '../../components/layout/ScrollBody';
+import SheetHeader from '../../components/layout/SheetHeader';
 import {useShowToast} from '../../contexts/ToastContext';
+import {useJob} from '../../hooks/useJob';
 import type {ScreenProps} from '../../routes';
 import {counted} from '../../rules/words';
 import {useAppDispatch} from '../../store/hooks';
-import {importReadings} from '../../tasks/weightFiles';
+import {importWeighIns} from '../../tasks/weightFiles';
 import ColumnPickers from './ColumnPickers';
 import ImportPreview from './ImportPreview';
 import LeftOutRows from './LeftOutRows';
@@ -23,7 +23,7 @@ const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
   const {draft, fresh, chooseFile, answer} = useImportDraft(runner.run);
 
   const importFresh = (): void => {
-    const undo = dispatch(importReadings(fresh));
+    const undo = dispatch(importWeighIns(fresh));
     if (undo) {
       showToast({
         title: `Imported ${counted(fresh.length, 'weigh-in')}`,

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import Button from '../../components/Button';
+import Button from '../../components/forms/Button';
 import IconLabel from '../../components/IconLabel';
-import RowGroup from '../../components/RowGroup';
-import {useNotation} from '../../contexts/useNotation';
+import RowGroup from '../../components/layout/RowGroup';
+import {useNotation} from '../../hooks/useNotation';
 import {reasonText, type UnusableRow} from '../../rules/csv/problems';
 import {counted} from '../../rules/words';
 

@@ -1,17 +1,17 @@
+import JobStatus from '../../components/feedback/JobStatus';
 import Footnote from '../../components/Footnote';
+import LinkRow from '../../components/forms/LinkRow';
 import IconLabel from '../../components/IconLabel';
-import JobStatus from '../../components/JobStatus';
-import LinkRow from '../../components/LinkRow';
-import Page from '../../components/Page';
-import PageHeader from '../../components/PageHeader';
-import RowGroup from '../../components/RowGroup';
-import ScrollBody from '../../components/ScrollBody';
-import {useJob} from '../../components/useJob';
+import Page from '../../components/layout/Page';
+import PageHeader from '../../components/layout/PageHeader';
+import RowGroup from '../../components/layout/RowGroup';
+import ScrollBody from '../../components/layout/ScrollBody';
 import {useShowToast} from '../../contexts/ToastContext';
+import {useJob} from '../../hooks/useJob';
 import type {ScreenProps} from '../../routes';
 import {counted} from '../../rules/words';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import type {Destination} from '../../tasks/handOver';
+import type {Destination} from '../../tasks/exportFile';
 import {exportWeights} from '../../tasks/weightFiles';
 
 const WeightFiles = ({navigation}: ScreenProps<'WeightFiles'>) => {

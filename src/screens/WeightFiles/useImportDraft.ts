@@ -1,12 +1,12 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import type {JobRunner} from '../../components/useJob';
+import type {JobRunner} from '../../hooks/useJob';
 import type {Choices} from '../../rules/csv/choices';
 import {layoutOf, type Layout} from '../../rules/csv/layout';
-import type {FileReading, RowsRead} from '../../rules/csv/readRows';
+import type {ParsedWeighIn, RowsRead} from '../../rules/csv/readRows';
 import {splitRepeats} from '../../rules/csv/repeats';
 import type {Table} from '../../rules/csv/table';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectWeighIns} from '../../store/selectors';
+import {selectWeighIns} from '../../store/slices/weighIns';
 import type {Job} from '../../tasks/Job';
 import {pickDocument} from '../../tasks/pickDocument';
 import {openWeightFile, readWeightRows} from '../../tasks/weightFiles';
@@ -21,8 +21,8 @@ export type ImportDraft = {
 
 type Importing = {
   draft: ImportDraft | undefined;
-  /** The readings that aren't in the app already. */
-  fresh: FileReading[];
+  /** The weighIns that aren't in the app already. */
+  fresh: ParsedWeighIn[];
   chooseFile: () => void;
   answer: (choices: Choices) => void;
 };
@@ -30,15 +30,15 @@ type Importing = {
 /** Opens the file picker at once, and reads the file again after each answer. */
 export const useImportDraft = (run: JobRunner['run']): Importing => {
   const dispatch = useAppDispatch();
-  const weighIns = useAppSelector(selectWeighIns);
+  const stored = useAppSelector(selectWeighIns);
   const [draft, setDraft] = useState<ImportDraft>();
 
   const read = useCallback(
     async (table: Table, choices: Choices, job: Job) => {
       const layout = layoutOf(table, choices);
       setDraft({table, choices, layout});
-      if (layout.recipe) {
-        const rows = await dispatch(readWeightRows(layout.recipe, job));
+      if (layout.parseOptions) {
+        const rows = await dispatch(readWeightRows(layout.parseOptions, job));
         setDraft({table, choices, layout, rows});
       }
     },
@@ -57,12 +57,12 @@ export const useImportDraft = (run: JobRunner['run']): Importing => {
   }, [dispatch, read, run]);
   useEffect(chooseFile, [chooseFile]);
 
-  const readings = draft?.rows?.readings;
+  const weighIns = draft?.rows?.weighIns;
   return {
     draft,
     fresh: useMemo(
-      () => (readings ? splitRepeats(readings, weighIns).fresh : []),
-      [readings, weighIns],
+      () => (weighIns ? splitRepeats(weighIns, stored).fresh : []),
+      [weighIns, stored],
     ),
     chooseFile,
     answer: choices => draft && run(job => read(draft.table, choices, job)),

@@ -8,16 +8,16 @@ import {
   LARGEST_BACKUP_BYTES,
   photoPiece,
 } from '../../rules/backup/format';
+import {UserFacingError} from '../../rules/errors';
 import {sum} from '../../rules/numbers';
-import {isJpeg} from '../../rules/photos';
-import type {Photo} from '../../rules/records';
-import {Refusal} from '../../rules/Refusal';
+import {isJpeg} from '../../rules/photos/photos';
+import type {Photo} from '../../rules/records/records';
 import type {Task} from '../../store/createAppStore';
-import {FORMAT_VERSION} from '../../store/migrations';
-import {selectToday} from '../../store/selectors';
+import {FORMAT_VERSION} from '../../store/persistence/migrations';
+import {selectToday} from '../../store/slices/session';
+import {exportFile, type Append, type Destination} from '../exportFile';
 import {vaultPath} from '../files';
-import {handOver, type Append, type Destination} from '../handOver';
-import {carryOn, type Job} from '../Job';
+import {throwIfAborted, type Job} from '../Job';
 import {saveSettings} from '../save';
 
 type PhotoFile = {photo: Photo; size: number};
@@ -42,7 +42,7 @@ const checkFits = (opening: string, photoFiles: PhotoFile[]): void => {
     opening.length + sum(pieces) + BACKUP_CLOSING.length >
     LARGEST_BACKUP_BYTES
   ) {
-    throw new Refusal(
+    throw new UserFacingError(
       'It would be over 2 GB, which is too large to restore. Delete some photos and try again.',
     );
   }
@@ -57,7 +57,8 @@ const writePhotos = async (
 ): Promise<number> => {
   let written = 0;
   for (const {photo, size} of photoFiles) {
-    carryOn(job, written / photoFiles.length);
+    throwIfAborted(job.signal);
+    job.onProgress(written / photoFiles.length);
     const base64 = await files
       .readBase64(vaultPath(files, photo), 0, size)
       .catch(() => '');
@@ -90,7 +91,7 @@ export const backUp =
     const name = backupFileName(selectToday(state));
     if (
       !(await dispatch(
-        handOver({name, mimeType: BACKUP_TYPE, write}, destination, job),
+        exportFile({name, mimeType: BACKUP_TYPE, write}, destination, job),
       ))
     ) {
       return null;

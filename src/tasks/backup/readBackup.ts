@@ -9,35 +9,36 @@ import {
   parseRemainder,
   photoBase64,
 } from '../../rules/backup/parsing';
-import {PhotoLifter} from '../../rules/backup/PhotoLifter';
+import {PhotoExtractor} from '../../rules/backup/PhotoExtractor';
 import type {Backup} from '../../rules/backup/restoring';
-import {photoFileName} from '../../rules/photos';
+import {photoFileName} from '../../rules/photos/photos';
 import type {Task} from '../../store/createAppStore';
-import {upToDateRecords} from '../../store/migrations';
+import {migrateRecords} from '../../store/persistence/migrations';
 import {bestEffort} from '../bestEffort';
 import {scratchPath} from '../files';
-import {carryOn, type Job} from '../Job';
+import {throwIfAborted, type Job} from '../Job';
 import {readDocument, type OpenDocument} from '../pickDocument';
 
 const CHUNK_BYTES = 512 * 1024;
 const FIRST_BYTES = 1024;
 
 /** Passes each photo to `stage` in turn, and gives the rest of the file. */
-const liftPhotos = async (
+const extractPhotos = async (
   {size, bytesAt}: OpenDocument,
   stage: (base64: string) => Promise<void>,
   job: Job,
 ): Promise<string> => {
   checkFirstBytes(await bytesAt(0, FIRST_BYTES));
-  const lifter = new PhotoLifter();
+  const extractor = new PhotoExtractor();
   for (let start = 0; start < size; start += CHUNK_BYTES) {
-    for (const photo of lifter.read(await bytesAt(start, CHUNK_BYTES))) {
+    for (const photo of extractor.read(await bytesAt(start, CHUNK_BYTES))) {
       await stage(photoBase64(photo));
     }
-    checkHeld(lifter.held);
-    carryOn(job, start / size);
+    checkHeld(extractor.held);
+    throwIfAborted(job.signal);
+    job.onProgress(start / size);
   }
-  return lifter.remainder;
+  return extractor.remainder;
 };
 
 const removeStaged = (files: Files, names: string[]): Promise<unknown> =>
@@ -57,11 +58,12 @@ export const readBackup =
     };
     try {
       const remainder = await readDocument(files, document, checkSize, open =>
-        liftPhotos(open, stage, job),
+        extractPhotos(open, stage, job),
       );
-      carryOn(job, 1);
+      throwIfAborted(job.signal);
+      job.onProgress(1);
       const contents = parseRemainder(remainder, staged);
-      const records = upToDateRecords(contents, contents.formatVersion);
+      const records = migrateRecords(contents, contents.formatVersion);
       return {
         records: consistentRecords(records),
         exportedAt: exportTime(contents),

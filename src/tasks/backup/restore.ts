@@ -1,11 +1,10 @@
 import {restoredSettings, type Backup} from '../../rules/backup/restoring';
 import type {Task} from '../../store/createAppStore';
-import {locksChanged} from '../../store/locks';
-import {selectSecretShape} from '../../store/lockSelectors';
-import {settingsChanged} from '../../store/settings';
+import {locksChanged, selectSecretShape} from '../../store/slices/locks';
+import {settingsChanged} from '../../store/slices/settings';
 import {bestEffort} from '../bestEffort';
 import {removePhotoFilesExcept, scratchPath, vaultPath} from '../files';
-import {carryOn, type Job} from '../Job';
+import {throwIfAborted, type Job} from '../Job';
 import {replaceRecords} from '../recovery';
 import {setReminderMode} from '../reminders';
 import {discardStaged} from './readBackup';
@@ -30,7 +29,8 @@ export const restore =
           scratchPath(files, photo.filePath),
           vaultPath(files, photo),
         );
-        carryOn(job, (index + 1) / photos.length);
+        throwIfAborted(job.signal);
+        job.onProgress((index + 1) / photos.length);
       }
       dispatch(recoverLocks());
       const settings = restoredSettings(

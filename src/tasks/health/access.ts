@@ -1,7 +1,7 @@
 import type {Unsubscribe} from '../../device/Unsubscribe';
 import type {HealthAccess} from '../../rules/health/types';
 import type {Task} from '../../store/createAppStore';
-import {healthStatusChanged} from '../../store/healthStatus';
+import {healthStatusChanged} from '../../store/slices/healthStatus';
 import {bestEffort} from '../bestEffort';
 
 /** Access can be taken away at any time, so it is checked before each use. */

@@ -1,12 +1,12 @@
 import {canRead, canWrite} from '../../rules/health/access';
 import type {HealthAccess} from '../../rules/health/types';
 import type {Task} from '../../store/createAppStore';
-import {healthQueueEmptied} from '../../store/healthRecords';
+import {healthQueueEmptied} from '../../store/slices/healthRecords';
 import {
   healthStatusChanged,
   UNKNOWN_HEALTH_STATUS,
-} from '../../store/healthStatus';
-import {settingsChanged} from '../../store/settings';
+} from '../../store/slices/healthStatus';
+import {settingsChanged} from '../../store/slices/settings';
 import {save, saveSettings} from '../save';
 import {readFromHealth} from './reading';
 
@@ -43,7 +43,7 @@ export const disconnectHealth = (): Task<boolean> =>
     healthStatusChanged(UNKNOWN_HEALTH_STATUS),
   );
 
-export const switchReading =
+export const setHealthRead =
   (isOn: boolean): Task<Promise<void>> =>
   async dispatch => {
     const healthRead =
@@ -52,7 +52,7 @@ export const switchReading =
     await dispatch(readFromHealth('everything'));
   };
 
-export const switchWriting =
+export const setHealthWrite =
   (isOn: boolean): Task<Promise<void>> =>
   async dispatch => {
     const healthWrite =

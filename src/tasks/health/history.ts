@@ -1,9 +1,9 @@
-import type {Day} from '../../rules/days';
 import {weighInOfSample} from '../../rules/health/samples';
-import {quickZone} from '../../rules/quickZone';
-import type {WeighIn} from '../../rules/records';
-import {compareWeighIns, nearestTo} from '../../rules/weighIns';
-import {isValidWeight} from '../../rules/weights';
+import type {WeighIn} from '../../rules/records/records';
+import {cachedZone} from '../../rules/time/cachedZone';
+import type {Day} from '../../rules/time/days';
+import {compareWeighIns, nearestTo} from '../../rules/weighIns/weighIns';
+import {isValidWeight} from '../../rules/weights/weights';
 import type {Task} from '../../store/createAppStore';
 import {readFromHealth} from './reading';
 
@@ -14,7 +14,7 @@ export const nearestInHealth =
     const samples = await dispatch(readFromHealth('everything'));
     const {overruledSamples} = getState();
     const overruledIds = new Set(overruledSamples.map(({id}) => id));
-    const zone = quickZone(clock.zone);
+    const zone = cachedZone(clock.zone);
     const usable = samples
       .filter(
         ({id, weightKg}) => isValidWeight(weightKg) && !overruledIds.has(id),

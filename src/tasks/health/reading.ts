@@ -1,4 +1,3 @@
-import {DAY_MS} from '../../rules/days';
 import {canRead} from '../../rules/health/access';
 import {
   unseenSamples,
@@ -6,11 +5,12 @@ import {
   withoutImportedTwins,
 } from '../../rules/health/samples';
 import type {HealthSample, HealthStatus} from '../../rules/health/types';
-import {quickZone} from '../../rules/quickZone';
+import {cachedZone} from '../../rules/time/cachedZone';
+import {DAY_MS} from '../../rules/time/days';
 import type {Task} from '../../store/createAppStore';
-import {healthStatusChanged} from '../../store/healthStatus';
-import {settingsChanged} from '../../store/settings';
-import {weighInsAdded} from '../../store/weighIns';
+import {healthStatusChanged} from '../../store/slices/healthStatus';
+import {settingsChanged} from '../../store/slices/settings';
+import {weighInsAdded} from '../../store/slices/weighIns';
 import {save} from '../save';
 import {checkAccess} from './access';
 
@@ -33,7 +33,7 @@ const takeIn =
       return;
     }
     const now = clock.now();
-    const zone = quickZone(clock.zone);
+    const zone = cachedZone(clock.zone);
     const arrivals = unseenSamples(
       samples,
       weighIns,
@@ -102,8 +102,8 @@ const readFirstTime =
 /** Takes in what is new, and gives the samples that it read. */
 export const readFromHealth =
   (depth: Depth): Task<Promise<HealthSample[]>> =>
-  (dispatch, getState, {device: {clock}, turns}) =>
-    turns.healthReads(async () => {
+  (dispatch, getState, {device: {clock}, queues}) =>
+    queues.healthReads(async () => {
       const {healthRead, lastHealthSyncAt} = getState().settings;
       if (!healthRead) {
         return [];

@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../../device/Unsubscribe';
 import type {Task} from '../../store/createAppStore';
-import {stopAll} from '../stopAll';
+import {unsubscribeAll} from '../unsubscribeAll';
 import {readFromHealth, type Depth} from './reading';
 import {writeToHealth} from './writing';
 
@@ -14,7 +14,7 @@ export const watchHealth =
   (): Task<Unsubscribe> =>
   (dispatch, _getState, {device: {health, lifecycle}}) => {
     dispatch(syncHealth('everything'));
-    return stopAll(
+    return unsubscribeAll(
       lifecycle.onChange(
         phase => phase === 'foreground' && dispatch(syncHealth('recent')),
       ),

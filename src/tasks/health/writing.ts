@@ -1,9 +1,8 @@
 import {canWrite} from '../../rules/health/access';
 import type {Task} from '../../store/createAppStore';
-import {sentToHealth} from '../../store/healthRecords';
-import {healthStatusChanged} from '../../store/healthStatus';
-import {selectWeighIn} from '../../store/selectors';
-import {weighInEdited} from '../../store/weighIns';
+import {sentToHealth} from '../../store/slices/healthRecords';
+import {healthStatusChanged} from '../../store/slices/healthStatus';
+import {selectWeighIn, weighInEdited} from '../../store/slices/weighIns';
 import {save} from '../save';
 import {checkAccess} from './access';
 
@@ -51,8 +50,8 @@ const sendQueue = (): Task<Promise<boolean>> => async (dispatch, getState) => {
 
 export const writeToHealth =
   (): Task<Promise<void>> =>
-  (dispatch, _getState, {turns}) =>
-    turns.healthWrites(async () => {
+  (dispatch, _getState, {queues}) =>
+    queues.healthWrites(async () => {
       const isSent = await dispatch(sendQueue()).catch(() => false);
       dispatch(healthStatusChanged({writeFailed: !isSent}));
     });

@@ -8,7 +8,7 @@ import {
   type SecretKind,
 } from '../../rules/locks/secret';
 import type {Task} from '../../store/createAppStore';
-import {locksChanged} from '../../store/locks';
+import {locksChanged} from '../../store/slices/locks';
 import {bestEffort} from '../bestEffort';
 import {saveSettings} from '../save';
 

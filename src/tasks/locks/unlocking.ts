@@ -6,8 +6,8 @@ import {
   type Tries,
 } from '../../rules/locks/tries';
 import type {Task} from '../../store/createAppStore';
-import {locksChanged} from '../../store/locks';
-import {settingsChanged} from '../../store/settings';
+import {locksChanged} from '../../store/slices/locks';
+import {settingsChanged} from '../../store/slices/settings';
 import {readSecret} from './secret';
 
 /** Unlike `save`, this takes nothing back: tries still count when the disk is full. */

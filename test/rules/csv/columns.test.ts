@@ -1,5 +1,5 @@
 import {columnNames} from '../../../src/rules/csv/columns';
-import {csv, layout, open, shown} from './reading';
+import {csv, layout, open, shown} from '../../support/csv';
 
 test.each([
   [

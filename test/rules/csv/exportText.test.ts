@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {exportText} from '../../../src/rules/csv/exportText';
-import {UNITS} from '../../../src/rules/weights';
+import {UNITS} from '../../../src/rules/weights/weights';
 import {aWeighIn, lb} from '../../support/builders';
-import {NOW, read} from './reading';
+import {NOW, read} from '../../support/csv';
 
 test('the file has a byte-order mark, a header and a row for each weigh-in', () => {
   const weighIn = aWeighIn({
@@ -52,7 +52,7 @@ test.each(UNITS)(
       fc.property(fc.array(anyWeighIn, {minLength: 1}), weighIns => {
         const text = exportText(weighIns.map(aWeighIn), unit);
 
-        expect(read(text, {zone: () => 540}).readings).toEqual(
+        expect(read(text, {zone: () => 540}).weighIns).toEqual(
           weighIns.map(weighIn => ({
             ...weighIn,
             weightKg: expect.closeTo(weighIn.weightKg, 8),

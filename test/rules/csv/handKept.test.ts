@@ -1,4 +1,4 @@
-import {csv, layout, open, read, shown} from './reading';
+import {csv, layout, open, read, shown} from '../../support/csv';
 
 const asked = text => layout(text).questions.map(({topic}) => topic);
 const linesLeftOut = text => read(text).unusable.map(({line}) => line);

@@ -1,4 +1,4 @@
-import {csv, layout, read, shown, topics} from './reading';
+import {csv, layout, read, shown, topics} from '../../support/csv';
 
 const OFFSETS = csv('time,kg,time_offset', '2026-03-14 06:05,82.4,UTC+0100');
 const DOTTED = csv('Date,Weight (st)', '2026-03-14,12.10', '2026-03-15,12.9');
@@ -51,7 +51,7 @@ test.each([
 ])('when %s, it asks for the %s', (_, topic, text) => {
   expect(layout(text)).toMatchObject({
     questions: [{topic, answered: false}],
-    recipe: null,
+    parseOptions: null,
   });
 });
 
@@ -98,14 +98,14 @@ test.each([
   ['pounds', 80.74],
   ['decimal', 76.84],
 ])('12.10 st read as %s is %d kg', (stoneStyle, kg) => {
-  expect(read(DOTTED, {stoneStyle}).readings[0].weightKg).toBeCloseTo(kg);
+  expect(read(DOTTED, {stoneStyle}).weighIns[0].weightKg).toBeCloseTo(kg);
 });
 
 test.each([
   ['utc', '2026-03-14T06:05Z'],
   ['local', '2026-03-14T05:05Z'],
 ])('a %s time keeps the offset beside it', (clock, instant) => {
-  expect(read(OFFSETS, {clock}).readings).toMatchObject([
+  expect(read(OFFSETS, {clock}).weighIns).toMatchObject([
     {takenAt: Date.parse(instant), utcOffsetMinutes: 60},
   ]);
 });
@@ -113,6 +113,6 @@ test.each([
 test('two-digit years that may come first are asked about', () => {
   const text = csv('Date,kg', '26/03/14,82.4', '26/03/15,82.1');
 
-  expect(layout(text).recipe).toBeNull();
+  expect(layout(text).parseOptions).toBeNull();
   expect(shown(text, {dateOrder: 'ymd'})[0]).toBe('2026-03-14 00:00 82.4');
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {layoutOf} from '../../../src/rules/csv/layout';
 import {openTable, refusalOfSize} from '../../../src/rules/csv/openTable';
-import {csv, faults, open, shown} from './reading';
+import {csv, faults, open, shown} from '../../support/csv';
 
 const FILE = csv('Date,Weight (kg),Note', '2026-03-14,82.4,tea');
 const encoded = (text, encoding) =>
@@ -67,14 +67,14 @@ test('a second table of weights with other columns is reported', () => {
   expect(faults(text)).toEqual(['3 otherTable']);
 });
 
-test('any jumble of cells gives a refusal, a recipe or a question with options', () => {
+test('any jumble of cells gives a refusal, parse options or a question with options', () => {
   const cell = fc.constantFrom(
     ...'|Date|Weight|st|lb|Name|Type|"|82.4|12|0|7:05|3/4/26|2026-03-14'.split(
       '|',
     ),
   );
-  const isAnswerable = ({questions, recipe}) =>
-    recipe !== null || questions.every(({options}) => options.length > 0);
+  const isAnswerable = ({questions, parseOptions}) =>
+    parseOptions !== null || questions.every(({options}) => options.length > 0);
 
   fc.assert(
     fc.property(fc.array(fc.array(cell, {maxLength: 4})), rows => {

@@ -1,7 +1,7 @@
 import {reasonText} from '../../../src/rules/csv/problems';
 import {readInSlices} from '../../../src/rules/csv/readRows';
 import {LB, UTC} from '../../support/builders';
-import {csv, faults, layout, NOW, read, shown} from './reading';
+import {csv, faults, layout, NOW, read, shown} from '../../support/csv';
 
 const TOKYO = () => 540;
 const fileOf = (...rows) => csv('Date,Weight (kg),Note', ...rows);
@@ -50,9 +50,9 @@ test('a heading can say that times are UTC', () => {
 test('a reading dated today with no time goes at the start of the day', () => {
   const now = Date.parse('2026-03-14T00:00+09:00');
 
-  const {readings} = read(fileOf('2026-03-14,82.4'), {zone: TOKYO, now});
+  const {weighIns} = read(fileOf('2026-03-14,82.4'), {zone: TOKYO, now});
 
-  expect(readings).toMatchObject([{takenAt: now, hasTime: false}]);
+  expect(weighIns).toMatchObject([{takenAt: now, hasTime: false}]);
 });
 
 test('empty and zero weights are passed over without a word', () => {
@@ -63,7 +63,7 @@ test('empty and zero weights are passed over without a word', () => {
     '2026-03-17,--',
   );
 
-  expect(read(text)).toMatchObject({readings: [{weightKg: 82}], unusable: []});
+  expect(read(text)).toMatchObject({weighIns: [{weightKg: 82}], unusable: []});
 });
 
 test.each([
@@ -125,19 +125,19 @@ test('an overlong note is cut between characters and its line is reported', () =
   const start = 'a'.repeat(198);
 
   expect(read(fileOf(`2026-03-14,82,${start}🙂🙂`))).toMatchObject({
-    readings: [{note: `${start}…`}],
+    weighIns: [{note: `${start}…`}],
     shortenedNotes: [2],
   });
 });
 
 test('a last note keeps its unquoted commas', () => {
-  expect(read(fileOf('2026-03-14,82,tea, toast')).readings[0].note).toBe(
+  expect(read(fileOf('2026-03-14,82,tea, toast')).weighIns[0].note).toBe(
     'tea, toast',
   );
 });
 
 test('a long file is read in slices that tell the progress', () => {
-  const {recipe} = layout(fileOf(...Array(2500).fill('2026-03-14,82')));
+  const {parseOptions} = layout(fileOf(...Array(2500).fill('2026-03-14,82')));
 
-  expect([...readInSlices(recipe, UTC, NOW)]).toEqual([0, 0.4, 0.8]);
+  expect([...readInSlices(parseOptions, UTC, NOW)]).toEqual([0, 0.4, 0.8]);
 });

@@ -1,9 +1,9 @@
 import {splitRepeats} from '../../../src/rules/csv/repeats';
 import {aWeighIn} from '../../support/builders';
-import {csv, read} from './reading';
+import {csv, read} from '../../support/csv';
 
 const readingsOf = (row, zone) =>
-  read(csv('Date,kg', row), {zone, now: Infinity}).readings;
+  read(csv('Date,kg', row), {zone, now: Infinity}).weighIns;
 
 const STORED = [90, 82.4, 70].map(weightKg => aWeighIn({weightKg}));
 
@@ -14,11 +14,11 @@ test.each([
   ['0.05 kg less', '2027-01-04,82.35'],
   ['the same local time in another zone', '2027-01-04 07:00+09:00,82.4'],
 ])('a reading with %s is a repeat', (_, row) => {
-  const readings = readingsOf(row);
+  const weighIns = readingsOf(row);
 
-  expect(splitRepeats(readings, STORED)).toEqual({
+  expect(splitRepeats(weighIns, STORED)).toEqual({
     fresh: [],
-    repeats: readings,
+    repeats: weighIns,
   });
 });
 
@@ -27,10 +27,10 @@ test.each([
   ['the next day', '2027-01-05,82.4'],
   ['0.06 kg more', '2027-01-04 07:00,82.46'],
 ])('a reading with %s is new', (_, row) => {
-  const readings = readingsOf(row);
+  const weighIns = readingsOf(row);
 
-  expect(splitRepeats(readings, STORED)).toEqual({
-    fresh: readings,
+  expect(splitRepeats(weighIns, STORED)).toEqual({
+    fresh: weighIns,
     repeats: [],
   });
 });

@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import Papa from 'papaparse';
-import {read, shown, topics} from './reading';
+import {read, shown, topics} from '../../support/csv';
 
 const sample = name =>
   readFileSync(join(__dirname, '../../fixtures/csv', name), 'utf8');
@@ -80,7 +80,7 @@ test.each([
   ['sheet-german.csv', 'nach dem Frühstück'],
   ['renpho.csv', ''],
 ])('%s gives its notes', (name, note) => {
-  const {readings} = read(sample(name));
+  const {weighIns} = read(sample(name));
 
-  expect(readings.map(reading => reading.note)).toEqual(['', note, '']);
+  expect(weighIns.map(reading => reading.note)).toEqual(['', note, '']);
 });

@@ -1,5 +1,5 @@
 import {readBackup} from '../../../src/tasks/backup/readBackup';
-import {tidyAtLaunch} from '../../../src/tasks/launch';
+import {cleanUpAtLaunch} from '../../../src/tasks/launch';
 import {
   aJob,
   aUsedPhone,
@@ -33,7 +33,7 @@ const withKeysSorted = (_, value) =>
 
 const relaunch = async phone => {
   phone.disk.changesUntilKill = Infinity;
-  (await openStore(phone)).dispatch(tidyAtLaunch());
+  (await openStore(phone)).dispatch(cleanUpAtLaunch());
   await settled();
 };
 

@@ -6,7 +6,7 @@ import {
   editWeighIn,
   logWeighIn,
 } from '../../../src/tasks/weighIns';
-import {importReadings} from '../../../src/tasks/weightFiles';
+import {importWeighIns} from '../../../src/tasks/weightFiles';
 import {aMoment, aWeighIn} from '../../support/builders';
 import {aConnectedPhone, kgsInHealth} from '../../support/health';
 import {openStore, settled} from '../../support/phone';
@@ -101,7 +101,7 @@ test.each([
 ])(
   'a sample that was imported from a file %s isn’t doubled',
   async (_, hour) => {
-    store.dispatch(importReadings([aWeighIn({hour, weightKg: 75})]));
+    store.dispatch(importWeighIns([aWeighIn({hour, weightKg: 75})]));
     phone.health.addScaleReading(75.03, aMoment().takenAt + 21_000);
 
     await read();

@@ -1,4 +1,4 @@
-import {switchWriting} from '../../../src/tasks/health/connection';
+import {setHealthWrite} from '../../../src/tasks/health/connection';
 import {watchHealth} from '../../../src/tasks/health/sync';
 import {
   deleteWeighIn,
@@ -96,10 +96,10 @@ test('a weigh-in that couldn’t be saved isn’t sent', async () => {
 });
 
 test('a weigh-in logged while writing was off is never sent, even once edited', async () => {
-  await run(switchWriting(false));
+  await run(setHealthWrite(false));
   await log(80);
 
-  await run(switchWriting(true));
+  await run(setHealthWrite(true));
   await run(editWeighIn(logged().id, aWeighIn({weightKg: 79})));
 
   expect(kgsInHealth(phone)).toEqual([]);
@@ -109,7 +109,7 @@ test('turning writing off drops what was waiting', async () => {
   phone.health.state.failsWrites = true;
   await log(80);
 
-  await run(switchWriting(false));
+  await run(setHealthWrite(false));
 
   expect(store.getState().healthQueue).toEqual([]);
 });

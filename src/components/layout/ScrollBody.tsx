@@ -1,0 +1,33 @@
+import {useRef, type RefObject} from 'react';
+import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
+import {useFocusedFieldInView} from '../../hooks/useFocusedFieldInView';
+import {GAP, GUTTER} from '../../theme/sizes';
+
+type ScrollBodyProps = Pick<ScrollViewProps, 'children' | 'tabIndex'> & {
+  ref?: RefObject<ScrollView | null>;
+};
+
+const ScrollBody = ({ref, tabIndex, children}: ScrollBodyProps) => {
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = ref ?? ownRef;
+  const content = useRef<View>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={tabIndex}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grow}
+      {...useFocusedFieldInView(scroller, content)}>
+      <View ref={content} style={[styles.grow, styles.content]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  grow: {flexGrow: 1},
+  content: {gap: GAP, paddingHorizontal: GUTTER, paddingVertical: 4},
+});
+
+export default ScrollBody;

@@ -1,0 +1,60 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {UserFacingError} from '../rules/errors';
+import type {Job} from '../tasks/Job';
+import {useUntilInFront} from './useUntilInFront';
+
+export type JobRunner = {
+  /** Null while nothing is running. */
+  percent: number | null;
+  /** Why the last job failed. */
+  problem: string | null;
+  /** Starts a job, and cancels the one before it. */
+  run: (work: (job: Job) => Promise<void>) => Promise<void>;
+  cancel: () => void;
+};
+
+const UNEXPLAINED =
+  'Your phone’s storage may be full. Free up some space and try again.';
+
+/** Runs a screen's long job, which is cancelled if the screen closes. */
+export const useJob = (): JobRunner => {
+  const [percent, setPercent] = useState<number | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const running = useRef<AbortController>(null);
+  const untilInFront = useUntilInFront();
+
+  const cancel = useCallback(() => {
+    running.current?.abort();
+    setPercent(null);
+  }, []);
+  useEffect(() => cancel, [cancel]);
+
+  const run = useCallback<JobRunner['run']>(
+    async work => {
+      const controller = new AbortController();
+      const {signal} = controller;
+      running.current?.abort();
+      running.current = controller;
+      setProblem(null);
+      try {
+        await work({
+          signal,
+          untilInFront,
+          onProgress: share => setPercent(Math.floor(share * 100)),
+        });
+      } catch (error) {
+        if (!signal.aborted) {
+          setProblem(
+            error instanceof UserFacingError ? error.message : UNEXPLAINED,
+          );
+        }
+      }
+      if (running.current === controller) {
+        setPercent(null);
+      }
+    },
+    [untilInFront],
+  );
+
+  return {percent, problem, run, cancel};
+};

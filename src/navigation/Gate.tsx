@@ -1,0 +1,31 @@
+import {ErrorBoundary} from 'react-error-boundary';
+import {ThemeProvider} from '../contexts/ThemeContext';
+import {ToastProvider} from '../contexts/ToastContext';
+import Crashed from '../screens/Crashed';
+import {useAppSelector} from '../store/hooks';
+import Stack from './Stack';
+
+/** Holds the screens back until it is known what is stored, and whether it is locked. */
+const Gate = () => {
+  const isKnown = useAppSelector(
+    ({session, locks}) =>
+      session.data !== 'loading' && locks.secret !== 'unchecked',
+  );
+  // A reset starts the screens afresh, so no form or Undo still holds erased data.
+  const resets = useAppSelector(({session}) => session.resets);
+  if (!isKnown) {
+    // The launch screen shows through, so a dark theme never flashes white.
+    return null;
+  }
+  return (
+    <ThemeProvider>
+      <ToastProvider key={resets}>
+        <ErrorBoundary FallbackComponent={Crashed}>
+          <Stack />
+        </ErrorBoundary>
+      </ToastProvider>
+    </ThemeProvider>
+  );
+};
+
+export default Gate;

@@ -1,2 +1,0 @@
-/** Why something can't be done or used, in words written for the user. */
-export class Refusal extends Error {}

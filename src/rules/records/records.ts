@@ -1,0 +1,153 @@
+import type {ThemeName} from '../../theme/palettes';
+import type {Day, Moment} from '../time/days';
+import type {Unit} from '../weights/weights';
+
+export const LONGEST_NAME = 40;
+export const LONGEST_NOTE = 200;
+
+export const FREQUENCIES = ['daily', '3d', 'weekly', '2w', 'monthly'] as const;
+export type Frequency = (typeof FREQUENCIES)[number];
+
+/** The part of a goal that decides its checkpoints. */
+export type Plan = {
+  startWeightKg: number;
+  startDate: Day;
+  targetWeightKg: number;
+  targetDate: Day;
+  frequency: Frequency;
+  unit: Unit;
+};
+
+export type Goal = Plan & {
+  id: string;
+  name: string;
+  adaptive: boolean;
+  /** The day adaptive mode was turned on, if not when the goal was made. */
+  adaptiveSince: Day | null;
+  archived: boolean;
+  createdAt: number;
+  updatedAt: number;
+};
+
+export const STATUSES = ['upcoming', 'due', 'hit', 'missed'] as const;
+export type CheckpointStatus = (typeof STATUSES)[number];
+
+export type Checkpoint = {
+  id: string;
+  goalId: string;
+  date: Day;
+  targetKg: number;
+  originalTargetKg: number;
+  status: CheckpointStatus;
+  actualKg: number | null;
+};
+
+export const SOURCES = ['manual', 'health', 'import'] as const;
+
+export type WeighIn = Moment & {
+  id: string;
+  weightKg: number;
+  source: (typeof SOURCES)[number];
+  healthSampleId: string | null;
+  note: string;
+  writtenToHealth: boolean;
+  /** When it reached the app. Of two taken at one time, the later entry counts. */
+  enteredAt: number;
+};
+
+export type Photo = Moment & {
+  id: string;
+  /** Relative to the vault, whose own path changes when iOS updates the app. */
+  filePath: string;
+  weighInId: string | null;
+  width: number;
+  height: number;
+  /** When it reached the app, whatever date it is given later. */
+  enteredAt: number;
+};
+
+export const LOCK_MODES = ['off', 'pin', 'password'] as const;
+export type LockMode = (typeof LOCK_MODES)[number];
+
+export const REMINDER_MODES = ['off', 'checkpoints', 'daily'] as const;
+export type ReminderMode = (typeof REMINDER_MODES)[number];
+
+export type Settings = {
+  defaultUnit: Unit;
+  theme: ThemeName;
+  heightCm: number | null;
+  lockMode: LockMode;
+  biometricEnabled: boolean;
+  photoLock: boolean;
+  failedAttempts: number;
+  lockoutUntil: number | null;
+  healthConnected: boolean;
+  healthRead: boolean;
+  healthWrite: boolean;
+  lastHealthSyncAt: number | null;
+  lastBackupAt: number | null;
+  backupNudgeDismissedAt: number | null;
+  reminderMode: ReminderMode;
+  /** Minutes after local midnight. */
+  reminderMinute: number;
+  remindersOffered: boolean;
+};
+
+/** A health sample that was edited or deleted here, and must not come back. */
+export type OverruledSample = {id: string; takenAt: number; weightKg: number};
+
+/** Everything that the app stores, a collection a key. */
+export type Records = {
+  goals: Goal[];
+  /** Each goal's are in date order. */
+  checkpoints: Checkpoint[];
+  /** Oldest first, in the order of `compareWeighIns`. */
+  weighIns: WeighIn[];
+  photos: Photo[];
+  settings: Settings;
+  overruledSamples: OverruledSample[];
+  /** Ids of weigh-ins whose save, edit or deletion has yet to reach the health store. */
+  healthQueue: string[];
+};
+
+/** Just the records, out of something that holds more. */
+export const pickRecords = (holder: Records): Records => ({
+  goals: holder.goals,
+  checkpoints: holder.checkpoints,
+  weighIns: holder.weighIns,
+  photos: holder.photos,
+  settings: holder.settings,
+  overruledSamples: holder.overruledSamples,
+  healthQueue: holder.healthQueue,
+});
+
+export const hasEntries = ({goals, weighIns, photos}: Records): boolean =>
+  goals.length + weighIns.length + photos.length > 0;
+
+export const emptyRecords = (defaultUnit: Unit): Records => ({
+  goals: [],
+  checkpoints: [],
+  weighIns: [],
+  photos: [],
+  overruledSamples: [],
+  healthQueue: [],
+  settings: {
+    defaultUnit,
+    theme: 'light',
+    heightCm: null,
+    lockMode: 'off',
+    biometricEnabled: false,
+    photoLock: false,
+    failedAttempts: 0,
+    lockoutUntil: null,
+    healthConnected: false,
+    healthRead: false,
+    healthWrite: false,
+    lastHealthSyncAt: null,
+    lastBackupAt: null,
+    backupNudgeDismissedAt: null,
+    reminderMode: 'off',
+    reminderMinute: 7 * 60,
+    remindersOffered: false,
+  },
+});

@@ -1,0 +1,76 @@
+import {createAction, createSelector, type Reducer} from '@reduxjs/toolkit';
+import {goalReport, type GoalReport} from '../../rules/goals/goalReport';
+import {resultLine} from '../../rules/goals/resultLine';
+import type {Checkpoint, Goal} from '../../rules/records/records';
+import type {Day} from '../../rules/time/days';
+import type {RootState} from '../rootReducer';
+import {selectToday} from './session';
+import {selectWeighIns} from './weighIns';
+
+export const goalSaved = createAction<{goal: Goal; checkpoints: Checkpoint[]}>(
+  'goals/saved',
+);
+export const goalDeleted = createAction<string>('goals/deleted');
+
+export const goalsReducer: Reducer<Goal[]> = (goals = [], action) => {
+  if (goalSaved.match(action)) {
+    const saved = action.payload.goal;
+    return goals.some(({id}) => id === saved.id)
+      ? goals.map(goal => (goal.id === saved.id ? saved : goal))
+      : [...goals, saved];
+  }
+  if (goalDeleted.match(action)) {
+    return goals.filter(({id}) => id !== action.payload);
+  }
+  return goals;
+};
+
+export const checkpointsReducer: Reducer<Checkpoint[]> = (
+  checkpoints = [],
+  action,
+) => {
+  if (goalSaved.match(action)) {
+    return checkpoints
+      .filter(({goalId}) => goalId !== action.payload.goal.id)
+      .concat(action.payload.checkpoints);
+  }
+  if (goalDeleted.match(action)) {
+    return checkpoints.filter(({goalId}) => goalId !== action.payload);
+  }
+  return checkpoints;
+};
+
+export const selectGoals = (state: RootState): Goal[] => state.goals;
+const selectCheckpoints = (state: RootState): Checkpoint[] => state.checkpoints;
+
+export const selectGoalReports = createSelector(
+  [selectGoals, selectCheckpoints, selectWeighIns, selectToday],
+  (goals, checkpoints, weighIns, today) =>
+    goals.map(goal => goalReport(goal, checkpoints, weighIns, today)),
+);
+
+export const selectActiveReports = createSelector(
+  [selectGoalReports],
+  reports => reports.filter(({goal}) => !goal.archived),
+);
+
+export const selectGoalReport = (
+  state: RootState,
+  goalId: string | undefined,
+): GoalReport | undefined =>
+  selectGoalReports(state).find(({goal}) => goal.id === goalId);
+
+/** What a weigh-in on `day` meant for each active goal. */
+export const selectResultLines = (
+  state: RootState,
+  day: Day,
+  decimalMark: string,
+): string[] =>
+  selectActiveReports(state).flatMap(
+    report =>
+      resultLine(report, day, {
+        weighIns: state.weighIns,
+        today: selectToday(state),
+        decimalMark,
+      }) ?? [],
+  );

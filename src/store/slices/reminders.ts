@@ -1,0 +1,35 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {ReminderMode} from '../../rules/records/records';
+import {appWasReset} from './session';
+
+type Reminders = {
+  /** The instants that were outstanding when the system was last told. Null when that isn't known. */
+  outstanding: number[] | null;
+  /** What the user wants, while the system doesn't allow it. */
+  refusedMode: ReminderMode | null;
+  /** A tap that has yet to open Log Weight. */
+  isTapWaiting: boolean;
+};
+
+const initialState: Reminders = {
+  outstanding: null,
+  refusedMode: null,
+  isTapWaiting: false,
+};
+
+const slice = createSlice({
+  name: 'reminders',
+  initialState,
+  reducers: {
+    remindersChanged: (
+      reminders,
+      action: PayloadAction<Partial<Reminders>>,
+    ) => {
+      Object.assign(reminders, action.payload);
+    },
+  },
+  extraReducers: builder => builder.addCase(appWasReset, () => initialState),
+});
+
+export const {remindersChanged} = slice.actions;
+export const remindersReducer = slice.reducer;

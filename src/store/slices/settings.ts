@@ -1,0 +1,31 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {isBackupOverdue} from '../../rules/backup/nudge';
+import {emptyRecords, type Settings} from '../../rules/records/records';
+import type {RootState} from '../rootReducer';
+import {selectPhotos} from './photos';
+import {selectToday} from './session';
+import {selectWeighIns} from './weighIns';
+
+const slice = createSlice({
+  name: 'settings',
+  initialState: emptyRecords('kg').settings,
+  reducers: {
+    settingsChanged: (settings, action: PayloadAction<Partial<Settings>>) => {
+      Object.assign(settings, action.payload);
+    },
+  },
+});
+
+export const {settingsChanged} = slice.actions;
+export const settingsReducer = slice.reducer;
+
+export const selectSettings = (state: RootState): Settings => state.settings;
+
+export const selectIsBackupOverdue = createSelector(
+  [selectWeighIns, selectPhotos, selectSettings, selectToday],
+  isBackupOverdue,
+);

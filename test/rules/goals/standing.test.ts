@@ -1,0 +1,66 @@
+import {
+  standingName,
+  standingReason,
+} from '../../../src/rules/goals/standingText';
+import {aGoal, KG, reportOf, weighInsOf} from '../../support/builders';
+
+const standingOn = (today, kgByDay, goal = aGoal()) => {
+  const {standing} = reportOf(goal, weighInsOf(kgByDay), today);
+  return `${standingName(standing)}: ${standingReason(standing, KG)}`;
+};
+
+test('before its start date, a goal counts down', () => {
+  expect(standingOn(-3, {})).toMatch(/^Starts in 3 days/);
+});
+
+test('with no reading yet, it asks for one', () => {
+  expect(standingOn(2, {})).toMatch(/^Weigh in/);
+});
+
+test('after more than a week with no reading, it asks again', () => {
+  expect(standingOn(15, {7: 89})).toBe('Weigh in: Last weighed 8 days ago');
+});
+
+test('a monthly goal waits out its interval before asking', () => {
+  expect(standingOn(30, {7: 89}, aGoal({frequency: 'monthly'}))).toMatch(
+    /^On track/,
+  );
+});
+
+test('a reading that meets the plan line is on track', () => {
+  expect(standingOn(35, {35: 84.8})).toBe('On track: 0.2 kg ahead of plan');
+});
+
+test('one high reading in a good week is still on track', () => {
+  expect(standingOn(35, {33: 85.2, 34: 85.1, 35: 86})).toBe(
+    'On track: Your week averages close to plan',
+  );
+});
+
+test('a week that misses by exactly 0.5 kg is on track', () => {
+  expect(standingOn(35, {35: 85.5})).toMatch(/^On track/);
+});
+
+test('a week that misses by more is behind, whatever came before it', () => {
+  expect(standingOn(35, {28: 80.5, 35: 85.6})).toBe(
+    'Behind: 0.6 kg behind plan',
+  );
+});
+
+test.each([
+  [true, /^On track: Your pace/],
+  [false, /^Behind/],
+])('with adaptive %s, catching up fast enough reads %s', (adaptive, text) => {
+  expect(standingOn(35, {28: 90, 35: 88}, aGoal({adaptive}))).toMatch(text);
+});
+
+test('meeting the target weight early is Reached', () => {
+  expect(standingOn(49, {49: 80})).toMatch(/^Reached/);
+});
+
+test('a goal is Ended from the day after its target date', () => {
+  expect([70, 71].map(today => standingOn(today, {70: 80}))).toEqual([
+    expect.stringMatching(/^Reached/),
+    expect.stringMatching(/^Ended/),
+  ]);
+});

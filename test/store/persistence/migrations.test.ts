@@ -1,0 +1,66 @@
+import {readFileSync} from 'node:fs';
+import {FORMAT_VERSION} from '../../../src/store/persistence/migrations';
+import {saveSettings} from '../../../src/tasks/save';
+import {dataOn, restoreOn} from '../../support/backups';
+import {aPhone, openStore, storedOn} from '../../support/phone';
+
+// Each fixture is what that version wrote. Never edit one.
+const VERSIONS = Array.from({length: FORMAT_VERSION}, (_, index) => index + 1);
+const DAY_WRITTEN = 8;
+
+describe.each(VERSIONS)('version %d', version => {
+  const fixture = (name, encoding = 'utf8') =>
+    readFileSync(
+      `${__dirname}/../../fixtures/version-${version}/${name}.json`,
+      encoding,
+    );
+
+  const documents = Object.entries(JSON.parse(fixture('stored')));
+
+  const collections = Object.fromEntries(
+    documents
+      .filter(([key]) => key !== 'index')
+      .map(([key, rows]) => [key.split('.')[0], rows]),
+  );
+
+  const anOldPhone = () => {
+    const phone = aPhone({day: DAY_WRITTEN});
+    documents.forEach(([key, value]) =>
+      phone.storage.write(key, JSON.stringify(value)),
+    );
+    return phone;
+  };
+
+  test('stored data opens whole', async () => {
+    expect(await storedOn(anOldPhone())).toMatchObject(collections);
+  });
+
+  test('stored data is still whole after a save', async () => {
+    const phone = anOldPhone();
+
+    (await openStore(phone)).dispatch(saveSettings({theme: 'dark'}));
+
+    expect(await storedOn(phone)).toMatchObject({
+      ...collections,
+      settings: {...collections.settings, theme: 'dark'},
+    });
+  });
+
+  test('a backup restores whole', async () => {
+    const {goals, checkpoints, weighIns, photos} = JSON.parse(
+      fixture('backup'),
+    );
+
+    const phone = await restoreOn(
+      aPhone({day: DAY_WRITTEN}),
+      fixture('backup', 'latin1'),
+    );
+
+    expect(await dataOn(phone)).toMatchObject({
+      goals,
+      checkpoints,
+      weighIns,
+      photos: photos.map(({id, base64}) => ({id, bytes: atob(base64)})),
+    });
+  });
+});
