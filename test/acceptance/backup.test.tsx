@@ -1,11 +1,5 @@
-import {
-  goalAction,
-  launch,
-  openGoal,
-  openTab,
-  shown,
-  tap,
-} from '../support/app';
+import {screen} from '@testing-library/react-native';
+import {goalAction, launch, openGoal, openTab, tap} from '../support/app';
 import {aUsedPhone, dataOn} from '../support/backups';
 
 describe('11. After a backup, and deleting all goals', () => {
@@ -29,7 +23,9 @@ describe('11. After a backup, and deleting all goals', () => {
     await tap('Restore a backup');
     await tap('Replace my data');
 
-    expect(shown('1 goal, 2 weigh-ins and 2 photos.')).toBe(true);
+    expect(
+      screen.getByText('1 goal, 2 weigh-ins and 2 photos.'),
+    ).toBeOnTheScreen();
     expect(await dataOn(phone)).toEqual(original);
   });
 
@@ -39,7 +35,7 @@ describe('11. After a backup, and deleting all goals', () => {
 
     await tap('Restore a backup');
 
-    expect(shown('Backup file could not be read')).toBe(true);
+    expect(screen.getByText('Backup file could not be read')).toBeOnTheScreen();
     expect(await dataOn(phone)).toEqual({
       ...original,
       goals: [],

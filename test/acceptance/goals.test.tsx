@@ -13,7 +13,6 @@ import {
   passDays,
   pickDay,
   pressKeys,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal} from '../support/builders';
@@ -61,7 +60,7 @@ test('3. Logging 88.9 kg against 89.0 shows Hit and 11%', async () => {
   await logWeight('88.9');
 
   expect(checkpointRows()[0]).toHaveTextContent(/weighed 88.9 kg.*Hit/);
-  expect(shown('11%')).toBe(true);
+  expect(screen.getByText('11%')).toBeOnTheScreen();
 });
 
 test('4. A checkpoint with no weigh-in goes from Due to Missed overnight', async () => {
@@ -82,7 +81,7 @@ describe('5. An adaptive goal at 88 kg with five weeks left', () => {
   });
 
   test('makes the next target 86.4 kg', () => {
-    expect(shown('Target 86.4 kg (was 84.0 kg)')).toBe(true);
+    expect(screen.getByText('Target 86.4 kg (was 84.0 kg)')).toBeOnTheScreen();
   });
 
   test('goes back to 84.0 kg when adaptive is turned off', async () => {
@@ -90,7 +89,7 @@ describe('5. An adaptive goal at 88 kg with five weeks left', () => {
     await flip('Adaptive');
     await tap('Save');
 
-    expect(shown('Target 84.0 kg')).toBe(true);
+    expect(screen.getByText('Target 84.0 kg')).toBeOnTheScreen();
   });
 });
 
@@ -108,7 +107,7 @@ describe('6. In stone', () => {
     await tap('Log weight');
     await pressKeys('1215');
 
-    expect(shown('Pounds must be below 14')).toBe(true);
+    expect(screen.getByText('Pounds must be below 14')).toBeOnTheScreen();
     expect(button('Save')).toBeDisabled();
   });
 

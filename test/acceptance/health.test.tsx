@@ -1,9 +1,9 @@
+import {screen} from '@testing-library/react-native';
 import {
   launch,
   leaveFor,
   logWeight,
   openTab,
-  shown,
   tap,
   weighInRows,
 } from '../support/app';
@@ -44,7 +44,9 @@ describe('8. Logging 74.5 kg', () => {
 
     await logWeight('74.5');
 
-    expect(shown('Saved 74.5 kg')).toBe(true);
-    expect(shown('Health access off – enable in system settings')).toBe(true);
+    expect(screen.getByText('Saved 74.5 kg')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Health access off – enable in system settings'),
+    ).toBeOnTheScreen();
   });
 });

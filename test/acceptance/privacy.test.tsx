@@ -6,16 +6,10 @@ import {
   launch,
   openTab,
   restart,
-  shown,
   tap,
 } from '../support/app';
 import {jpegBytes} from '../support/builders';
-import {
-  asksForPin,
-  choosePin,
-  enterPin,
-  enterWrongPins,
-} from '../support/locks';
+import {choosePin, enterPin, enterWrongPins} from '../support/locks';
 
 describe('9. An imported photo', () => {
   let phone;
@@ -47,7 +41,7 @@ describe('9. An imported photo', () => {
     await openTab('Home');
     await openTab('Photos');
 
-    expect(asksForPin()).toBe(true);
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Progress photo')).toBeNull();
   });
 });
@@ -61,7 +55,7 @@ test('10. Five wrong PINs disable input for 30 s', async () => {
   await restart(phone);
 
   await enterWrongPins(5);
-  expect(shown('Try again in 30 s')).toBe(true);
+  expect(screen.getByText('Try again in 30 s')).toBeOnTheScreen();
   expect(button('1')).toBeDisabled();
 
   phone.clock.advance(30_000);

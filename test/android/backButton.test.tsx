@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {BackHandler, DeviceEventEmitter} from 'react-native';
 import {
   fill,
@@ -6,11 +7,10 @@ import {
   launch,
   openGoal,
   openTab,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal, aPhoto} from '../support/builders';
-import {aLockedPhone, asksForPin} from '../support/locks';
+import {aLockedPhone} from '../support/locks';
 import {aPhone} from '../support/phone';
 
 const pressBack = () =>
@@ -23,7 +23,7 @@ test('back leads from a tab to Home', async () => {
 
   await pressBack();
 
-  expect(shown('Your goals')).toBe(true);
+  expect(screen.getByText('Your goals')).toBeOnTheScreen();
 });
 
 test('back closes a dialog and leaves its screen open', async () => {
@@ -33,7 +33,8 @@ test('back closes a dialog and leaves its screen open', async () => {
 
   await pressBack();
 
-  expect([shown('Delete goal'), shown('Checkpoints')]).toEqual([false, true]);
+  expect(screen.queryByText('Delete goal')).not.toBeOnTheScreen();
+  expect(screen.getByText('Checkpoints')).toBeOnTheScreen();
 });
 
 test('back asks before dropping what was typed', async () => {
@@ -43,7 +44,7 @@ test('back asks before dropping what was typed', async () => {
 
   await pressBack();
 
-  expect(shown('Discard your changes?')).toBe(true);
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('back at the app lock leaves the app, still locked', async () => {
@@ -53,7 +54,7 @@ test('back at the app lock leaves the app, still locked', async () => {
   await pressBack();
 
   expect(exitApp).toHaveBeenCalled();
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
 test('back at the photo lock leads out of the vault', async () => {
@@ -62,5 +63,5 @@ test('back at the photo lock leads out of the vault', async () => {
 
   await pressBack();
 
-  expect(shown('Your goals')).toBe(true);
+  expect(screen.getByText('Your goals')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
+import {screen} from '@testing-library/react-native';
 import {version} from '../../package.json';
-import {launch, openTab, shown, tap} from '../support/app';
+import {launch, openTab, tap} from '../support/app';
 
 test('it gives the version in package.json', async () => {
   await launch();
@@ -7,5 +8,5 @@ test('it gives the version in package.json', async () => {
 
   await tap('About privacy');
 
-  expect(shown(`Weighstone ${version}`)).toBe(true);
+  expect(screen.getByText(`Weighstone ${version}`)).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {
   button,
   happen,
@@ -6,12 +7,11 @@ import {
   openTab,
   passDays,
   restart,
-  shown,
   tap,
 } from '../support/app';
 import {aUsedPhone, backupOf} from '../support/backups';
 import {aWeighIn, weighInsOf} from '../support/builders';
-import {aLockedPhone, asksForPin, choosePin, enterPin} from '../support/locks';
+import {aLockedPhone, choosePin, enterPin} from '../support/locks';
 import {aPhone, damageWeighIns} from '../support/phone';
 
 const openSetting = async (phone, name) => {
@@ -45,10 +45,8 @@ test('a full disk is an error, never a success', async () => {
 
   await tap('Save to a file');
 
-  expect([
-    shown('The backup could not be made'),
-    shown('Backup saved'),
-  ]).toEqual([true, false]);
+  expect(screen.getByText('The backup could not be made')).toBeOnTheScreen();
+  expect(screen.queryByText('Backup saved')).not.toBeOnTheScreen();
 });
 
 test.each([/Backup now/, /Restore/])(
@@ -56,7 +54,7 @@ test.each([/Backup now/, /Restore/])(
   async name => {
     await openSetting(aLockedPhone({settings: {photoLock: true}}), name);
 
-    expect(asksForPin()).toBe(true);
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   },
 );
 
@@ -108,7 +106,9 @@ describe('the nudge on Home', () => {
   ])('after %d days with no backup shows: %s', async (day, isShown) => {
     await launch(aPhone({day, weighIns: [aWeighIn()]}));
 
-    expect(shown('Time for a backup')).toBe(isShown);
+    expect(screen.queryAllByText('Time for a backup')).toHaveLength(
+      isShown ? 1 : 0,
+    );
   });
 
   test('stays dismissed', async () => {
@@ -117,7 +117,7 @@ describe('the nudge on Home', () => {
     await tap('Dismiss');
     await restart(phone);
 
-    expect(shown('Time for a backup')).toBe(false);
+    expect(screen.queryByText('Time for a backup')).not.toBeOnTheScreen();
   });
 });
 
@@ -127,7 +127,9 @@ test('the warning says what would be lost', async () => {
     /Restore/,
   );
 
-  expect(shown(/You will lose 2 weigh-ins newer than this backup/)).toBe(true);
+  expect(
+    screen.getByText(/You will lose 2 weigh-ins newer than this backup/),
+  ).toBeOnTheScreen();
 });
 
 test('closing at the warning leaves no staged photo behind', async () => {
@@ -149,7 +151,7 @@ test('a backup that had a lock offers to set one', async () => {
   await choosePin();
   await restart(phone);
 
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
 describe('restoring over unreadable data', () => {
@@ -167,12 +169,12 @@ describe('restoring over unreadable data', () => {
   test('opens the app', async () => {
     await tap('Done');
 
-    expect(shown('Spring target')).toBe(true);
+    expect(screen.getByText('Spring target')).toBeOnTheScreen();
   });
 
   test('keeps the lock', async () => {
     await restart(phone);
 
-    expect(asksForPin()).toBe(true);
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   });
 });

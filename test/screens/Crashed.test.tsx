@@ -1,6 +1,6 @@
-import {render} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import App from '../../src/App';
-import {shown, tap} from '../support/app';
+import {tap} from '../support/app';
 import {aGoal} from '../support/builders';
 import {aPhone} from '../support/phone';
 
@@ -17,5 +17,5 @@ test('a render error shows a way back to Home', async () => {
 
   await tap('Back to Home');
 
-  expect(shown('Spring target')).toBe(true);
+  expect(screen.getByText('Spring target')).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import {
   goalAction,
   launch,
   openGoal,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal, weighInsOf} from '../support/builders';
@@ -31,7 +30,7 @@ test('the tiles give the weight to lose, both paces and the days left', async ()
 test('a gain goal speaks of gaining', async () => {
   await showGoal(aGoal({startWeightKg: 78}), 0);
 
-  expect(shown('to gain')).toBe(true);
+  expect(screen.getByText('to gain')).toBeOnTheScreen();
 });
 
 test('past the target, the figure says so', async () => {
@@ -43,7 +42,7 @@ test('past the target, the figure says so', async () => {
 test('with no weigh-in, the ring’s weight is labelled as the start weight', async () => {
   await showGoal(aGoal(), 0);
 
-  expect(shown('Start weight')).toBe(true);
+  expect(screen.getByText('Start weight')).toBeOnTheScreen();
 });
 
 describe('a long plan', () => {
@@ -64,14 +63,18 @@ describe('an ended goal', () => {
   test('sums up how it went', async () => {
     await showGoal(aGoal(), 71, {70: 79.8});
 
-    expect(shown('Final target: Hit')).toBe(true);
-    expect(shown('1 hit · 9 missed. Last weight 79.8 kg.')).toBe(true);
+    expect(screen.getByText('Final target: Hit')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 hit · 9 missed. Last weight 79.8 kg.'),
+    ).toBeOnTheScreen();
   });
 
   test('that was reached early says that only a weigh-in was missing', async () => {
     await showGoal(aGoal(), 71, {63: 79.8});
 
-    expect(shown(/You reached your target, but the last day/)).toBe(true);
+    expect(
+      screen.getByText(/You reached your target, but the last day/),
+    ).toBeOnTheScreen();
   });
 
   test('offers to be archived', async () => {
@@ -88,7 +91,8 @@ test('an archived goal can’t be edited', async () => {
 
   await tap('Goal actions');
 
-  expect([shown('Unarchive'), shown('Edit')]).toEqual([true, false]);
+  expect(screen.getByText('Unarchive')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit')).not.toBeOnTheScreen();
 });
 
 test('deleting a goal can be undone', async () => {

@@ -8,7 +8,6 @@ import {
   launch,
   openGoal,
   pickDay,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal, lb, weighInsOf} from '../support/builders';
@@ -35,8 +34,10 @@ const editGoal = async phone => {
 test('the plan is previewed as it is typed', async () => {
   await draftGoal();
 
-  expect(shown('Lose 1.0 kg a week')).toBe(true);
-  expect(shown('10 checkpoints, on Mondays. First: 89.0 kg')).toBe(true);
+  expect(screen.getByText('Lose 1.0 kg a week')).toBeOnTheScreen();
+  expect(
+    screen.getByText('10 checkpoints, on Mondays. First: 89.0 kg'),
+  ).toBeOnTheScreen();
 });
 
 test('a new goal starts from the latest weigh-in', async () => {
@@ -61,7 +62,7 @@ test('a plan faster than 1.5% a week gets a gentle note', async () => {
 
   pickDay('Target date', 42);
 
-  expect(shown('That is a quick pace')).toBe(true);
+  expect(screen.getByText('That is a quick pace')).toBeOnTheScreen();
 });
 
 test('saving an empty form names each missing field', async () => {
@@ -123,7 +124,7 @@ test('"Discard" leaves with no goal saved', async () => {
   await tap('Close');
   await tap('Discard');
 
-  expect(shown('Create your first goal')).toBe(true);
+  expect(screen.getByText('Create your first goal')).toBeOnTheScreen();
 });
 
 test('a failed save says so and keeps the form', async () => {
@@ -132,7 +133,7 @@ test('a failed save says so and keeps the form', async () => {
 
   await tap('Save');
 
-  expect(shown('Could not save')).toBe(true);
+  expect(screen.getByText('Could not save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Spring target');
 });
 
@@ -152,7 +153,7 @@ test('an edit that changes past results says how many', async () => {
   fill('Target weight', '75');
   await tap('Save');
 
-  expect(shown('This changes 2 past results')).toBe(true);
+  expect(screen.getByText('This changes 2 past results')).toBeOnTheScreen();
 });
 
 test('renaming a goal leaves its unrounded weights alone', async () => {

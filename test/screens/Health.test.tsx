@@ -9,7 +9,6 @@ import {
   openTab,
   pickDay,
   screenReaderAction,
-  shown,
   tap,
   weighInRows,
 } from '../support/app';
@@ -51,7 +50,7 @@ test('the refusal’s notice goes once access is allowed in system settings', as
   Object.assign(phone.health.state, {refusesRead: false, refusesWrite: false});
   await leaveFor(phone, 5);
 
-  expect(shown(/Health access off/)).toBe(false);
+  expect(screen.queryByText(/Health access off/)).not.toBeOnTheScreen();
 });
 
 test('a slow "Use health history" leaves a weight typed meanwhile alone', async () => {
@@ -82,7 +81,9 @@ describe('a grant to read but not to write', () => {
   test('says what is missing', async () => {
     await connectAfter(refuseWrite);
 
-    expect(shown(/isn’t allowed to write weights/)).toBe(true);
+    expect(
+      screen.getByText(/isn’t allowed to write weights/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -92,7 +93,7 @@ test.each([
 ])('a store that is %s says so', async (reason, words) => {
   await connectAfter(health => (health.unavailable = reason));
 
-  expect(shown(words)).toBe(true);
+  expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
 test('iOS’s silent refusal to read gets a hint', async () => {
@@ -102,13 +103,15 @@ test('iOS’s silent refusal to read gets a hint', async () => {
     health.state.refusesRead = true;
   });
 
-  expect(shown('No weights found in Apple Health')).toBe(true);
+  expect(
+    screen.getByText('No weights found in Apple Health'),
+  ).toBeOnTheScreen();
 });
 
 test('the time of the last sync is shown', async () => {
   await showHealth(aConnectedPhone());
 
-  expect(shown('Today, 12:00')).toBe(true);
+  expect(screen.getByText('Today, 12:00')).toBeOnTheScreen();
 });
 
 test('"Sync now" finds a sample of any age', async () => {
@@ -126,7 +129,7 @@ test('a read that hangs doesn’t hold up the first screen', async () => {
 
   await launch(phone);
 
-  expect(shown('Your goals')).toBe(true);
+  expect(screen.getByText('Your goals')).toBeOnTheScreen();
   screen.unmount();
   phone.health.answerHungReads();
 });
@@ -137,7 +140,7 @@ test('a failed write shows the quiet banner', async () => {
 
   await logWeight('80');
 
-  expect(shown('Not yet in Apple Health')).toBe(true);
+  expect(screen.getByText('Not yet in Apple Health')).toBeOnTheScreen();
 });
 
 test('deleting a health weigh-in says that it stays in Health', async () => {
@@ -148,7 +151,7 @@ test('deleting a health weigh-in says that it stays in Health', async () => {
 
   await screenReaderAction(weighInRows()[0], 'delete');
 
-  expect(shown('It stays in Apple Health.')).toBe(true);
+  expect(screen.getByText('It stays in Apple Health.')).toBeOnTheScreen();
 });
 
 describe('"Use health history"', () => {
@@ -165,7 +168,7 @@ describe('"Use health history"', () => {
 
   test('fills in the sample nearest the start date, and gives its date', () => {
     expect(screen.getByLabelText('Start weight')).toHaveDisplayValue('90.0');
-    expect(shown('From 2 Jan 2027')).toBe(true);
+    expect(screen.getByText('From 2 Jan 2027')).toBeOnTheScreen();
   });
 
   test('backfills the new goal’s checkpoints', async () => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {fill, launch, openTab, shown, tap} from '../support/app';
+import {fill, launch, openTab, tap} from '../support/app';
 import {aWeighIn} from '../support/builders';
 import {aPhone} from '../support/phone';
 
@@ -22,7 +22,9 @@ test('a height adds BMI to History', async () => {
 test('an impossible height gets its error', async () => {
   await saveHeight('18');
 
-  expect(shown('Enter a height between 90 and 250 cm')).toBe(true);
+  expect(
+    screen.getByText('Enter a height between 90 and 250 cm'),
+  ).toBeOnTheScreen();
 });
 
 test('a target with a BMI under 18.5 gets a gentle note', async () => {
@@ -32,5 +34,5 @@ test('a target with a BMI under 18.5 gets a gentle note', async () => {
   fill('Start weight', '62');
   fill('Target weight', '58');
 
-  expect(shown(/a BMI of 17.9/)).toBe(true);
+  expect(screen.getByText(/a BMI of 17.9/)).toBeOnTheScreen();
 });

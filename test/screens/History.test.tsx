@@ -10,7 +10,6 @@ import {
   passDays,
   pressKeys,
   screenReaderAction,
-  shown,
   tap,
   weighInRows,
 } from '../support/app';
@@ -28,7 +27,7 @@ const chart = () => screen.getByLabelText(/^Weight chart/);
 test('the empty state offers to log a weight', async () => {
   await showHistory(0, []);
 
-  expect(shown('No weigh-ins yet')).toBe(true);
+  expect(screen.getByText('No weigh-ins yet')).toBeOnTheScreen();
   expect(button('Log weight')).toBeVisible();
 });
 
@@ -131,7 +130,7 @@ describe('editing', () => {
     await pressKeys('88.5');
     await tap('Save');
 
-    expect(shown('Spring target: Hit')).toBe(true);
+    expect(screen.getByText('Spring target: Hit')).toBeOnTheScreen();
   });
 
   test('can be undone', async () => {
@@ -154,7 +153,7 @@ describe('deleting', () => {
 
     await tap('Delete weigh-in');
 
-    expect(shown('No weigh-ins yet')).toBe(true);
+    expect(screen.getByText('No weigh-ins yet')).toBeOnTheScreen();
   });
 
   test('still offers Undo after a stray tap opens another row', async () => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {button, choose, launch, leaveFor, shown, tap} from '../support/app';
+import {button, choose, launch, leaveFor, tap} from '../support/app';
 import {aGoal, weighInsOf} from '../support/builders';
 import {aPhone} from '../support/phone';
 import {resizeWindow} from '../support/window';
@@ -21,7 +21,8 @@ test('archived goals are listed apart from active ones', async () => {
 
   await choose('Archived');
 
-  expect([shown('Old'), shown('Spring target')]).toEqual([true, false]);
+  expect(screen.getByText('Old')).toBeOnTheScreen();
+  expect(screen.queryByText('Spring target')).not.toBeOnTheScreen();
 });
 
 test('today moves on after a night in the background', async () => {
@@ -29,7 +30,7 @@ test('today moves on after a night in the background', async () => {
 
   await leaveFor(phone, 24 * 60 * 60);
 
-  expect(shown('Tuesday 5 January')).toBe(true);
+  expect(screen.getByText('Tuesday 5 January')).toBeOnTheScreen();
 });
 
 test('a tablet shows the chosen goal beside the list', async () => {

@@ -9,16 +9,10 @@ import {
   logWeight,
   openGoal,
   restart,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal, aPhoto, aWeighIn, someRecords} from '../support/builders';
-import {
-  aLockedPhone,
-  asksForPin,
-  enterPin,
-  enterWrongPins,
-} from '../support/locks';
+import {aLockedPhone, enterPin, enterWrongPins} from '../support/locks';
 import {aPhone, damageWeighIns, storedOn} from '../support/phone';
 
 const withGoal = () => aLockedPhone({goals: [aGoal()]});
@@ -40,7 +34,7 @@ test('at launch, no data is drawn at all before the PIN', async () => {
 test('the PIN’s last digit unlocks', async () => {
   await unlocked();
 
-  expect(shown('Spring target')).toBe(true);
+  expect(screen.getByText('Spring target')).toBeOnTheScreen();
 });
 
 test.each([
@@ -50,7 +44,9 @@ test.each([
 ])('after %d s in the background, locked is %s', async (seconds, isLocked) => {
   await leaveFor(await unlocked(), seconds);
 
-  expect(asksForPin()).toBe(isLocked);
+  expect(screen.queryAllByText('Enter your PIN')).toHaveLength(
+    isLocked ? 1 : 0,
+  );
 });
 
 describe('an open sheet', () => {
@@ -79,7 +75,7 @@ test('an open dialog is hidden by the lock', async () => {
 
   await leaveFor(phone, 60);
 
-  expect(shown(/Delete/)).toBe(false);
+  expect(screen.queryByText(/Delete/)).not.toBeOnTheScreen();
 });
 
 test('a toast is hidden by the lock', async () => {
@@ -88,7 +84,7 @@ test('a toast is hidden by the lock', async () => {
 
   await leaveFor(phone, 60);
 
-  expect(shown(/88/)).toBe(false);
+  expect(screen.queryByText(/88/)).not.toBeOnTheScreen();
 });
 
 describe('wrong tries', () => {
@@ -99,7 +95,7 @@ describe('wrong tries', () => {
     await restart(phone);
     await enterWrongPins(1);
 
-    expect(shown('Try again in 30 s')).toBe(true);
+    expect(screen.getByText('Try again in 30 s')).toBeOnTheScreen();
   });
 
   test('are still counted on a full disk', async () => {
@@ -108,7 +104,7 @@ describe('wrong tries', () => {
 
     await enterWrongPins(5);
 
-    expect(shown('Try again in 30 s')).toBe(true);
+    expect(screen.getByText('Try again in 30 s')).toBeOnTheScreen();
   });
 
   test('are forgiven by the right PIN, even on the fifth try', async () => {
@@ -133,7 +129,7 @@ describe('wrong tries', () => {
     await happen(() => phone.clock.advance(clockChangeMs));
     await restart(phone);
 
-    expect(shown(countdown)).toBe(true);
+    expect(screen.getByText(countdown)).toBeOnTheScreen();
   });
 });
 
@@ -147,7 +143,7 @@ describe('face unlock', () => {
 
     await launch(phone);
 
-    expect(asksForPin()).toBe(false);
+    expect(screen.queryByText('Enter your PIN')).not.toBeOnTheScreen();
   });
 
   test('is offered only once by itself', async () => {
@@ -182,21 +178,21 @@ test('a keystore that can’t be read keeps the app locked, and says so', async 
 
   await launch(phone);
 
-  expect([shown('The lock can’t be checked'), shown('Spring target')]).toEqual([
-    true,
-    false,
-  ]);
+  expect(screen.getByText('The lock can’t be checked')).toBeOnTheScreen();
+  expect(screen.queryByText('Spring target')).not.toBeOnTheScreen();
 });
 
 test('with unreadable data, the PIN comes first', async () => {
   const phone = withGoal();
   damageWeighIns(phone);
   await launch(phone);
-  expect(shown('Your data could not be read')).toBe(false);
+  expect(
+    screen.queryByText('Your data could not be read'),
+  ).not.toBeOnTheScreen();
 
   await enterPin();
 
-  expect(shown('Your data could not be read')).toBe(true);
+  expect(screen.getByText('Your data could not be read')).toBeOnTheScreen();
 });
 
 test('a secret left by an earlier install is cleared', async () => {

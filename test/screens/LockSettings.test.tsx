@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {TEST_PASSWORD} from '../../dev/testSecrets';
 import {
   choose,
@@ -8,12 +9,10 @@ import {
   openTab,
   pressKeys,
   restart,
-  shown,
   tap,
 } from '../support/app';
 import {
   aLockedPhone,
-  asksForPin,
   choosePin,
   enterPin,
   enterWrongPins,
@@ -22,7 +21,7 @@ import {aPhone} from '../support/phone';
 
 const showLockSettings = async (phone = aPhone()) => {
   await launch(phone);
-  if (asksForPin()) {
+  if (screen.queryByText('Enter your PIN')) {
     await enterPin();
   }
   await openTab('Settings');
@@ -50,7 +49,7 @@ describe('a new password', () => {
 
     await enterPassword();
 
-    expect(shown('Your goals')).toBe(true);
+    expect(screen.getByText('Your goals')).toBeOnTheScreen();
   });
 
   test('is stored nowhere as text', () => {
@@ -70,7 +69,7 @@ test('a PIN of three digits is refused', async () => {
   await pressKeys('123');
   await tap('Continue');
 
-  expect(shown('That is too short')).toBe(true);
+  expect(screen.getByText('That is too short')).toBeOnTheScreen();
 });
 
 test('two PINs that differ start again', async () => {
@@ -79,7 +78,9 @@ test('two PINs that differ start again', async () => {
 
   await choosePin('1234', '1235');
 
-  expect(shown('Those didn’t match. Start again.')).toBe(true);
+  expect(
+    screen.getByText('Those didn’t match. Start again.'),
+  ).toBeOnTheScreen();
 });
 
 test('the lock stays off if the keystore refuses the PIN', async () => {
@@ -90,7 +91,7 @@ test('the lock stays off if the keystore refuses the PIN', async () => {
   await choosePin();
   await restart(phone);
 
-  expect(shown('Your goals')).toBe(true);
+  expect(screen.getByText('Your goals')).toBeOnTheScreen();
 });
 
 test('turning the app lock off needs the PIN', async () => {
@@ -100,7 +101,7 @@ test('turning the app lock off needs the PIN', async () => {
   await enterWrongPins(1);
   await restart(phone);
 
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
 test('turning the photo lock off needs the PIN, and a face won’t do', async () => {
@@ -112,7 +113,7 @@ test('turning the photo lock off needs the PIN, and a face won’t do', async ()
 
   await flip('Photo lock');
 
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
 test.each([
@@ -138,7 +139,7 @@ test('a changed PIN is the one that opens the app', async () => {
   await restart(phone);
   await pressKeys('135790');
 
-  expect(shown('Your goals')).toBe(true);
+  expect(screen.getByText('Your goals')).toBeOnTheScreen();
 });
 
 test('a change to a password that can’t be saved leaves the PIN', async () => {
@@ -151,7 +152,7 @@ test('a change to a password that can’t be saved leaves the PIN', async () => 
   await enterPassword();
   await restart(phone);
 
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });
 
 test('leaving the app part way through a change asks for the old PIN again', async () => {
@@ -161,5 +162,5 @@ test('leaving the app part way through a change asks for the old PIN again', asy
 
   await leaveFor(phone, 1);
 
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 });

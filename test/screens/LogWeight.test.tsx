@@ -8,7 +8,6 @@ import {
   pickDay,
   pickHour,
   pressKeys,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal, aMoment, lb, weighInsOf} from '../support/builders';
@@ -88,7 +87,9 @@ test('a time later today can’t be saved', async () => {
 
   pickHour('Time', 13);
 
-  expect(shown('A weigh-in can’t be in the future')).toBe(true);
+  expect(
+    screen.getByText('A weigh-in can’t be in the future'),
+  ).toBeOnTheScreen();
   expect(button('Save')).toBeDisabled();
 });
 
@@ -104,7 +105,9 @@ test('158.4 for 185.4 gets a question, and can still be saved', async () => {
 
   await pressKeys('158.4');
 
-  expect(shown('That is 27.0 lb from 185.4 lb. Is it right?')).toBe(true);
+  expect(
+    screen.getByText('That is 27.0 lb from 185.4 lb. Is it right?'),
+  ).toBeOnTheScreen();
   expect(button('Save')).toBeEnabled();
 });
 
@@ -114,7 +117,9 @@ test('a first weigh-in far from the goal’s start weight gets the question too'
 
   await pressKeys('40');
 
-  expect(shown('That is 50.0 kg from 90.0 kg. Is it right?')).toBe(true);
+  expect(
+    screen.getByText('That is 50.0 kg from 90.0 kg. Is it right?'),
+  ).toBeOnTheScreen();
 });
 
 test.each([
@@ -129,7 +134,9 @@ test.each([
 
     await logWeight('79.5');
 
-    expect(shown('Spring target: goal reached!')).toBe(celebrates);
+    expect(screen.queryAllByText('Spring target: goal reached!')).toHaveLength(
+      celebrates ? 1 : 0,
+    );
   },
 );
 
@@ -140,7 +147,7 @@ test('the decimal mark follows the phone', async () => {
 
   await logWeight('93.5');
 
-  expect(shown('Saved 93,5 kg')).toBe(true);
+  expect(screen.getByText('Saved 93,5 kg')).toBeOnTheScreen();
 });
 
 describe('on a full disk', () => {
@@ -153,7 +160,8 @@ describe('on a full disk', () => {
   });
 
   test('the toast says "Could not save", and never "Saved"', () => {
-    expect([shown('Could not save'), shown(/^Saved/)]).toEqual([true, false]);
+    expect(screen.getByText('Could not save')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Saved/)).not.toBeOnTheScreen();
   });
 
   test('what was typed saves once, when there is room again', async () => {

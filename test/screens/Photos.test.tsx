@@ -6,11 +6,10 @@ import {
   openGoal,
   openTab,
   pickDay,
-  shown,
   tap,
 } from '../support/app';
 import {aGoal, aPhoto, jpegBytes, weighInsOf} from '../support/builders';
-import {aLockedPhone, asksForPin, choosePin, enterPin} from '../support/locks';
+import {aLockedPhone, choosePin, enterPin} from '../support/locks';
 import {aPhone, storedOn} from '../support/phone';
 
 const A_PICTURE = {bytes: jpegBytes(), width: 3, height: 4};
@@ -38,7 +37,9 @@ test('importing several says that the originals are still in the library', async
   await tap('Import');
 
   expect(pictures()).toHaveLength(4);
-  expect(shown('The originals are still in your library.')).toBe(true);
+  expect(
+    screen.getByText('The originals are still in your library.'),
+  ).toBeOnTheScreen();
 });
 
 test('the first photo brings an offer that turns the lock on', async () => {
@@ -67,7 +68,7 @@ test('an unreadable image says so', async () => {
 
   await tap('Import');
 
-  expect(shown('That image could not be read')).toBe(true);
+  expect(screen.getByText('That image could not be read')).toBeOnTheScreen();
 });
 
 describe('importing onto a full disk', () => {
@@ -80,7 +81,7 @@ describe('importing onto a full disk', () => {
   });
 
   test('says so', () => {
-    expect(shown('Could not save the photo')).toBe(true);
+    expect(screen.getByText('Could not save the photo')).toBeOnTheScreen();
   });
 
   test('leaves no file behind', () => {
@@ -93,7 +94,7 @@ test('a missing file shows a placeholder', async () => {
 
   fireEvent(pictures()[0], 'error');
 
-  expect(shown('File missing')).toBe(true);
+  expect(screen.getByText('File missing')).toBeOnTheScreen();
 });
 
 test('only the first tiles of 2,000 photos are drawn', async () => {
@@ -120,7 +121,7 @@ test('a photo’s weight follows a change of its date', async () => {
 
   pickDay('Date', 2);
 
-  expect(shown('≈ 90.0 kg')).toBe(true);
+  expect(screen.getByText('≈ 90.0 kg')).toBeOnTheScreen();
 });
 
 test('deleting a photo removes its file', async () => {
@@ -147,7 +148,7 @@ describe('with the photo lock on', () => {
 
     await tap('Photos');
 
-    expect(asksForPin()).toBe(true);
+    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
   });
 
   test('a moment in the background hides a full-screen photo', async () => {
@@ -174,7 +175,7 @@ describe('with the photo lock on', () => {
     test('of under a minute leaves the vault open', async () => {
       await tripOf(59);
 
-      expect(asksForPin()).toBe(false);
+      expect(screen.queryByText('Enter your PIN')).not.toBeOnTheScreen();
     });
 
     test('of a minute shuts it, and the photo is kept', async () => {

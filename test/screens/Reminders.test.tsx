@@ -11,12 +11,11 @@ import {
   openTab,
   pickHour,
   restart,
-  shown,
   tap,
 } from '../support/app';
 import {backupOf, restoreOn} from '../support/backups';
 import {aGoal, aMoment} from '../support/builders';
-import {aLockedPhone, asksForPin, enterPin} from '../support/locks';
+import {aLockedPhone, enterPin} from '../support/locks';
 import {aPhone, damageWeighIns} from '../support/phone';
 import {TOKYO} from '../support/zones';
 
@@ -24,9 +23,6 @@ const aRemindedPhone = () =>
   aPhone({goals: [aGoal()], settings: {reminderMode: 'checkpoints'}});
 
 const firstReminder = phone => phone.notifications.scheduled[0]?.at;
-
-const isLogging = () =>
-  screen.queryByRole('heading', {name: 'Log weight'}) !== null;
 
 const showReminders = async () => {
   const phone = await launch();
@@ -54,7 +50,9 @@ describe('a refusal', () => {
   });
 
   test('is explained', () => {
-    expect(shown('Notifications are off for Weighstone')).toBe(true);
+    expect(
+      screen.getByText('Notifications are off for Weighstone'),
+    ).toBeOnTheScreen();
   });
 
   test('leaves them off', () => {
@@ -102,7 +100,7 @@ describe('the offer on a goal', () => {
     await restart(phone);
     await openGoal();
 
-    expect(shown('Turn on reminders')).toBe(false);
+    expect(screen.queryByText('Turn on reminders')).not.toBeOnTheScreen();
   });
 });
 
@@ -217,16 +215,16 @@ test('tapping one opens Log Weight', async () => {
 
   await happen(() => notifications.tap());
 
-  expect(isLogging()).toBe(true);
+  expect(screen.getByRole('heading', {name: 'Log weight'})).toBeOnTheScreen();
 });
 
 test('a tap that starts the app opens Log Weight after the lock', async () => {
   const phone = aLockedPhone();
   phone.notifications.tap();
   await launch(phone);
-  expect(asksForPin()).toBe(true);
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
 
   await enterPin();
 
-  expect(isLogging()).toBe(true);
+  expect(screen.getByRole('heading', {name: 'Log weight'})).toBeOnTheScreen();
 });

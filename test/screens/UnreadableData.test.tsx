@@ -1,4 +1,5 @@
-import {launch, passDays, shown, tap} from '../support/app';
+import {screen} from '@testing-library/react-native';
+import {launch, passDays, tap} from '../support/app';
 import {aGoal} from '../support/builders';
 import {aPhone, damageWeighIns} from '../support/phone';
 
@@ -8,7 +9,7 @@ test('damaged data gets a screen that says so', async () => {
 
   await launch(phone);
 
-  expect(shown('Your data could not be read')).toBe(true);
+  expect(screen.getByText('Your data could not be read')).toBeOnTheScreen();
 });
 
 test('damaged data is left exactly as it was', async () => {
@@ -31,5 +32,5 @@ test('"Try again" opens the app once the fault has passed', async () => {
   phone.disk.isUnreadable = false;
   await tap('Try again');
 
-  expect(shown('Spring target')).toBe(true);
+  expect(screen.getByText('Spring target')).toBeOnTheScreen();
 });

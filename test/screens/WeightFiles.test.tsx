@@ -4,7 +4,6 @@ import {
   choose,
   launch,
   openTab,
-  shown,
   tap,
   weighInRows,
 } from '../support/app';
@@ -33,7 +32,7 @@ test('the preview gives the count, the dates and the first rows', async () => {
   await preview(TWO_DAYS);
 
   expect(await screen.findByText('2 new weigh-ins')).toBeVisible();
-  expect(shown('14 Mar 2026 to 17 Mar 2026.')).toBe(true);
+  expect(screen.getByText('14 Mar 2026 to 17 Mar 2026.')).toBeOnTheScreen();
   expect(weighInRows()[0]).toHaveTextContent('Sat 14 Mar 2026, 00:0082.4 kg');
 });
 
@@ -92,13 +91,13 @@ test('a row that can’t be used is listed with its line and reason', async () =
   await preview(`${TWO_DAYS}2030-01-01,80\n`);
 
   expect(await screen.findByText('Line 4')).toBeVisible();
-  expect(shown('2030-01-01 is in the future.')).toBe(true);
+  expect(screen.getByText('2030-01-01 is in the future.')).toBeOnTheScreen();
 });
 
 test('a file over 5 MB is refused', async () => {
   await preview(TWO_DAYS, aPhone(), 6_000_000);
 
-  expect(shown(/over 5 MB/)).toBe(true);
+  expect(screen.getByText(/over 5 MB/)).toBeOnTheScreen();
 });
 
 test('an export imports back as nothing new', async () => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launch, logWeight, openGoal, shown, tap} from '../support/app';
+import {launch, logWeight, openGoal, tap} from '../support/app';
 import {aGoal, START, steadyLog} from '../support/builders';
 import {aPhone, storedOn} from '../support/phone';
 
@@ -26,13 +26,13 @@ describe('a reading that misses while the trend meets the target', () => {
   });
 
   test('gets a kind toast', () => {
-    expect(shown('Spring target: Missed, but your trend is on target')).toBe(
-      true,
-    );
+    expect(
+      screen.getByText('Spring target: Missed, but your trend is on target'),
+    ).toBeOnTheScreen();
   });
 
   test('gets a kind row', () => {
-    expect(shown('Your trend was on target')).toBe(true);
+    expect(screen.getByText('Your trend was on target')).toBeOnTheScreen();
   });
 });
 
@@ -41,7 +41,7 @@ test('a reading that misses along with the trend is plainly Missed', async () =>
 
   await logWeight('87.5');
 
-  expect(shown('Spring target: Missed')).toBe(true);
+  expect(screen.getByText('Spring target: Missed')).toBeOnTheScreen();
 });
 
 describe('a goal that is Behind', () => {

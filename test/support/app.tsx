@@ -102,5 +102,3 @@ export const leaveFor = async (phone, seconds) => {
 export const checkpointRows = () => screen.getAllByTestId('checkpoint');
 
 export const weighInRows = () => screen.queryAllByTestId('weigh-in');
-
-export const shown = text => screen.queryAllByText(text).length > 0;

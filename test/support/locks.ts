@@ -1,6 +1,6 @@
 import {TEST_PIN} from '../../dev/testSecrets';
 import {hashSecret} from '../../src/rules/locks/secret';
-import {pressKeys, shown, tap} from './app';
+import {pressKeys, tap} from './app';
 import {aPhone} from './phone';
 
 const HASHED_PIN = JSON.stringify(
