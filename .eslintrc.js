@@ -96,7 +96,11 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
-    {files: ['src/**'], rules: {'no-console': 'error'}},
+    {
+      files: ['src/**'],
+      excludedFiles: ['src/phone/log.ts'],
+      rules: {'no-console': 'error'},
+    },
     {
       files: ['src/**'],
       excludedFiles: ['src/phone/**'],

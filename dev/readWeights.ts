@@ -10,7 +10,7 @@ import {
 import {DATE_ORDERS} from '../src/rules/csv/dateCells';
 import {wallClockText} from '../src/rules/csv/exportText';
 import {layoutOf} from '../src/rules/csv/layout';
-import {openTable, refusalOfSize} from '../src/rules/csv/openTable';
+import {checkFileSize, openTable} from '../src/rules/csv/openTable';
 import {reasonText} from '../src/rules/csv/problems';
 import type {ParsedWeighIn, RowsRead} from '../src/rules/csv/readRows';
 import type {Table} from '../src/rules/csv/table';
@@ -78,12 +78,8 @@ const questionText = ({prompt, options, topic}: Question): string =>
   `${prompt} (${options.map(option => option.label).join(', ')}) Answer with ${FLAG_FOR[topic]}.`;
 
 const readFile = (path: string, flags: Flags): RowsRead => {
-  const refusal = refusalOfSize(statSync(path).size);
-  const opened = refusal ? {refusal} : openTable(readFileSync(path, 'latin1'));
-  if ('refusal' in opened) {
-    throw new Error(opened.refusal);
-  }
-  const {table} = opened;
+  checkFileSize(statSync(path).size);
+  const table = openTable(readFileSync(path, 'latin1'));
   const {questions, parseOptions} = layoutOf(table, choicesOf(flags, table));
   if (!parseOptions) {
     const open = questions.filter(question => !question.answered);

@@ -3,12 +3,8 @@ import {
   createCheckpoints,
   judgeCheckpoints,
 } from '../src/rules/goals/checkpoints';
-import {
-  emptyRecords,
-  type Goal,
-  type Records,
-  type WeighIn,
-} from '../src/rules/records/records';
+import {emptyRecords} from '../src/rules/records/collections';
+import type {Goal, Records, WeighIn} from '../src/rules/records/records';
 import {dayAt, momentOn, type Day} from '../src/rules/time/days';
 
 /** Days are counted from today. */

@@ -1,3 +1,5 @@
+import {StorageError} from '../../src/rules/errors';
+
 /** The ways in which a disk lets an app down, shared by its storage and its files. */
 export class FakeDisk {
   isFull = false;
@@ -18,14 +20,14 @@ export class FakeDisk {
   beforeRemove(): void {
     this.changesUntilKill -= 1;
     if (this.wasKilled) {
-      throw new Error('The app was killed');
+      throw new StorageError('The app was killed');
     }
   }
 
   beforeWrite(): void {
     this.beforeRemove();
     if (this.isFull) {
-      throw new Error('No space left on device');
+      throw new StorageError('No space left on device');
     }
   }
 }

@@ -53,6 +53,7 @@ export const fakeDevice = (clock: FakeClock): FakeDevice => {
     region: {country: 'NZ', decimalMark: '.', uses24Hours: true},
     storage: new FakeStorage(disk),
     hapticTick: () => {},
+    log: text => console.error(text),
     openSettings: () => {},
     matchSystemViewsTo: () => {},
     DatePicker: () => null,

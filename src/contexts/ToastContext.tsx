@@ -6,7 +6,9 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {useAppSelector} from '../store/hooks';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectIsAppLocked} from '../store/slices/locks';
+import {problemShown} from '../store/slices/session';
 import {announce} from './announce';
 import {useRequiredContext} from './useRequiredContext';
 
@@ -22,24 +24,30 @@ type ShowToast = (toast: Toast | null) => void;
 const SHOWN_MS = 8000;
 const SHOWN_WITH_SCREEN_READER_MS = 15_000;
 
-const SAVE_FAILED: Toast = {
-  title: 'Could not save',
-  lines: ['Nothing was changed. Free up some storage and try again.'],
-  isProblem: true,
-};
-
 const ToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<ShowToast | null>(null);
 
+/** A problem waits out the app lock, or its toast would come and go behind it. */
+const useProblemToasts = (showToast: ShowToast): void => {
+  const dispatch = useAppDispatch();
+  const problem = useAppSelector(state =>
+    selectIsAppLocked(state) ? null : state.session.problem,
+  );
+  useEffect(() => {
+    if (problem) {
+      showToast({
+        title: problem.title,
+        lines: [problem.message],
+        isProblem: true,
+      });
+      dispatch(problemShown());
+    }
+  }, [dispatch, problem, showToast]);
+};
+
 export const ToastProvider = ({children}: PropsWithChildren) => {
   const [toast, showToast] = useState<Toast | null>(null);
-  const failedSaves = useAppSelector(state => state.session.failedSaves);
-
-  useEffect(() => {
-    if (failedSaves > 0) {
-      showToast({...SAVE_FAILED});
-    }
-  }, [failedSaves]);
+  useProblemToasts(showToast);
 
   useEffect(() => {
     if (!toast) {

@@ -28,6 +28,8 @@ export type Device = {
   region: Region;
   storage: KeyValueStore;
   hapticTick: () => void;
+  /** Writes to the phone's own log, which must never get the user's data. */
+  log: (text: string) => void;
   /** Opens this app's page in the system's settings. */
   openSettings: () => void;
   /** Makes the keyboard, pickers and other system views light or dark. */

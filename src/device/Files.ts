@@ -1,6 +1,6 @@
 export type FileEntry = {name: string; size: number};
 
-/** The app's private files. Paths are absolute, and a call that fails rejects. */
+/** The app's private files, by absolute path. A call that fails rejects: a write, with a `StorageError`. */
 export type Files = {
   /** Holds the photos, outside the system's backups. */
   vaultFolder: string;

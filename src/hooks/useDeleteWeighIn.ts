@@ -14,17 +14,18 @@ export const useDeleteWeighIn = (): ((weighIn: WeighIn) => boolean) => {
   const {health} = useDevice();
   const isWriting = useAppSelector(state => state.settings.healthWrite);
 
-  return ({id, weightKg, source, healthSampleId}) => {
+  return weighIn => {
+    const {weightKg, source, healthSampleId} = weighIn;
     const staysInHealth =
       source === 'health' || (healthSampleId !== null && !isWriting);
-    const undo = dispatch(deleteWeighIn(id));
-    if (undo) {
+    const {isSaved, undo} = dispatch(deleteWeighIn(weighIn));
+    if (isSaved) {
       showToast({
         title: `Deleted ${weightText(weightKg, notation)}`,
         lines: staysInHealth ? [`It stays in ${health.name}.`] : [],
         onUndo: () => dispatch(undo),
       });
     }
-    return undo !== null;
+    return isSaved;
   };
 };

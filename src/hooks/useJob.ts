@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {UserFacingError} from '../rules/errors';
+import {useAppDispatch} from '../store/hooks';
+import {explainError} from '../tasks/errors';
 import type {Job} from '../tasks/Job';
 import {useUntilInFront} from './useUntilInFront';
 
@@ -13,11 +14,9 @@ export type JobRunner = {
   cancel: () => void;
 };
 
-const UNEXPLAINED =
-  'Your phone’s storage may be full. Free up some space and try again.';
-
 /** Runs a screen's long job, which is cancelled if the screen closes. */
 export const useJob = (): JobRunner => {
+  const dispatch = useAppDispatch();
   const [percent, setPercent] = useState<number | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const running = useRef<AbortController>(null);
@@ -44,16 +43,14 @@ export const useJob = (): JobRunner => {
         });
       } catch (error) {
         if (!signal.aborted) {
-          setProblem(
-            error instanceof UserFacingError ? error.message : UNEXPLAINED,
-          );
+          setProblem(dispatch(explainError(error)));
         }
       }
       if (running.current === controller) {
         setPercent(null);
       }
     },
-    [untilInFront],
+    [dispatch, untilInFront],
   );
 
   return {percent, problem, run, cancel};

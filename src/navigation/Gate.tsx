@@ -2,11 +2,13 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {ThemeProvider} from '../contexts/ThemeContext';
 import {ToastProvider} from '../contexts/ToastContext';
 import Crashed from '../screens/Crashed';
-import {useAppSelector} from '../store/hooks';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {logError} from '../tasks/errors';
 import Stack from './Stack';
 
 /** Holds the screens back until it is known what is stored, and whether it is locked. */
 const Gate = () => {
+  const dispatch = useAppDispatch();
   const isKnown = useAppSelector(
     ({session, locks}) =>
       session.data !== 'loading' && locks.secret !== 'unchecked',
@@ -20,7 +22,9 @@ const Gate = () => {
   return (
     <ThemeProvider>
       <ToastProvider key={resets}>
-        <ErrorBoundary FallbackComponent={Crashed}>
+        <ErrorBoundary
+          FallbackComponent={Crashed}
+          onError={error => dispatch(logError(error))}>
           <Stack />
         </ErrorBoundary>
       </ToastProvider>

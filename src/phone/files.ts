@@ -11,6 +11,7 @@ import {
   type ReadDirItem,
 } from 'react-native-fs';
 import type {FileEntry, Files} from '../device/Files';
+import {StorageError} from '../rules/errors';
 import {makePrivateFolder, SCRATCH_FOLDER, VAULT_FOLDER} from './folders';
 import {folderOf, uriOfPath} from './paths';
 
@@ -39,18 +40,27 @@ const readBase64 = async (
   // iOS takes a length of zero to mean the rest of the file.
   length === 0 ? '' : read(path, length, start, 'base64');
 
-const appendBase64 = async (path: string, base64: string): Promise<void> => {
-  await makePrivateFolder(folderOf(path));
-  await appendFile(path, base64, 'base64');
+const writeInFolderOf = async (
+  path: string,
+  write: () => Promise<void>,
+): Promise<void> => {
+  try {
+    await makePrivateFolder(folderOf(path));
+    await write();
+  } catch (cause) {
+    throw new StorageError(cause);
+  }
 };
+
+const appendBase64 = (path: string, base64: string): Promise<void> =>
+  writeInFolderOf(path, () => appendFile(path, base64, 'base64'));
 
 const move = async (from: string, to: string): Promise<void> => {
   // iOS would refuse by itself, but Android would overwrite.
   if (await exists(to)) {
     throw new Error(`There is already a file at ${to}.`);
   }
-  await makePrivateFolder(folderOf(to));
-  await moveFile(from, to);
+  await writeInFolderOf(to, () => moveFile(from, to));
 };
 
 const remove = async (path: string): Promise<void> => {

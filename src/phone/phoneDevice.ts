@@ -11,6 +11,7 @@ import {hapticTick} from './hapticTick';
 import {healthStore} from './health/healthStore';
 import {keystore} from './keystore';
 import {lifecycle} from './lifecycle';
+import {log} from './log';
 import {notifications} from './notifications/notifications';
 import {openAppSettings} from './otherApps';
 import {random} from './random';
@@ -31,6 +32,7 @@ export const phoneDevice: Device = {
   region: readRegion(),
   storage,
   hapticTick,
+  log,
   openSettings: openAppSettings,
   matchSystemViewsTo: scheme => Appearance.setColorScheme(scheme),
   DatePicker,

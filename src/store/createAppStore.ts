@@ -5,22 +5,21 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {persistReducer, persistStore, type Storage} from 'redux-persist';
+import {persistReducer, persistStore} from 'redux-persist';
 import type {Device} from '../device/Device';
-import {emptyRecords, type Records} from '../rules/records/records';
+import {emptyRecords} from '../rules/records/collections';
 import {dayAt} from '../rules/time/days';
 import {usualUnitIn} from '../rules/weights/weights';
-import {COLLECTIONS, RecordStorage} from './persistence/RecordStorage';
+import {persistConfigFor} from './persistence/persistConfig';
+import {RecordStorage} from './persistence/RecordStorage';
 import {rootReducer, type RootState} from './rootReducer';
 import {createSerialQueue, type SerialQueue} from './serialQueue';
-import {recordsReplaced, todayChanged} from './slices/session';
+import {recordsLoaded, todayChanged} from './slices/session';
 
 /** What every task is handed. */
 type Services = {
   device: Device;
   recordStorage: RecordStorage;
-  /** Tries to write pending changes before it returns. */
-  flush: () => void;
   queues: Record<'healthReads' | 'healthWrites' | 'reminders', SerialQueue>;
 };
 
@@ -33,35 +32,12 @@ export type Task<Result = void> = ThunkAction<
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
-const asPersistStorage = (recordStorage: RecordStorage): Storage => ({
-  getItem: () => recordStorage.read(),
-  setItem: async (_key, records: Records) => {
-    try {
-      recordStorage.write(records);
-    } catch {
-      // redux-persist would only log this. `save` asks the storage what it holds.
-    }
-  },
-  removeItem: () => Promise.reject(new Error('Reset the app instead')),
-});
-
 /** Makes the store, which starts to load the stored records at once. */
 export const createAppStore = (device: Device): AppStore => {
   const recordStorage = new RecordStorage(device.storage, device.random.uuid);
-  const persistConfig = {
-    key: 'records',
-    storage: asPersistStorage(recordStorage),
-    whitelist: COLLECTIONS,
-    // After a timeout, redux-persist carries on as if nothing were stored.
-    timeout: 0,
-    serialize: false,
-    deserialize: false,
-    stateReconciler: false as const,
-  };
   const services: Services = {
     device,
     recordStorage,
-    flush: () => persistor.flush(),
     queues: {
       healthReads: createSerialQueue(),
       healthWrites: createSerialQueue(),
@@ -69,7 +45,7 @@ export const createAppStore = (device: Device): AppStore => {
     },
   };
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer(persistConfigFor(recordStorage), rootReducer),
     devTools: false,
     middleware: getDefault =>
       getDefault({
@@ -80,8 +56,8 @@ export const createAppStore = (device: Device): AppStore => {
       }),
   });
   const {clock, region} = device;
-  store.dispatch(recordsReplaced(emptyRecords(usualUnitIn(region.country))));
+  store.dispatch(recordsLoaded(emptyRecords(usualUnitIn(region.country))));
   store.dispatch(todayChanged(dayAt(clock.now(), clock.zone)));
-  const persistor = persistStore(store);
+  persistStore(store).pause();
   return store;
 };

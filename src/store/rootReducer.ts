@@ -1,7 +1,14 @@
-import {combineReducers, type Reducer} from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  type Reducer,
+  type ReducersMapObject,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {REHYDRATE} from 'redux-persist';
 import {judgeCheckpoints} from '../rules/goals/checkpoints';
 import {linkPhotos} from '../rules/photos/photos';
+import {pickRecords} from '../rules/records/collections';
+import type {Records} from '../rules/records/records';
 import {checkpointsReducer, goalsReducer} from './slices/goals';
 import {
   healthQueueReducer,
@@ -11,18 +18,22 @@ import {healthStatusReducer} from './slices/healthStatus';
 import {locksReducer} from './slices/locks';
 import {photosReducer} from './slices/photos';
 import {remindersReducer} from './slices/reminders';
-import {recordsReplaced, sessionReducer} from './slices/session';
+import {recordsLoaded, recordsSaved, sessionReducer} from './slices/session';
 import {settingsReducer} from './slices/settings';
 import {weighInsReducer} from './slices/weighIns';
 
-const slicesReducer = combineReducers({
+const recordReducers: ReducersMapObject<Records> = {
+  settings: settingsReducer,
   goals: goalsReducer,
   checkpoints: checkpointsReducer,
   weighIns: weighInsReducer,
   photos: photosReducer,
-  settings: settingsReducer,
   overruledSamples: overruledSamplesReducer,
   healthQueue: healthQueueReducer,
+};
+
+const slicesReducer = combineReducers({
+  ...recordReducers,
   // The rest last only as long as the app runs.
   session: sessionReducer,
   locks: locksReducer,
@@ -31,14 +42,6 @@ const slicesReducer = combineReducers({
 });
 
 export type RootState = ReturnType<typeof slicesReducer>;
-
-const sourcesOf = (state?: RootState): unknown[] => [
-  state?.goals,
-  state?.checkpoints,
-  state?.weighIns,
-  state?.photos,
-  state?.session.today,
-];
 
 /** The one place where stored fields that follow from other records are set. */
 const withDerivedFields = (state: RootState): RootState => ({
@@ -52,12 +55,21 @@ const withDerivedFields = (state: RootState): RootState => ({
   photos: linkPhotos(state.photos, state.weighIns),
 });
 
+/** The records as these changes would leave them. The store itself is untouched. */
+export const recordsAfter = (
+  state: RootState,
+  changes: UnknownAction[],
+): Records =>
+  pickRecords(withDerivedFields(changes.reduce(slicesReducer, state)));
+
 export const rootReducer: Reducer<RootState> = (before, action) => {
-  let state = slicesReducer(before, action);
-  if (recordsReplaced.match(action) || action.type === REHYDRATE) {
-    state = Object.assign({}, state, action.payload);
+  const state = slicesReducer(before, action);
+  if (recordsSaved.match(action)) {
+    return {...state, ...action.payload};
   }
-  const previous = sourcesOf(before);
-  const isSame = sourcesOf(state).every((source, i) => source === previous[i]);
-  return isSame ? state : withDerivedFields(state);
+  if (recordsLoaded.match(action) || action.type === REHYDRATE) {
+    return withDerivedFields(Object.assign({}, state, action.payload));
+  }
+  const isNewDay = state.session.today !== before?.session.today;
+  return isNewDay ? withDerivedFields(state) : state;
 };

@@ -1,5 +1,6 @@
 import type {Files} from '../device/Files';
 import type {Unsubscribe} from '../device/Unsubscribe';
+import {StorageError} from '../rules/errors';
 import type {Task} from '../store/createAppStore';
 import {selectIsAppLocked, selectIsVaultLocked} from '../store/slices/locks';
 import {bestEffort} from './bestEffort';
@@ -29,7 +30,7 @@ const writeWhole = async (
   });
   // A phone that is short of room can empty its caches part way through.
   if ((await files.sizeOf(path)) !== size) {
-    throw new Error('The file is incomplete');
+    throw new StorageError('The file is incomplete');
   }
 };
 

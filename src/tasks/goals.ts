@@ -1,7 +1,8 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {checkpointsOfGoal, createCheckpoints} from '../rules/goals/checkpoints';
 import {editedGoal, type GoalChoices} from '../rules/goals/goalDraft';
-import {hasEntries, type Goal} from '../rules/records/records';
+import {hasEntries} from '../rules/records/collections';
+import type {Goal} from '../rules/records/records';
 import type {Task} from '../store/createAppStore';
 import {goalDeleted, goalSaved} from '../store/slices/goals';
 import {selectToday} from '../store/slices/session';
@@ -9,20 +10,18 @@ import {settingsChanged} from '../store/slices/settings';
 import {save, type Undoable} from './save';
 
 const saveWithCheckpoints =
-  (goal: Goal, ...more: UnknownAction[]): Task<Goal | null> =>
+  (goal: Goal, ...more: UnknownAction[]): Task<boolean> =>
   (dispatch, _getState, {device}) => {
     const checkpoints = createCheckpoints(goal, device.random.uuid);
-    return dispatch(save(goalSaved({goal, checkpoints}), ...more))
-      ? goal
-      : null;
+    return dispatch(save(goalSaved({goal, checkpoints}), ...more));
   };
 
 export const createGoal =
-  (choices: GoalChoices): Task<Goal | null> =>
+  (id: string, choices: GoalChoices): Task<boolean> =>
   (dispatch, getState, {device}) => {
     const goal: Goal = {
       ...choices,
-      id: device.random.uuid(),
+      id,
       adaptiveSince: null,
       archived: false,
       createdAt: device.clock.now(),
@@ -37,7 +36,7 @@ export const createGoal =
   };
 
 export const editGoal =
-  (goal: Goal, changes: Partial<GoalChoices>): Task<Goal | null> =>
+  (goal: Goal, changes: Partial<GoalChoices>): Task<boolean> =>
   (dispatch, getState, {device}) =>
     dispatch(
       saveWithCheckpoints({
@@ -60,5 +59,7 @@ export const setArchived =
 
 export const deleteGoal =
   (goal: Goal): Undoable =>
-  dispatch =>
-    dispatch(save(goalDeleted(goal.id))) ? saveWithCheckpoints(goal) : null;
+  dispatch => ({
+    isSaved: dispatch(save(goalDeleted(goal.id))),
+    undo: saveWithCheckpoints(goal),
+  });

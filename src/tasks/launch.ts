@@ -1,4 +1,4 @@
-import {hasEntries} from '../rules/records/records';
+import {hasEntries} from '../rules/records/collections';
 import type {Task} from '../store/createAppStore';
 import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';

@@ -1,10 +1,11 @@
-import {emptyRecords, type Records} from '../rules/records/records';
+import {emptyRecords} from '../rules/records/collections';
+import type {Records} from '../rules/records/records';
 import {usualUnitIn} from '../rules/weights/weights';
 import type {Task} from '../store/createAppStore';
 import {
   appWasReset,
   dataRecovered,
-  recordsReplaced,
+  recordsLoaded,
 } from '../store/slices/session';
 import {bestEffort} from './bestEffort';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
@@ -15,7 +16,7 @@ export const readDataAgain =
   (): Task<Promise<boolean>> =>
   async (dispatch, _getState, {recordStorage}) => {
     try {
-      dispatch(recordsReplaced((await recordStorage.read()) ?? {}));
+      dispatch(recordsLoaded((await recordStorage.read()) ?? {}));
       dispatch(dataRecovered());
       return true;
     } catch {
@@ -23,12 +24,12 @@ export const readDataAgain =
     }
   };
 
-/** Swaps every record in one step, even over unreadable ones. Throws if it changed nothing. */
+/** Swaps every record in one step, even over unreadable ones. If the write fails it throws, and the old ones stay. */
 export const replaceRecords =
   (records: Records): Task =>
   (dispatch, _getState, {recordStorage}) => {
     recordStorage.overwrite(records);
-    dispatch(recordsReplaced(records));
+    dispatch(recordsLoaded(records));
     dispatch(dataRecovered());
   };
 

@@ -61,21 +61,18 @@ export const logWeighIn =
   (details: WeighInDetails): Undoable =>
   (dispatch, _getState, {device}) => {
     const weighIn = newWeighIn(details, 'manual', device);
-    if (!dispatch(add(weighIn, true))) {
-      return null;
+    const isSaved = dispatch(add(weighIn, true));
+    if (isSaved) {
+      bestEffort(device.notifications.dismissShown());
     }
-    bestEffort(device.notifications.dismissShown());
-    return deleteWeighIn(weighIn.id);
+    return {isSaved, undo: () => dispatch(deleteWeighIn(weighIn)).isSaved};
   };
 
 export const editWeighIn =
-  (id: string, details: WeighInDetails): Undoable =>
+  (weighIn: WeighIn, details: WeighInDetails): Undoable =>
   (dispatch, getState) => {
     const state = getState();
-    const old = selectWeighIn(state, id);
-    if (!old) {
-      return null;
-    }
+    const old = selectWeighIn(state, weighIn.id) ?? weighIn;
     const edit = weighInEdited({
       ...old,
       ...detailsIn(details),
@@ -84,26 +81,28 @@ export const editWeighIn =
     const queued = isSharedWithHealth(old, state)
       ? enqueueHealthWrite(old, state)
       : [];
-    return dispatch(
-      saveAndShare(edit, ...queued, ...tombstoneWeighIn(old, state)),
-    )
-      ? editWeighIn(id, old)
-      : null;
+    return {
+      isSaved: dispatch(
+        saveAndShare(edit, ...queued, ...tombstoneWeighIn(old, state)),
+      ),
+      undo: () => dispatch(editWeighIn(old, old)).isSaved,
+    };
   };
 
 export const deleteWeighIn =
-  (id: string): Undoable =>
+  (weighIn: WeighIn): Undoable =>
   (dispatch, getState) => {
     const state = getState();
-    const old = selectWeighIn(state, id);
-    if (!old) {
-      return null;
-    }
+    const old = selectWeighIn(state, weighIn.id) ?? weighIn;
     const knockOn = [
       ...enqueueHealthWrite(old, state),
       ...tombstoneWeighIn(old, state),
     ];
-    return dispatch(saveAndShare(weighInsDeleted([id]), ...knockOn))
-      ? add({...old, writtenToHealth: false}, isSharedWithHealth(old, state))
-      : null;
+    return {
+      isSaved: dispatch(saveAndShare(weighInsDeleted([old.id]), ...knockOn)),
+      undo: add(
+        {...old, writtenToHealth: false},
+        isSharedWithHealth(old, state),
+      ),
+    };
   };

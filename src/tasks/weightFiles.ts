@@ -1,7 +1,7 @@
 import type {PickedDocument} from '../device/Documents';
 import {exportText} from '../rules/csv/exportText';
 import type {ParseOptions} from '../rules/csv/layout';
-import {openTable, refusalOfSize} from '../rules/csv/openTable';
+import {checkFileSize, openTable} from '../rules/csv/openTable';
 import {
   readInSlices,
   type ParsedWeighIn,
@@ -9,7 +9,6 @@ import {
 } from '../rules/csv/readRows';
 import {splitRepeats} from '../rules/csv/repeats';
 import type {Table} from '../rules/csv/table';
-import {UserFacingError} from '../rules/errors';
 import {isoDate} from '../rules/time/dateText';
 import {bytesOfText} from '../rules/utf8';
 import type {Task} from '../store/createAppStore';
@@ -24,27 +23,16 @@ import {newWeighIn} from './weighIns';
 const letScreenDraw = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
 
-const checkSize = (size: number): void => {
-  const refusal = refusalOfSize(size);
-  if (refusal) {
-    throw new UserFacingError(refusal);
-  }
-};
-
 export const openWeightFile =
   (document: PickedDocument): Task<Promise<Table>> =>
   async (_dispatch, _getState, {device: {files}}) => {
     const bytes = await readDocument(
       files,
       document,
-      checkSize,
+      checkFileSize,
       ({size, bytesAt}) => bytesAt(0, size),
     );
-    const opened = openTable(bytes);
-    if ('refusal' in opened) {
-      throw new UserFacingError(opened.refusal);
-    }
-    return opened.table;
+    return openTable(bytes);
   };
 
 export const readWeightRows =
@@ -69,9 +57,10 @@ export const importWeighIns =
   (dispatch, getState, {device}) => {
     const {fresh} = splitRepeats(weighIns, getState().weighIns);
     const added = fresh.map(weighIn => newWeighIn(weighIn, 'import', device));
-    return added.length > 0 && dispatch(save(weighInsAdded(added)))
-      ? save(weighInsDeleted(added.map(({id}) => id)))
-      : null;
+    return {
+      isSaved: dispatch(save(weighInsAdded(added))),
+      undo: save(weighInsDeleted(added.map(({id}) => id))),
+    };
   };
 
 export const exportWeights =

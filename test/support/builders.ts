@@ -3,7 +3,7 @@ import {
   judgeCheckpoints,
 } from '../../src/rules/goals/checkpoints';
 import {goalReport} from '../../src/rules/goals/goalReport';
-import {emptyRecords} from '../../src/rules/records/records';
+import {emptyRecords} from '../../src/rules/records/collections';
 import {calendarDay, momentOn} from '../../src/rules/time/days';
 import {kgOf} from '../../src/rules/weights/weights';
 

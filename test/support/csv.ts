@@ -12,8 +12,7 @@ export const csv = (...lines) => lines.join('\n');
 
 export const open = text => openTable(bytesOfText(text));
 
-export const layout = (text, choices = {}) =>
-  layoutOf(open(text).table, choices);
+export const layout = (text, choices = {}) => layoutOf(open(text), choices);
 
 export const topics = (text, choices) =>
   layout(text, choices).questions.map(question => question.topic);

@@ -1,7 +1,6 @@
 import {UserFacingError} from '../errors';
 import {checkpointsOfGoal} from '../goals/checkpoints';
-import {draftOf, planOf} from '../goals/goalDraft';
-import {checkpointDates, plannedKgOn} from '../goals/plan';
+import {checkpointDates, isValidPlan, plannedKgOn} from '../goals/plan';
 import {
   LONGEST_NAME,
   type Checkpoint,
@@ -33,9 +32,8 @@ const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
       `It has a goal whose name isn’t 1 to ${LONGEST_NAME} characters.`,
     );
   }
-  const hasValidPlan = planOf(draftOf(goal, '.')) !== null;
   if (
-    !hasValidPlan ||
+    !isValidPlan(goal) ||
     !followsPlan(checkpointsOfGoal(checkpoints, goal.id), goal)
   ) {
     throw new UserFacingError(

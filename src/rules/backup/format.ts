@@ -1,4 +1,5 @@
 import {NO_WRONG_TRIES} from '../locks/tries';
+import {COLLECTION_NAMES, COLLECTIONS} from '../records/collections';
 import type {Photo, Records} from '../records/records';
 import {isoDate} from '../time/dateText';
 import type {Day} from '../time/days';
@@ -20,6 +21,11 @@ export const backupFileName = (today: Day): string =>
 const unclosed = (object: object): string =>
   bytesOfText(JSON.stringify(object).slice(0, -1));
 
+/** Photos come last, one at a time. */
+const OPENING_COLLECTIONS = COLLECTION_NAMES.filter(
+  name => COLLECTIONS[name].isBackedUp && name !== 'photos',
+);
+
 export const backupOpening = (
   records: Records,
   formatVersion: number,
@@ -28,11 +34,10 @@ export const backupOpening = (
   `${unclosed({
     formatVersion,
     exportedAt: new Date(now).toISOString(),
+    ...Object.fromEntries(
+      OPENING_COLLECTIONS.map(name => [name, records[name]]),
+    ),
     settings: {...records.settings, ...NO_WRONG_TRIES, lastHealthSyncAt: null},
-    goals: records.goals,
-    checkpoints: records.checkpoints,
-    weighIns: records.weighIns,
-    overruledSamples: records.overruledSamples,
   })},"photos":[`;
 
 export const photoPiece = (

@@ -1,6 +1,7 @@
 import {UserFacingError} from '../errors';
 import {isJpeg} from '../photos/photos';
-import {isObject, type Unchecked} from '../records/validateRecords';
+import {isObject, type Unchecked} from '../records/checks';
+import {COLLECTION_NAMES, COLLECTIONS} from '../records/collections';
 import {textOfBytes} from '../utf8';
 import {LARGEST_BACKUP_BYTES} from './format';
 
@@ -93,7 +94,10 @@ export const parseRemainder = (
   const photos =
     Array.isArray(backup.photos) &&
     backup.photos.map(photo => withFile(photo, photoFiles));
-  return {...backup, photos, healthQueue: []};
+  const leftEmpty = COLLECTION_NAMES.filter(
+    name => !COLLECTIONS[name].isBackedUp,
+  ).map(name => [name, COLLECTIONS[name].empty]);
+  return {...backup, photos, ...Object.fromEntries(leftEmpty)};
 };
 
 export const exportTime = ({exportedAt}: Unchecked): number => {

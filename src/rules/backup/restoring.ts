@@ -1,3 +1,4 @@
+import {entryLists} from '../records/collections';
 import type {Records, Settings} from '../records/records';
 import {counted, listed} from '../words';
 
@@ -26,19 +27,9 @@ export const restoredSettings = (
   lastBackupAt: Math.min(exportedAt, now),
 });
 
-const COUNTED = [
-  {collection: 'goals', noun: 'goal'},
-  {collection: 'weighIns', noun: 'weigh-in'},
-  {collection: 'photos', noun: 'photo'},
-] as const;
-
 /** "2 goals, 310 weigh-ins and 6 photos" */
 export const contentsText = (records: Records): string =>
-  listed(
-    COUNTED.map(({collection, noun}) =>
-      counted(records[collection].length, noun),
-    ),
-  );
+  listed(entryLists(records).map(({rows, noun}) => counted(rows.length, noun)));
 
 const absentFrom = <Row extends {id: string}>(
   kept: Row[],
@@ -63,7 +54,13 @@ export const losses = (
   return [
     ...phrase(newer, 'weigh-in', 'newer than this backup'),
     ...phrase(weighIns.length - newer, 'older weigh-in'),
-    ...phrase(absentFrom(records.goals, phone.goals).length, 'goal'),
-    ...phrase(absentFrom(records.photos, phone.photos).length, 'photo'),
+    ...entryLists(phone).flatMap(({name, noun, rows}, index) =>
+      name === 'weighIns'
+        ? []
+        : phrase(
+            absentFrom(entryLists(records)[index].rows, rows).length,
+            noun,
+          ),
+    ),
   ];
 };

@@ -1,3 +1,4 @@
+import {UserFacingError} from '../errors';
 import {textOfBytes} from '../utf8';
 import {findTable} from './findTable';
 import {splitRows} from './splitRows';
@@ -25,42 +26,37 @@ const REFUSALS = {
     'No weights were found in this file. Choose a CSV file with a date and a weight on each row, separated by commas, semicolons or tabs.',
 };
 
-export type Opened = {table: Table} | {refusal: string};
-
-/** Why a file of this many bytes is not worth reading, or null if it is. */
-export const refusalOfSize = (size: number): string | null =>
-  size > LARGEST_FILE_BYTES ? REFUSALS.tooLarge : null;
-
-const tableOfText = (text: string): Opened => {
-  const split = splitRows(text);
-  if ('strayQuoteLine' in split) {
-    return {
-      refusal: `A quotation mark on line ${split.strayQuoteLine} is out of place. Remove it and choose the file again.`,
-    };
+export const checkFileSize = (bytes: number): void => {
+  if (bytes > LARGEST_FILE_BYTES) {
+    throw new UserFacingError(REFUSALS.tooLarge);
   }
-  const found = findTable(split.rows);
-  if (found && found.rows.length > MOST_ROWS) {
-    return {refusal: REFUSALS.tooManyRows};
-  }
-  const table = found && onlyWeightRows(found);
-  return table && possibleWeightColumns(table).length > 0
-    ? {table}
-    : {refusal: REFUSALS.noWeights};
 };
 
-/** `bytes` is a binary string, one character a byte. */
-export const openTable = (bytes: string): Opened => {
-  const tooLarge = refusalOfSize(bytes.length);
-  if (tooLarge) {
-    return {refusal: tooLarge};
+const tableOfText = (text: string): Table => {
+  const found = findTable(splitRows(text));
+  if (found && found.rows.length > MOST_ROWS) {
+    throw new UserFacingError(REFUSALS.tooManyRows);
   }
+  const table = found && onlyWeightRows(found);
+  if (!table || possibleWeightColumns(table).length === 0) {
+    throw new UserFacingError(REFUSALS.noWeights);
+  }
+  return table;
+};
+
+/** `bytes` is a binary string, one character a byte. Throws a `UserFacingError` that names what is wrong. */
+export const openTable = (bytes: string): Table => {
+  checkFileSize(bytes.length);
   if (ARCHIVE_SIGNATURES.some(signature => bytes.startsWith(signature))) {
-    return {refusal: REFUSALS.archive};
+    throw new UserFacingError(REFUSALS.archive);
   }
   const text = textOfBytes(bytes);
   // UTF-16 with no byte-order mark passes as UTF-8 with a NUL beside each letter.
   if (text === null || text.includes('\n\0')) {
-    return {refusal: REFUSALS.encoding};
+    throw new UserFacingError(REFUSALS.encoding);
   }
-  return text.trim() ? tableOfText(text) : {refusal: REFUSALS.empty};
+  if (!text.trim()) {
+    throw new UserFacingError(REFUSALS.empty);
+  }
+  return tableOfText(text);
 };

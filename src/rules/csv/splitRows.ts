@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {UserFacingError} from '../errors';
 import {isPlainlyDate} from './dateCells';
 import type {Row} from './table';
 
@@ -65,10 +66,8 @@ const linesIn = (cells: string[]): number => {
   return text.includes('\n') ? text.split('\n').length : 1;
 };
 
-/** The rows that aren't empty, unless a stray quote swallowed the lines below it. */
-export const splitRows = (
-  fileText: string,
-): {rows: Row[]} | {strayQuoteLine: number} => {
+/** The rows that aren't empty. Throws if a stray quote swallowed the lines below it. */
+export const splitRows = (fileText: string): Row[] => {
   const text = withDatesWhole(fileText)
     .replaceAll('\r\n', '\n')
     .replaceAll('\r', '\n');
@@ -80,12 +79,14 @@ export const splitRows = (
     const cells = data[at];
     const lines = hasQuotes ? linesIn(cells) : 1;
     if (lines > 1 && (misquoted.has(at) || cells.some(swallowsRow))) {
-      return {strayQuoteLine: line};
+      throw new UserFacingError(
+        `A quotation mark on line ${line} is out of place. Remove it and choose the file again.`,
+      );
     }
     if (cells[0] || cells.some(Boolean)) {
       rows.push({line, cells});
     }
     line += lines;
   }
-  return {rows};
+  return rows;
 };

@@ -6,7 +6,7 @@ import {
   type WeighIn,
 } from '../records/records';
 import {fullDate} from '../time/dateText';
-import {monthsAfter, WEEK_DAYS, type Day} from '../time/days';
+import {WEEK_DAYS, type Day} from '../time/days';
 import {nearestTo} from '../weighIns/weighIns';
 import {
   EMPTY_ENTRY,
@@ -16,7 +16,7 @@ import {
 } from '../weights/weightEntry';
 import {shownChangeKg, type Unit} from '../weights/weights';
 import type {Notation} from '../weights/weightText';
-import {intervalsAfter} from './plan';
+import {earliestTargetDate, latestTargetDate} from './plan';
 
 /** The goal editor's form. */
 export type GoalDraft = Notation & {
@@ -38,10 +38,6 @@ export type DraftProblems = Record<
 >;
 
 const SUGGESTED_DAYS = 12 * WEEK_DAYS;
-const LONGEST_GOAL_MONTHS = 120;
-
-export const latestTargetDate = (startDate: Day): Day =>
-  monthsAfter(startDate, LONGEST_GOAL_MONTHS);
 
 const suggestedStart = (
   weighIns: WeighIn[],
@@ -123,7 +119,7 @@ const targetWeightProblem = (draft: GoalDraft): string | null => {
 };
 
 const targetDateProblem = (draft: GoalDraft): string | null => {
-  const earliest = intervalsAfter(draft.startDate, draft.frequency, 1);
+  const earliest = earliestTargetDate(draft.startDate, draft.frequency);
   if (draft.targetDate < earliest) {
     return `Pick ${fullDate(earliest)} or later, to fit one checkpoint`;
   }

@@ -63,3 +63,16 @@ export const plannedWeeklyKg = (plan: Plan): number =>
 
 export const hasEnded = (plan: Plan, today: Day): boolean =>
   today > plan.targetDate;
+
+const LONGEST_GOAL_MONTHS = 120;
+
+export const earliestTargetDate = (startDate: Day, frequency: Frequency): Day =>
+  intervalsAfter(startDate, frequency, 1);
+
+export const latestTargetDate = (startDate: Day): Day =>
+  monthsAfter(startDate, LONGEST_GOAL_MONTHS);
+
+export const isValidPlan = (plan: Plan): boolean =>
+  !meetsTarget(plan, plan.startWeightKg, plan.targetWeightKg) &&
+  plan.targetDate >= earliestTargetDate(plan.startDate, plan.frequency) &&
+  plan.targetDate <= latestTargetDate(plan.startDate);

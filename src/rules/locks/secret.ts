@@ -1,5 +1,5 @@
 import {PBKDF2} from 'crypto-es';
-import {isObject} from '../records/validateRecords';
+import {isObject} from '../records/checks';
 
 export type SecretKind = 'pin' | 'password';
 

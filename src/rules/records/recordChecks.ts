@@ -1,7 +1,21 @@
 import {THEME_NAMES} from '../../theme/palettes';
 import {isValidHeight} from '../body/height';
-import {DAY_MS} from '../time/days';
-import {isValidWeight, UNITS} from '../weights/weights';
+import {DAY_MINUTES} from '../time/days';
+import {UNITS} from '../weights/weights';
+import {
+  isCount,
+  isDay,
+  isFlag,
+  isId,
+  isInstant,
+  isNumber,
+  isOffset,
+  isText,
+  isWeight,
+  oneOf,
+  orNull,
+  type Checks,
+} from './checks';
 import {
   FREQUENCIES,
   LOCK_MODES,
@@ -15,45 +29,6 @@ import {
   type Settings,
   type WeighIn,
 } from './records';
-
-// These run on every stored row at launch, where a schema library would cost
-// five times as much as parsing the JSON.
-
-export type Check = (value: unknown) => boolean;
-
-/** A check for each field, so that a new field can't go unchecked. */
-type Checks<Row> = Record<keyof Row, Check>;
-
-/** Some 2,700 years either side of 1970, well within what `Date` can hold. */
-const FARTHEST_DAY = 1_000_000;
-const DAY_MINUTES = 24 * 60;
-
-const numberUpTo =
-  (limit: number): Check =>
-  value =>
-    typeof value === 'number' && value <= limit && value >= -limit;
-
-const oneOf =
-  (allowed: readonly unknown[]): Check =>
-  value =>
-    allowed.includes(value);
-
-const orNull =
-  (check: Check): Check =>
-  value =>
-    value === null || check(value);
-
-export const isId: Check = value => typeof value === 'string' && value !== '';
-const isInstant = numberUpTo(FARTHEST_DAY * DAY_MS);
-const isText: Check = value => typeof value === 'string';
-const isFlag: Check = value => typeof value === 'boolean';
-const isCount: Check = value => Number.isInteger(value) && Number(value) >= 0;
-const isOffset = numberUpTo(DAY_MINUTES);
-const isDay: Check = value =>
-  Number.isInteger(value) && Math.abs(Number(value)) <= FARTHEST_DAY;
-const isNumber = numberUpTo(Number.MAX_VALUE);
-const isWeight: Check = value =>
-  typeof value === 'number' && isValidWeight(value);
 
 export const GOAL_CHECKS: Checks<Goal> = {
   id: isId,

@@ -110,44 +110,22 @@ export type Records = {
   healthQueue: string[];
 };
 
-/** Just the records, out of something that holds more. */
-export const pickRecords = (holder: Records): Records => ({
-  goals: holder.goals,
-  checkpoints: holder.checkpoints,
-  weighIns: holder.weighIns,
-  photos: holder.photos,
-  settings: holder.settings,
-  overruledSamples: holder.overruledSamples,
-  healthQueue: holder.healthQueue,
-});
-
-export const hasEntries = ({goals, weighIns, photos}: Records): boolean =>
-  goals.length + weighIns.length + photos.length > 0;
-
-export const emptyRecords = (defaultUnit: Unit): Records => ({
-  goals: [],
-  checkpoints: [],
-  weighIns: [],
-  photos: [],
-  overruledSamples: [],
-  healthQueue: [],
-  settings: {
-    defaultUnit,
-    theme: 'light',
-    heightCm: null,
-    lockMode: 'off',
-    biometricEnabled: false,
-    photoLock: false,
-    failedAttempts: 0,
-    lockoutUntil: null,
-    healthConnected: false,
-    healthRead: false,
-    healthWrite: false,
-    lastHealthSyncAt: null,
-    lastBackupAt: null,
-    backupNudgeDismissedAt: null,
-    reminderMode: 'off',
-    reminderMinute: 7 * 60,
-    remindersOffered: false,
-  },
-});
+export const DEFAULT_SETTINGS: Settings = {
+  defaultUnit: 'kg',
+  theme: 'light',
+  heightCm: null,
+  lockMode: 'off',
+  biometricEnabled: false,
+  photoLock: false,
+  failedAttempts: 0,
+  lockoutUntil: null,
+  healthConnected: false,
+  healthRead: false,
+  healthWrite: false,
+  lastHealthSyncAt: null,
+  lastBackupAt: null,
+  backupNudgeDismissedAt: null,
+  reminderMode: 'off',
+  reminderMinute: 7 * 60,
+  remindersOffered: false,
+};

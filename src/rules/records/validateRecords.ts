@@ -1,50 +1,10 @@
 import {UserFacingError} from '../errors';
-import {
-  CHECKPOINT_CHECKS,
-  GOAL_CHECKS,
-  isId,
-  OVERRULED_SAMPLE_CHECKS,
-  PHOTO_CHECKS,
-  SETTINGS_CHECKS,
-  WEIGH_IN_CHECKS,
-  type Check,
-} from './recordChecks';
-import {pickRecords, type Records} from './records';
-
-/** A JSON object whose contents haven't been checked. */
-export type Unchecked = Record<string, unknown>;
-
-export const isObject = (value: unknown): value is Unchecked =>
-  typeof value === 'object' && value !== null;
-
-const checkRows = (
-  rows: unknown,
-  noun: string,
-  checks: Record<string, Check>,
-): void => {
-  if (!Array.isArray(rows) || !rows.every(isObject)) {
-    throw new UserFacingError(`Its ${noun} records are missing or damaged.`);
-  }
-  for (const [field, check] of Object.entries(checks)) {
-    const index = rows.findIndex(row => !check(row[field]));
-    if (index >= 0) {
-      throw new UserFacingError(
-        `Its ${noun} record ${index + 1} has no valid “${field}”.`,
-      );
-    }
-  }
-};
+import type {Unchecked} from './checks';
+import {COLLECTION_NAMES, COLLECTIONS, pickRecords} from './collections';
+import type {Records} from './records';
 
 function checkShapes(data: Unchecked): asserts data is Records {
-  checkRows(data.goals, 'goal', GOAL_CHECKS);
-  checkRows(data.checkpoints, 'checkpoint', CHECKPOINT_CHECKS);
-  checkRows(data.weighIns, 'weigh-in', WEIGH_IN_CHECKS);
-  checkRows(data.photos, 'photo', PHOTO_CHECKS);
-  checkRows(data.overruledSamples, 'health', OVERRULED_SAMPLE_CHECKS);
-  checkRows([data.settings], 'settings', SETTINGS_CHECKS);
-  if (!Array.isArray(data.healthQueue) || !data.healthQueue.every(isId)) {
-    throw new UserFacingError('Its list of changes for Health is damaged.');
-  }
+  COLLECTION_NAMES.forEach(name => COLLECTIONS[name].validate(data[name]));
 }
 
 const checkGoalLinks = ({goals, checkpoints}: Records): void => {

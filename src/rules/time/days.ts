@@ -16,6 +16,7 @@ export type Zone = (instant: number) => number;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+export const DAY_MINUTES = 24 * 60;
 export const WEEK_DAYS = 7;
 
 /** `month` runs from 1 to 12. */

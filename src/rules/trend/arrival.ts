@@ -1,5 +1,9 @@
-import {latestTargetDate} from '../goals/goalDraft';
-import {meetsTarget, shareOfTheWay, towardsGoal} from '../goals/plan';
+import {
+  latestTargetDate,
+  meetsTarget,
+  shareOfTheWay,
+  towardsGoal,
+} from '../goals/plan';
 import type {Plan} from '../records/records';
 import type {Day} from '../time/days';
 import type {DailyWeight} from './trend';

@@ -18,8 +18,8 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
   const archive = useArchiveChoice(goal);
 
   const deleteNow = (): void => {
-    const undo = dispatch(deleteGoal(goal));
-    if (undo) {
+    const {isSaved, undo} = dispatch(deleteGoal(goal));
+    if (isSaved) {
       showToast({title: 'Goal deleted', onUndo: () => dispatch(undo)});
       onDeleted?.();
     }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useDevice} from '../../contexts/DeviceContext';
 import {useAsk} from '../../contexts/DialogContext';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -19,6 +20,7 @@ export const useSaveGoal = (
 ): ((choices: GoalChoices) => void) => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
+  const {random} = useDevice();
   const ask = useAsk();
   const guard = useDiscardGuard(hasChanges);
   const {isTablet} = useBreakpoints();
@@ -36,11 +38,13 @@ export const useSaveGoal = (
   };
 
   const saveNow = (choices: GoalChoices): void => {
-    const task = edited ? editGoal(edited.goal, choices) : createGoal(choices);
-    const goal = !guard.isSaved() && dispatch(task);
-    if (goal) {
+    const id = edited?.goal.id ?? random.uuid();
+    const task = edited
+      ? editGoal(edited.goal, choices)
+      : createGoal(id, choices);
+    if (!guard.isSaved() && dispatch(task)) {
       guard.markSaved();
-      showDetail(goal.id);
+      showDetail(id);
     }
   };
 

@@ -32,9 +32,13 @@ export const useSaveWeighIn = ({
   const showToast = useShowToast();
 
   return details => {
-    const task = edited ? editWeighIn(edited.id, details) : logWeighIn(details);
-    const undo = !guard.isSaved() && dispatch(task);
-    if (!undo) {
+    if (guard.isSaved()) {
+      return;
+    }
+    const {isSaved, undo} = dispatch(
+      edited ? editWeighIn(edited, details) : logWeighIn(details),
+    );
+    if (!isSaved) {
       return;
     }
     showToast({

@@ -23,8 +23,8 @@ const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
   const {draft, fresh, chooseFile, answer} = useImportDraft(runner.run);
 
   const importFresh = (): void => {
-    const undo = dispatch(importWeighIns(fresh));
-    if (undo) {
+    const {isSaved, undo} = dispatch(importWeighIns(fresh));
+    if (isSaved) {
       showToast({
         title: `Imported ${counted(fresh.length, 'weigh-in')}`,
         onUndo: () => dispatch(undo),

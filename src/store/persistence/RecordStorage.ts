@@ -1,22 +1,14 @@
 import type {KeyValueStore} from '../../device/KeyValueStore';
-import {UserFacingError} from '../../rules/errors';
+import {StorageError, UserFacingError} from '../../rules/errors';
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+} from '../../rules/records/collections';
 import type {Records} from '../../rules/records/records';
 import {FORMAT_VERSION, migrateRecords} from './migrations';
 
-type Collection = keyof Records;
-
 /** Names the key that holds each collection's JSON document. */
 type Index = {version: number; keys: Record<string, string>};
-
-export const COLLECTIONS: Collection[] = [
-  'goals',
-  'checkpoints',
-  'weighIns',
-  'photos',
-  'settings',
-  'overruledSamples',
-  'healthQueue',
-];
 
 const INDEX_KEY = 'index';
 
@@ -57,9 +49,9 @@ export class RecordStorage {
       throw new Error('The stored records have not been read');
     }
     if (!this.index) {
-      this.disk.write(INDEX_KEY, NOTHING_YET);
+      this.writeText(INDEX_KEY, NOTHING_YET);
     }
-    if (!this.holds(records)) {
+    if (this.changedIn(records).length > 0) {
       this.commit(records);
     }
   }
@@ -71,12 +63,10 @@ export class RecordStorage {
     this.cleanUp(() => this.disk.compact());
   }
 
-  holds(records: Records): boolean {
-    return this.changedIn(records).length === 0;
-  }
-
-  private changedIn(records: Records): Collection[] {
-    return COLLECTIONS.filter(name => records[name] !== this.written[name]);
+  private changedIn(records: Records): CollectionName[] {
+    return COLLECTION_NAMES.filter(
+      name => records[name] !== this.written[name],
+    );
   }
 
   private readIndex(): Index | null {
@@ -100,14 +90,22 @@ export class RecordStorage {
     return text;
   }
 
+  private writeText(key: string, text: string): void {
+    try {
+      this.disk.write(key, text);
+    } catch (cause) {
+      throw new StorageError(cause);
+    }
+  }
+
   private commit(records: Records): void {
     const index = {version: FORMAT_VERSION, keys: {...this.index?.keys}};
     try {
       for (const name of this.changedIn(records)) {
         index.keys[name] = `${name}.${this.newId()}`;
-        this.disk.write(index.keys[name], JSON.stringify(records[name]));
+        this.writeText(index.keys[name], JSON.stringify(records[name]));
       }
-      this.disk.write(INDEX_KEY, JSON.stringify(index));
+      this.writeText(INDEX_KEY, JSON.stringify(index));
       this.index = index;
       this.written = {...records};
     } finally {

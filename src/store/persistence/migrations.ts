@@ -1,52 +1,23 @@
 import {UserFacingError} from '../../rules/errors';
+import type {Unchecked} from '../../rules/records/checks';
 import type {Records} from '../../rules/records/records';
-import {
-  isObject,
-  validateRecords,
-  type Unchecked,
-} from '../../rules/records/validateRecords';
+import {validateRecords} from '../../rules/records/validateRecords';
 
 type Migration = (data: Unchecked) => Unchecked;
 
-const addSettings =
-  (added: Unchecked): Migration =>
-  data => ({
-    ...data,
-    settings: isObject(data.settings) && {...data.settings, ...added},
-  });
+const FIRST_RELEASED_VERSION = 5;
 
-/** The first turns version 1 into 2, and so on. Add to the end; never edit one. */
-const MIGRATIONS: Migration[] = [
-  // 2: an optional height.
-  addSettings({heightCm: null}),
-  // 3: reminders.
-  addSettings({
-    reminderMode: 'off',
-    reminderMinute: 420,
-    remindersOffered: false,
-  }),
-  // 4: a weigh-in's source can be "import", which earlier versions would take for damage.
-  data => data,
-  // 5: when each photo was added.
-  data => ({
-    ...data,
-    photos:
-      Array.isArray(data.photos) &&
-      data.photos.map(
-        (photo: unknown) =>
-          isObject(photo) && {...photo, enteredAt: photo.takenAt},
-      ),
-  }),
-];
+/** Each raises the version by one. Add to the end, and never edit one that was released. */
+const MIGRATIONS: Migration[] = [];
 
-export const FORMAT_VERSION = MIGRATIONS.length + 1;
+export const FORMAT_VERSION = FIRST_RELEASED_VERSION + MIGRATIONS.length;
 
 /** Brings stored data or a backup of any version up to date, and checks it. */
 export const migrateRecords = (data: Unchecked, version: unknown): Records => {
   if (
     typeof version !== 'number' ||
     !Number.isInteger(version) ||
-    version < 1
+    version < FIRST_RELEASED_VERSION
   ) {
     throw new UserFacingError('It has no valid format version.');
   }
@@ -55,6 +26,6 @@ export const migrateRecords = (data: Unchecked, version: unknown): Records => {
       'It comes from a newer version of Weighstone. Update the app, then try again.',
     );
   }
-  const pending = MIGRATIONS.slice(version - 1);
+  const pending = MIGRATIONS.slice(version - FIRST_RELEASED_VERSION);
   return validateRecords(pending.reduce((old, migrate) => migrate(old), data));
 };

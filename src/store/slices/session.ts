@@ -10,23 +10,29 @@ import type {Records} from '../../rules/records/records';
 import type {Day} from '../../rules/time/days';
 import type {RootState} from '../rootReducer';
 
+type Problem = {title: string; message: string};
+
 /** What is known about this run of the app. None of it is stored. */
 type Session = {
   data: 'loading' | 'fresh' | 'loaded' | 'unreadable';
   whyUnreadable: string;
   today: Day;
-  failedSaves: number;
+  /** What a task has to tell the user, until a toast has shown it. */
+  problem: Problem | null;
   resets: number;
 };
 
-export const recordsReplaced =
-  createAction<Partial<Records>>('records/replaced');
+/** Records from the disk or a backup, whose derived fields may be out of date. */
+export const recordsLoaded = createAction<Partial<Records>>('records/loaded');
+
+/** Records that `save` has just written. */
+export const recordsSaved = createAction<Records>('records/saved');
 
 const initialState: Session = {
   data: 'loading',
   whyUnreadable: '',
   today: 0,
-  failedSaves: 0,
+  problem: null,
   resets: 0,
 };
 
@@ -37,12 +43,14 @@ const slice = createSlice({
     todayChanged: (session, action: PayloadAction<Day>) => {
       session.today = action.payload;
     },
-    saveFailed: session => {
-      session.failedSaves += 1;
+    problemReported: (session, action: PayloadAction<Problem>) => {
+      session.problem = action.payload;
+    },
+    problemShown: session => {
+      session.problem = null;
     },
     appWasReset: session => {
       session.resets += 1;
-      session.failedSaves = 0;
     },
     dataRecovered: session => {
       session.data = 'loaded';
@@ -60,8 +68,13 @@ const slice = createSlice({
     }),
 });
 
-export const {todayChanged, saveFailed, appWasReset, dataRecovered} =
-  slice.actions;
+export const {
+  todayChanged,
+  problemReported,
+  problemShown,
+  appWasReset,
+  dataRecovered,
+} = slice.actions;
 export const sessionReducer = slice.reducer;
 
 export const selectToday = (state: RootState): Day => state.session.today;

@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {isBackupOverdue} from '../../rules/backup/nudge';
-import {emptyRecords, type Settings} from '../../rules/records/records';
+import {DEFAULT_SETTINGS, type Settings} from '../../rules/records/records';
 import type {RootState} from '../rootReducer';
 import {selectPhotos} from './photos';
 import {selectToday} from './session';
@@ -12,7 +12,7 @@ import {selectWeighIns} from './weighIns';
 
 const slice = createSlice({
   name: 'settings',
-  initialState: emptyRecords('kg').settings,
+  initialState: DEFAULT_SETTINGS,
   reducers: {
     settingsChanged: (settings, action: PayloadAction<Partial<Settings>>) => {
       Object.assign(settings, action.payload);

@@ -31,17 +31,17 @@ export const connectHealth =
     return access;
   };
 
-export const disconnectHealth = (): Task<boolean> =>
-  save(
-    settingsChanged({
-      healthConnected: false,
-      healthRead: false,
-      healthWrite: false,
-      lastHealthSyncAt: null,
-    }),
-    healthQueueEmptied(),
-    healthStatusChanged(UNKNOWN_HEALTH_STATUS),
-  );
+export const disconnectHealth = (): Task => dispatch => {
+  const disconnected = settingsChanged({
+    healthConnected: false,
+    healthRead: false,
+    healthWrite: false,
+    lastHealthSyncAt: null,
+  });
+  if (dispatch(save(disconnected, healthQueueEmptied()))) {
+    dispatch(healthStatusChanged(UNKNOWN_HEALTH_STATUS));
+  }
+};
 
 export const setHealthRead =
   (isOn: boolean): Task<Promise<void>> =>

@@ -11,7 +11,7 @@ import type {Task} from '../../store/createAppStore';
 import {healthStatusChanged} from '../../store/slices/healthStatus';
 import {settingsChanged} from '../../store/slices/settings';
 import {weighInsAdded} from '../../store/slices/weighIns';
-import {save} from '../save';
+import {save, saveQuietly} from '../save';
 import {checkAccess} from './access';
 
 export type Depth = 'recent' | 'everything';
@@ -43,7 +43,11 @@ const takeIn =
     const added = withoutImportedTwins(arrivals, weighIns, overruledSamples);
     const synced = settingsChanged({lastHealthSyncAt: now});
     // The time alone isn't worth a "Could not save" on a full disk.
-    dispatch(added.length > 0 ? save(weighInsAdded(added), synced) : synced);
+    dispatch(
+      added.length > 0
+        ? save(weighInsAdded(added), synced)
+        : saveQuietly(synced),
+    );
   };
 
 const readSince =

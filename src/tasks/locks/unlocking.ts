@@ -8,15 +8,12 @@ import {
 import type {Task} from '../../store/createAppStore';
 import {locksChanged} from '../../store/slices/locks';
 import {settingsChanged} from '../../store/slices/settings';
+import {saveQuietly} from '../save';
 import {readSecret} from './secret';
 
-/** Unlike `save`, this takes nothing back: tries still count when the disk is full. */
-const recordTries =
-  (tries: Partial<Tries>): Task =>
-  (dispatch, _getState, {flush}) => {
-    dispatch(settingsChanged(tries));
-    flush();
-  };
+/** Tries still count when the disk is full. */
+const recordTries = (tries: Partial<Tries>): Task =>
+  saveQuietly(settingsChanged(tries));
 
 /** Brings the wait up to date with the clock, and gives the seconds that are left of it. */
 export const checkWait =

@@ -94,5 +94,5 @@ test('a name that differs on every row is no person', () => {
 test('ditto marks that would swallow a row are named', () => {
   const text = csv('Date,kg,Note', '2026-03-14,82.4,"', '2026-03-15,82.1,"');
 
-  expect(open(text).refusal).toMatch(/quotation mark on line 2/);
+  expect(() => open(text)).toThrow(/quotation mark on line 2/);
 });

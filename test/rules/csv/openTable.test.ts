@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {layoutOf} from '../../../src/rules/csv/layout';
-import {openTable, refusalOfSize} from '../../../src/rules/csv/openTable';
+import {checkFileSize, openTable} from '../../../src/rules/csv/openTable';
+import {UserFacingError} from '../../../src/rules/errors';
 import {csv, faults, open, shown} from '../../support/csv';
 
 const FILE = csv('Date,Weight (kg),Note', '2026-03-14,82.4,tea');
@@ -28,19 +29,19 @@ test.each([
     /line 3/,
   ],
 ])('%s is refused with its cause', (_, bytes, cause) => {
-  expect(openTable(bytes).refusal).toMatch(cause);
+  expect(() => openTable(bytes)).toThrow(cause);
 });
 
 test('the size limit is 5 MB', () => {
-  expect(refusalOfSize(5 * 1024 * 1024)).toBeNull();
-  expect(refusalOfSize(5 * 1024 * 1024 + 1)).toMatch(/5 MB/);
+  expect(() => checkFileSize(5 * 1024 * 1024)).not.toThrow();
+  expect(() => checkFileSize(5 * 1024 * 1024 + 1)).toThrow(/5 MB/);
 });
 
 test('the row limit is 100,000', () => {
   const fileOf = rows => `Date,kg${'\n2026-03-14,82'.repeat(rows)}`;
 
-  expect(open(fileOf(100_000)).refusal).toBeUndefined();
-  expect(open(fileOf(100_001)).refusal).toMatch(/100,000 rows/);
+  expect(() => open(fileOf(100_000))).not.toThrow();
+  expect(() => open(fileOf(100_001))).toThrow(/100,000 rows/);
 });
 
 test('tables of other things before and after the weights are passed over', () => {
@@ -76,10 +77,17 @@ test('any jumble of cells gives a refusal, parse options or a question with opti
   const isAnswerable = ({questions, parseOptions}) =>
     parseOptions !== null || questions.every(({options}) => options.length > 0);
 
+  const isRefusedOrAnswerable = text => {
+    try {
+      return isAnswerable(layoutOf(open(text), {}));
+    } catch (error) {
+      return error instanceof UserFacingError;
+    }
+  };
+
   fc.assert(
     fc.property(fc.array(fc.array(cell, {maxLength: 4})), rows => {
-      const {table, refusal} = open(csv(...rows));
-      expect(refusal ?? isAnswerable(layoutOf(table, {}))).toBeTruthy();
+      expect(isRefusedOrAnswerable(csv(...rows))).toBe(true);
     }),
     {seed: 9, numRuns: 1000},
   );

@@ -5,7 +5,10 @@ import {dataOn, restoreOn} from '../../support/backups';
 import {aPhone, openStore, storedOn} from '../../support/phone';
 
 // Each fixture is what that version wrote. Never edit one.
-const VERSIONS = Array.from({length: FORMAT_VERSION}, (_, index) => index + 1);
+const VERSIONS = Array.from(
+  {length: FORMAT_VERSION - 4},
+  (_, index) => index + 5,
+);
 const DAY_WRITTEN = 8;
 
 describe.each(VERSIONS)('version %d', version => {

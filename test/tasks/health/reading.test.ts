@@ -74,7 +74,7 @@ test('a reading that two apps both stored comes in once', async () => {
 });
 
 test('the app’s own sample never comes back as a weigh-in', async () => {
-  const undo = store.dispatch(logWeighIn(aWeighIn()));
+  const {undo} = store.dispatch(logWeighIn(aWeighIn()));
   await settled();
   phone.health.state.failsWrites = true;
   store.dispatch(undo);
@@ -85,7 +85,7 @@ test('the app’s own sample never comes back as a weigh-in', async () => {
 });
 
 test('another app’s copy of a deleted weigh-in doesn’t bring it back', async () => {
-  const undo = store.dispatch(logWeighIn(aWeighIn({weightKg: 68})));
+  const {undo} = store.dispatch(logWeighIn(aWeighIn({weightKg: 68})));
   await settled();
   weigh(68);
   store.dispatch(undo);
@@ -117,7 +117,7 @@ describe('a weigh-in from Health', () => {
   });
 
   test('stays deleted, even when its sample gets a new id', async () => {
-    store.dispatch(deleteWeighIn(weighIns()[0].id));
+    store.dispatch(deleteWeighIn(weighIns()[0]));
     phone.health.state.samples[0].id = 'on-a-new-phone';
 
     await read();
@@ -126,14 +126,14 @@ describe('a weigh-in from Health', () => {
   });
 
   test('is deleted only in the app', async () => {
-    store.dispatch(deleteWeighIn(weighIns()[0].id));
+    store.dispatch(deleteWeighIn(weighIns()[0]));
     await settled();
 
     expect(kgsInHealth(phone)).toEqual([75]);
   });
 
   test('stays edited, even when its sample gets a new id', async () => {
-    store.dispatch(editWeighIn(weighIns()[0].id, aWeighIn({weightKg: 74})));
+    store.dispatch(editWeighIn(weighIns()[0], aWeighIn({weightKg: 74})));
     phone.health.state.samples[0].id = 'on-a-new-phone';
 
     await read();

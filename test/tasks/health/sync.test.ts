@@ -37,9 +37,7 @@ const STEPS = {
     const old = someWeighIn(world, pick);
     if (old) {
       const weightKg = nextKg(world);
-      world.store.dispatch(
-        editWeighIn(old.id, aWeighIn({day: -pick, weightKg})),
-      );
+      world.store.dispatch(editWeighIn(old, aWeighIn({day: -pick, weightKg})));
       for (const kgs of holdersOf(old, world)) {
         kgs.add(weightKg).delete(old.weightKg);
       }
@@ -48,7 +46,7 @@ const STEPS = {
   remove: (world, pick) => {
     const old = someWeighIn(world, pick);
     if (old) {
-      world.store.dispatch(deleteWeighIn(old.id));
+      world.store.dispatch(deleteWeighIn(old));
       holdersOf(old, world).forEach(kgs => kgs.delete(old.weightKg));
     }
   },

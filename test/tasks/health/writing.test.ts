@@ -32,7 +32,7 @@ const relaunch = async () => {
 test('an edit replaces the sample', async () => {
   await log(80);
 
-  await run(editWeighIn(logged().id, aWeighIn({weightKg: 79})));
+  await run(editWeighIn(logged(), aWeighIn({weightKg: 79})));
 
   expect(kgsInHealth(phone)).toEqual([79]);
 });
@@ -42,7 +42,7 @@ test('an edit made while the first write is under way wins', async () => {
   jest
     .spyOn(phone.health, 'writeWeight')
     .mockImplementationOnce((...sample) => {
-      store.dispatch(editWeighIn(logged().id, aWeighIn({weightKg: 79})));
+      store.dispatch(editWeighIn(logged(), aWeighIn({weightKg: 79})));
       return write(...sample);
     });
 
@@ -60,7 +60,7 @@ test('Undo deletes the sample', async () => {
 test('undoing a delete writes the sample again', async () => {
   await log(80);
 
-  await run(await run(deleteWeighIn(logged().id)));
+  await run((await run(deleteWeighIn(logged()))).undo);
 
   expect(kgsInHealth(phone)).toEqual([80]);
 });
@@ -100,7 +100,7 @@ test('a weigh-in logged while writing was off is never sent, even once edited', 
   await log(80);
 
   await run(setHealthWrite(true));
-  await run(editWeighIn(logged().id, aWeighIn({weightKg: 79})));
+  await run(editWeighIn(logged(), aWeighIn({weightKg: 79})));
 
   expect(kgsInHealth(phone)).toEqual([]);
 });

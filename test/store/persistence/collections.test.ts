@@ -1,0 +1,59 @@
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+} from '../../../src/rules/records/collections';
+import {recordsLoaded} from '../../../src/store/slices/session';
+import {save} from '../../../src/tasks/save';
+import {backupOf, restoreOn} from '../../support/backups';
+import {
+  aGoal,
+  aMoment,
+  aPhoto,
+  aWeighIn,
+  someRecords,
+} from '../../support/builders';
+import {aPhone, openStore, storedOn} from '../../support/phone';
+
+const weighIn = aWeighIn();
+
+/** A new collection needs a row here, or the first test fails. */
+const FULL = someRecords({
+  settings: {theme: 'pink', lastBackupAt: aMoment(0, 12).takenAt},
+  goals: [aGoal()],
+  weighIns: [weighIn],
+  photos: [aPhoto({weighInId: weighIn.id})],
+  overruledSamples: [{id: 'sample', takenAt: 0, weightKg: 70}],
+  healthQueue: [weighIn.id],
+});
+
+/** A restore gives each photo a new file. */
+const withoutPaths = records => ({
+  ...records,
+  photos: records.photos.map(photo => ({...photo, filePath: ''})),
+});
+
+describe.each(COLLECTION_NAMES)('%s', name => {
+  const {empty, isBackedUp} = COLLECTIONS[name];
+
+  test('has something to lose in these tests', () => {
+    expect(FULL[name]).not.toEqual(empty);
+  });
+
+  test('is whole after a save and a restart', async () => {
+    const phone = aPhone();
+    const store = await openStore(phone);
+    store.dispatch(recordsLoaded(FULL));
+
+    store.dispatch(save());
+
+    expect((await openStore(phone)).getState()[name]).toEqual(FULL[name]);
+  });
+
+  test(isBackedUp ? 'moves to a new phone' : 'stays on its phone', async () => {
+    const phone = await restoreOn(aPhone(), await backupOf(aPhone(FULL)));
+
+    expect(withoutPaths(await storedOn(phone))[name]).toEqual(
+      isBackedUp ? withoutPaths(FULL)[name] : empty,
+    );
+  });
+});
