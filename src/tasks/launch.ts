@@ -1,6 +1,7 @@
 import {hasEntries} from '../rules/records/collections';
 import type {Task} from '../store/createAppStore';
 import {bestEffort} from './bestEffort';
+import {reportLostPhoto} from './cameraMarker';
 import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
 import {forgetSecret} from './locks/secret';
 
@@ -18,7 +19,9 @@ export const cleanUpAtLaunch =
   (): Task =>
   (dispatch, getState, {device: {files}}) => {
     const state = getState();
-    bestEffort(removeTemporaryFiles(files));
+    bestEffort(
+      dispatch(reportLostPhoto()).then(() => removeTemporaryFiles(files)),
+    );
     // With no records to go by, a photo file might be all that is left, so it stays.
     if (hasEntries(state)) {
       bestEffort(removePhotoFilesExcept(files, state.photos));

@@ -6,6 +6,7 @@ import {DAY_MS, dayOf, type Day} from '../rules/time/days';
 import type {Task} from '../store/createAppStore';
 import {photoDeleted, photoSaved} from '../store/slices/photos';
 import {bestEffort} from './bestEffort';
+import {takePhotoWithMarker} from './cameraMarker';
 import {vaultPath} from './files';
 import {withSystemUi} from './locks/autoLock';
 import {save} from './save';
@@ -44,9 +45,12 @@ const keep =
 
 export const addPhotos =
   (source: PhotoSource): Task<Promise<PhotosAdded>> =>
-  async (dispatch, _getState, {device: {camera, files}}) => {
+  async (dispatch, _getState, {device}) => {
+    const {camera, files} = device;
     const open =
-      source === 'camera' ? camera.takePhoto : camera.pickFromLibrary;
+      source === 'camera'
+        ? () => takePhotoWithMarker(device)
+        : camera.pickFromLibrary;
     const pick = await dispatch(withSystemUi(open));
     const images = pick.outcome === 'picked' ? pick.images : [];
     let count = 0;

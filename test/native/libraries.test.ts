@@ -55,3 +55,19 @@ describe.each(filesIn('patches').filter(path => path.endsWith('.patch')))(
     });
   },
 );
+
+test('Swift’s way into Nitro uses no call that iOS 15 to 17 lack', () => {
+  expect(
+    readText(
+      'node_modules/react-native-nitro-modules/ios/utils/RuntimeError.hpp',
+    ),
+  ).not.toContain('make_exception_ptr');
+});
+
+test('Android’s share result is not addressed by class', () => {
+  expect(
+    readText(
+      'node_modules/react-native-share/android/src/main/java/cl/json/social/TargetChosenReceiver.java',
+    ),
+  ).not.toContain('setClass');
+});

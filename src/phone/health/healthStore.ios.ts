@@ -31,6 +31,25 @@ const SYNC_VERSION = 'HKMetadataKeySyncVersion';
 /** HKErrorNoData. The library passes errors on as text alone. */
 const NOTHING_MATCHED = /com\.apple\.healthkit Code=11\b/;
 
+/** HKErrorDatabaseInaccessible. */
+const STILL_LOCKED = /com\.apple\.healthkit Code=6\b/;
+const REOPEN_MS = 1000;
+
+/** HealthKit reopens a moment after the phone is unlocked. */
+const retryIfLocked = async <Result>(
+  query: () => Promise<Result>,
+): Promise<Result> => {
+  try {
+    return await query();
+  } catch (error) {
+    if (!STILL_LOCKED.test(String(error))) {
+      throw error;
+    }
+    await new Promise<void>(resolve => setTimeout(resolve, REOPEN_MS));
+    return query();
+  }
+};
+
 /** HealthKit tells whether it has asked, and never what the answer was. */
 const hasAskedToRead = async (): Promise<boolean> =>
   (await getRequestStatusForAuthorization({toRead: [WEIGHT]})) ===
@@ -77,12 +96,14 @@ const querySamples = async (since: number | null): Promise<HealthSample[]> => {
   if (!isHealthDataAvailable() || !(await hasAskedToRead())) {
     throw new Error('Apple Health has not been asked for weights.');
   }
-  const samples = await queryQuantitySamples(WEIGHT, {
-    unit: 'kg',
-    limit: NO_LIMIT,
-    ascending: true,
-    filter: since === null ? undefined : {date: {startDate: new Date(since)}},
-  });
+  const samples = await retryIfLocked(() =>
+    queryQuantitySamples(WEIGHT, {
+      unit: 'kg',
+      limit: NO_LIMIT,
+      ascending: true,
+      filter: since === null ? undefined : {date: {startDate: new Date(since)}},
+    }),
+  );
   const appId = currentAppSource().bundleIdentifier;
   return samples.map(sample => sampleOf(sample, appId));
 };

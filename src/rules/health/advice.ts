@@ -80,7 +80,7 @@ export const readAdvice = (
     case 'maybe-refused':
       return {
         title: `No weights found in ${store}`,
-        message: `If it has some, open ${store}, tap your picture, then Apps and Weighstone, and allow reading Weight.`,
+        message: `If it has some, open ${store}, tap your picture, then Apps and Weighstone, and allow reading Weight, past data included.`,
         link: OPEN_SETTINGS,
       };
   }

@@ -50,7 +50,7 @@ const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
       : readAdvice(status, name);
   const emptyStore = {
     title: `No weights in ${name}`,
-    message: 'Type your start weight instead.',
+    message: `If it has older ones, allow Weighstone to read past data in ${name}. Or type your start weight.`,
   };
 
   return (

@@ -142,6 +142,12 @@ test("a locked phone's refusal to read is a failure and not a denial", async () 
   expect(await healthStore.access()).toBe('read-write');
 });
 
+test('a read just after unlocking is tried again', async () => {
+  kit.queryQuantitySamples.mockRejectedValueOnce(kitError(6));
+
+  expect((await readSample()).weightKg).toBe(75.25);
+});
+
 test("a write is in kilograms, under the weigh-in's id", async () => {
   expect(await healthStore.writeWeight(74.5, AT, 'w1')).toBe('NEW');
   expect(kit.saveQuantitySample).toHaveBeenCalledWith(
