@@ -160,3 +160,8 @@ main div:has(> [role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
   clip-path: circle(40%);
 }
+
+/* A phone lets a list scroll from a chart that only pans sideways. A browser must be told. */
+div:has(> [role='img']) {
+  touch-action: pan-y !important;
+}

@@ -63,8 +63,7 @@ const Stack = () => {
     <NavigationContainer
       ref={navigation}
       onReady={() => setIsReady(true)}
-      theme={theme}
-      documentTitle={{enabled: false}}>
+      theme={theme}>
       <Navigator screenOptions={{headerShown: false}} screenLayout={framed}>
         {isUnreadable ? (
           <Screen name="UnreadableData" component={UnreadableData} />

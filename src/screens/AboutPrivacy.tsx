@@ -17,7 +17,7 @@ const SCREEN_PRIVACY = Platform.select({
 const AboutPrivacy = ({navigation}: ScreenProps<'AboutPrivacy'>) => (
   <Page
     header={<PageHeader title="About privacy" onBack={navigation.goBack} />}>
-    <ScrollBody tabIndex={0}>
+    <ScrollBody>
       <Notice
         icon="cloud-offline"
         title="No account, adverts or tracking"

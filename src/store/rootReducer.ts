@@ -9,6 +9,7 @@ import {judgeCheckpoints} from '../rules/goals/checkpoints';
 import {linkPhotos} from '../rules/photos/photos';
 import {pickRecords} from '../rules/records/collections';
 import type {Records} from '../rules/records/records';
+import type {Day} from '../rules/time/days';
 import {checkpointsReducer, goalsReducer} from './slices/goals';
 import {
   healthQueueReducer,
@@ -32,6 +33,8 @@ const recordReducers: ReducersMapObject<Records> = {
   healthQueue: healthQueueReducer,
 };
 
+const recordsReducer = combineReducers(recordReducers);
+
 const slicesReducer = combineReducers({
   ...recordReducers,
   // The rest last only as long as the app runs.
@@ -44,15 +47,15 @@ const slicesReducer = combineReducers({
 export type RootState = ReturnType<typeof slicesReducer>;
 
 /** The one place where stored fields that follow from other records are set. */
-const withDerivedFields = (state: RootState): RootState => ({
-  ...state,
+const withDerivedFields = (records: Records, today: Day): Records => ({
+  ...records,
   checkpoints: judgeCheckpoints(
-    state.checkpoints,
-    state.goals,
-    state.weighIns,
-    state.session.today,
+    records.checkpoints,
+    records.goals,
+    records.weighIns,
+    today,
   ),
-  photos: linkPhotos(state.photos, state.weighIns),
+  photos: linkPhotos(records.photos, records.weighIns),
 });
 
 /** The records as these changes would leave them. The store itself is untouched. */
@@ -60,16 +63,22 @@ export const recordsAfter = (
   state: RootState,
   changes: UnknownAction[],
 ): Records =>
-  pickRecords(withDerivedFields(changes.reduce(slicesReducer, state)));
+  withDerivedFields(
+    changes.reduce(recordsReducer, pickRecords(state)),
+    state.session.today,
+  );
 
 export const rootReducer: Reducer<RootState> = (before, action) => {
   const state = slicesReducer(before, action);
+  const {today} = state.session;
   if (recordsSaved.match(action)) {
     return {...state, ...action.payload};
   }
   if (recordsLoaded.match(action) || action.type === REHYDRATE) {
-    return withDerivedFields(Object.assign({}, state, action.payload));
+    const loaded = Object.assign(pickRecords(state), action.payload);
+    return {...state, ...withDerivedFields(loaded, today)};
   }
-  const isNewDay = state.session.today !== before?.session.today;
-  return isNewDay ? withDerivedFields(state) : state;
+  return today === before?.session.today
+    ? state
+    : {...state, ...withDerivedFields(state, today)};
 };

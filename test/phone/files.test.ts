@@ -75,7 +75,10 @@ test('an append makes its folder, outside backups', async () => {
 test('an append to a full disk rejects', async () => {
   fs.appendFile.mockRejectedValue(new Error('ENOSPC'));
 
-  await expect(files.appendBase64('/a/b', 'YWJj')).rejects.toThrow('ENOSPC');
+  await expect(files.appendBase64('/a/b', 'YWJj')).rejects.toMatchObject({
+    message: expect.stringContaining('storage may be full'),
+    cause: {message: expect.stringContaining('ENOSPC')},
+  });
 });
 
 test('a move makes its folder, outside backups', async () => {

@@ -17,8 +17,6 @@ export const aLockedPhone = ({
   return phone;
 };
 
-export const asksForPin = () => shown('Enter your PIN');
-
 export const enterPin = () => pressKeys(TEST_PIN);
 
 export const enterWrongPins = async count => {

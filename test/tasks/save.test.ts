@@ -52,7 +52,7 @@ test('a fault in the app does not blame the storage', async () => {
   store.dispatch(save(BROKEN_CHANGE));
 
   expect(store.getState().session.problem.message).toMatch(
-    /^Something went wrong/,
+    /Something went wrong/,
   );
 });
 

@@ -20,18 +20,10 @@ type PillProps = {
   onPress: () => void;
   /** Has no fill of its own until chosen. */
   flat?: boolean;
-  tabIndex?: 0 | -1;
   style?: StyleProp<ViewStyle>;
 };
 
-const Pill = ({
-  option,
-  isChosen,
-  onPress,
-  flat,
-  tabIndex,
-  style,
-}: PillProps) => {
+const Pill = ({option, isChosen, onPress, flat, style}: PillProps) => {
   const palette = usePalette();
   return (
     <Tappable
@@ -39,7 +31,6 @@ const Pill = ({
       aria-checked={isChosen}
       aria-label={option.spokenLabel}
       onPress={onPress}
-      tabIndex={tabIndex}
       style={[
         styles.pill,
         !flat && [styles.raised, {backgroundColor: palette.card}],

@@ -14,7 +14,7 @@ const SwitchRow = ({isOn, onChange, ...labelProps}: SwitchRowProps) => {
     <Row>
       <Pressable
         accessible={false}
-        tabIndex={-1}
+        focusable={false}
         onPress={() => onChange(!isOn)}
         style={styles.label}>
         <IconLabel {...labelProps} />

@@ -3,18 +3,17 @@ import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {useFocusedFieldInView} from '../../hooks/useFocusedFieldInView';
 import {GAP, GUTTER} from '../../theme/sizes';
 
-type ScrollBodyProps = Pick<ScrollViewProps, 'children' | 'tabIndex'> & {
+type ScrollBodyProps = Pick<ScrollViewProps, 'children'> & {
   ref?: RefObject<ScrollView | null>;
 };
 
-const ScrollBody = ({ref, tabIndex, children}: ScrollBodyProps) => {
+const ScrollBody = ({ref, children}: ScrollBodyProps) => {
   const ownRef = useRef<ScrollView>(null);
   const scroller = ref ?? ownRef;
   const content = useRef<View>(null);
   return (
     <ScrollView
       ref={scroller}
-      tabIndex={tabIndex}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grow}
       {...useFocusedFieldInView(scroller, content)}>

@@ -65,7 +65,7 @@ const Backup = ({navigation}: ScreenProps<'Backup'>) => {
     <Page
       header={<SheetHeader title="Backup" onClose={navigation.goBack} />}
       footer={buttons}>
-      <ScrollBody tabIndex={0}>
+      <ScrollBody>
         <JobStatus
           job={runner}
           activity="Writing the backup"

@@ -44,7 +44,7 @@ const Restore = ({navigation}: ScreenProps<'Restore'>) => {
     <Page
       header={<SheetHeader title="Restore" onClose={navigation.goBack} />}
       footer={mainButton()}>
-      <ScrollBody tabIndex={0}>
+      <ScrollBody>
         <JobStatus
           job={runner}
           {...(step.name === 'replacing' ? REPLACING : READING)}

@@ -32,7 +32,6 @@ const GoalBody = ({report, banner}: GoalBodyProps) => {
 
   return (
     <FlatList
-      tabIndex={0}
       data={showsAll ? checkpoints : checkpoints.slice(folded)}
       renderItem={({item}) => <CheckpointRow goal={goal} checkpoint={item} />}
       contentContainerStyle={styles.content}

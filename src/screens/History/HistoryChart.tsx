@@ -55,7 +55,7 @@ const HistoryChart = () => {
           figures={figures}
           heldIndex={heldIndex}
         />
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={onLayout} style={styles.chart}>
             <SpokenChart
               summary={spokenSpan(viewport.span, summary, figures)}

@@ -38,7 +38,7 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
 
   const button = (label: string, backgroundColor: string, act: () => void) => (
     <Tappable
-      tabIndex={-1}
+      focusable={false}
       onPress={() => {
         row.current?.close();
         act();

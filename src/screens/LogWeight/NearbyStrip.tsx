@@ -52,8 +52,7 @@ const NearbyStrip = ({
       horizontal
       role="radiogroup"
       aria-label="Nearby weights"
-      tabIndex={0}
-      // For a screen reader or the Tab key, the number keys do the same job in far fewer stops.
+      // For a screen reader, the number keys do the same job in far fewer stops.
       accessibilityElementsHidden
       importantForAccessibility="no-hide-descendants"
       showsHorizontalScrollIndicator={false}
@@ -64,7 +63,6 @@ const NearbyStrip = ({
       {weightsAround(middleKg, notation.unit).map(kg => (
         <Pill
           key={kg}
-          tabIndex={-1}
           option={{
             value: kg,
             label: labelOf(kg),

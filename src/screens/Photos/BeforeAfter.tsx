@@ -27,7 +27,7 @@ const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
       header={
         <SheetHeader title="Before and after" onClose={navigation.goBack} />
       }>
-      <ScrollBody tabIndex={0}>
+      <ScrollBody>
         <View style={styles.pair}>
           {pair.map(photo => (
             <View key={photo.id} accessible style={styles.side}>

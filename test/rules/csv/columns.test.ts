@@ -121,7 +121,7 @@ test('a column can be turned off', () => {
 });
 
 test('columns with no heading or the same heading get names that differ', () => {
-  const {table} = open(csv('#date,kg,kg,', '2026-03-14,82,61,tea'));
+  const table = open(csv('#date,kg,kg,', '2026-03-14,82,61,tea'));
 
   expect(columnNames(table)).toEqual([
     'date',

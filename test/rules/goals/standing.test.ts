@@ -64,3 +64,11 @@ test('a goal is Ended from the day after its target date', () => {
     expect.stringMatching(/^Ended/),
   ]);
 });
+
+test('a week below the line of a gain is Behind', () => {
+  const goal = aGoal({startWeightKg: 60, targetWeightKg: 70});
+
+  const {standing} = reportOf(goal, weighInsOf({5: 59, 6: 59, 7: 59}), 7);
+
+  expect(standing.kind).toBe('behind');
+});

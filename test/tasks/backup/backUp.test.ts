@@ -49,9 +49,9 @@ test('a file that the system deletes part way through is never handed over', asy
   const onProgress = () =>
     phone.files.contents.delete('/scratch/weighstone-backup-2027-01-04.json');
 
-  await expect(backUpOn(phone, {...aJob(), onProgress})).rejects.toThrow(
-    'incomplete',
-  );
+  await expect(backUpOn(phone, {...aJob(), onProgress})).rejects.toMatchObject({
+    cause: expect.stringContaining('incomplete'),
+  });
 });
 
 test('cancelling part way leaves no file anywhere', async () => {

@@ -87,6 +87,17 @@ test.each([
   expect((await storedOn(phone)).settings).toMatchObject(settings);
 });
 
+test.each([
+  {photoLock: true},
+  {biometricEnabled: true},
+  {healthRead: true},
+  {healthWrite: true},
+])('a backup without it leaves this phone’s %j', async settings => {
+  const phone = await restoreOn(aPhone({settings}), bytes);
+
+  expect((await storedOn(phone)).settings).toMatchObject(settings);
+});
+
 test('deleted health samples are still remembered on the new phone', async () => {
   const phone = await restoreOn(aPhone(), bytes);
 

@@ -55,6 +55,35 @@ test('a first read that fails is tried again for the old samples', async () => {
   expect(kgsInApp()).toEqual([90]);
 });
 
+const addSample = fields => {
+  weigh(75);
+  Object.assign(phone.health.state.samples.at(-1), fields);
+};
+
+test('a sample that the app wrote is skipped', async () => {
+  addSample({isOurs: true});
+
+  await read();
+
+  expect(kgsInApp()).toEqual([]);
+});
+
+test('a sample dated in the future is not taken in', async () => {
+  weigh(75, 1);
+
+  await read();
+
+  expect(kgsInApp()).toEqual([]);
+});
+
+test('a sample keeps the offset of the place where it was taken', async () => {
+  addSample({utcOffsetMinutes: 540});
+
+  await read();
+
+  expect(weighIns()[0].utcOffsetMinutes).toBe(540);
+});
+
 test('weights outside 20 to 400 kg are skipped', async () => {
   weigh(4.5);
   weigh(750);

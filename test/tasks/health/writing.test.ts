@@ -52,7 +52,7 @@ test('an edit made while the first write is under way wins', async () => {
 });
 
 test('Undo deletes the sample', async () => {
-  await run(await log(80));
+  await run((await log(80)).undo);
 
   expect(kgsInHealth(phone)).toEqual([]);
 });

@@ -1,0 +1,84 @@
+import {DAY_MS, momentAt} from '../../src/rules/time/days';
+import {createGoal, deleteGoal} from '../../src/tasks/goals';
+import {deleteWeighIn, editWeighIn, logWeighIn} from '../../src/tasks/weighIns';
+import {aGoal, UTC} from '../support/builders';
+
+// Each action does what a user could, and notes in `world.expected` whatever
+// the app acknowledged. `pick` is a random whole number.
+
+const oneOf = (rows, pick) => rows[pick % rows.length];
+
+/** Every weight is used once, so that it names its record. */
+const nextKg = world => (world.lastKg += 0.25);
+
+const detailsOf = (world, pick) => ({
+  ...momentAt(world.phone.clock.now() - pick * DAY_MS, UTC),
+  weightKg: nextKg(world),
+  note: '',
+});
+
+const acknowledge = (world, name, {adds, removes}) => {
+  world.expected[name] = world.expected[name]
+    .filter(value => value !== removes)
+    .concat(adds ?? []);
+};
+
+/** Runs a task that offers Undo. */
+const attempt = (world, task, name, {adds, removes}) => {
+  const {isSaved, undo} = world.store.dispatch(task);
+  if (isSaved) {
+    acknowledge(world, name, {adds, removes});
+    world.undo = {task: undo, name, change: {adds: removes, removes: adds}};
+  }
+};
+
+export const USER_ACTIONS = {
+  logWeight: (world, pick) => {
+    const details = detailsOf(world, pick);
+    attempt(world, logWeighIn(details), 'weighIns', {adds: details.weightKg});
+  },
+  editWeight: (world, pick) => {
+    const old = oneOf(world.store.getState().weighIns, pick);
+    if (old) {
+      const details = detailsOf(world, pick);
+      attempt(world, editWeighIn(old, details), 'weighIns', {
+        adds: details.weightKg,
+        removes: old.weightKg,
+      });
+    }
+  },
+  deleteWeight: (world, pick) => {
+    const old = oneOf(world.store.getState().weighIns, pick);
+    if (old) {
+      attempt(world, deleteWeighIn(old), 'weighIns', {removes: old.weightKg});
+    }
+  },
+  createGoal: (world, pick) => {
+    const goal = aGoal({
+      day: -pick,
+      startWeightKg: nextKg(world),
+      targetWeightKg: 60,
+    });
+    if (world.store.dispatch(createGoal(goal.id, goal))) {
+      acknowledge(world, 'goals', {adds: goal.id});
+    }
+  },
+  deleteGoal: (world, pick) => {
+    const goal = oneOf(world.store.getState().goals, pick);
+    if (goal) {
+      attempt(world, deleteGoal(goal), 'goals', {removes: goal.id});
+    }
+  },
+  undo: world => {
+    if (world.undo && world.store.dispatch(world.undo.task)) {
+      acknowledge(world, world.undo.name, world.undo.change);
+      world.undo = null;
+    }
+  },
+};
+
+/** The same names as `world.expected`, from the app's own records. */
+export const valuesIn = ({weighIns, goals}) => ({
+  weighIns: weighIns.map(({weightKg}) => weightKg),
+  goals: goals.map(({id}) => id),
+});
