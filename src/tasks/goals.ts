@@ -29,9 +29,10 @@ export const createGoal =
     };
     // The region only guessed the unit, and a newcomer's first goal settles it.
     const state = getState();
-    const defaultUnit = hasEntries(state)
-      ? state.settings.defaultUnit
-      : goal.unit;
+    const defaultUnit =
+      state.settings.isUnitChosen || hasEntries(state)
+        ? state.settings.defaultUnit
+        : goal.unit;
     return dispatch(saveWithCheckpoints(goal, settingsChanged({defaultUnit})));
   };
 

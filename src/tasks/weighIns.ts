@@ -106,3 +106,10 @@ export const deleteWeighIn =
       ),
     };
   };
+
+/** Puts a new weigh-in in place of one that was mistyped, as if that had never been. */
+export const replaceWeighIn = (
+  mistyped: WeighIn,
+  details: WeighInDetails,
+): Undoable =>
+  editWeighIn(mistyped, {...details, note: details.note || mistyped.note});

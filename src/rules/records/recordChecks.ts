@@ -87,6 +87,7 @@ export const OVERRULED_SAMPLE_CHECKS: Checks<OverruledSample> = {
 
 export const SETTINGS_CHECKS: Checks<Settings> = {
   defaultUnit: oneOf(UNITS),
+  isUnitChosen: isFlag,
   theme: oneOf(THEME_NAMES),
   heightCm: orNull(value => typeof value === 'number' && isValidHeight(value)),
   lockMode: oneOf(LOCK_MODES),

@@ -74,6 +74,8 @@ export type ReminderMode = (typeof REMINDER_MODES)[number];
 
 export type Settings = {
   defaultUnit: Unit;
+  /** False while the unit is only a guess from the phone's region. */
+  isUnitChosen: boolean;
   theme: ThemeName;
   heightCm: number | null;
   lockMode: LockMode;
@@ -112,6 +114,7 @@ export type Records = {
 
 export const DEFAULT_SETTINGS: Settings = {
   defaultUnit: 'kg',
+  isUnitChosen: false,
   theme: 'light',
   heightCm: null,
   lockMode: 'off',

@@ -30,7 +30,9 @@ const DisplayRows = () => {
         label="Unit"
         options={UNIT_OPTIONS}
         chosen={settings.defaultUnit}
-        onChoose={defaultUnit => dispatch(saveSettings({defaultUnit}))}
+        onChoose={defaultUnit =>
+          dispatch(saveSettings({defaultUnit, isUnitChosen: true}))
+        }
       />
       <SegmentedRow
         icon="color-palette"

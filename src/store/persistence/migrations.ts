@@ -2,13 +2,14 @@ import {UserFacingError} from '../../rules/errors';
 import type {Unchecked} from '../../rules/records/checks';
 import type {Records} from '../../rules/records/records';
 import {validateRecords} from '../../rules/records/validateRecords';
+import {toVersion6} from './toVersion6';
 
 type Migration = (data: Unchecked) => Unchecked;
 
 const FIRST_RELEASED_VERSION = 5;
 
 /** Each raises the version by one. Add to the end, and never edit one that was released. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [toVersion6];
 
 export const FORMAT_VERSION = FIRST_RELEASED_VERSION + MIGRATIONS.length;
 
