@@ -1,11 +1,18 @@
+import type {Clock} from '../src/device/Clock';
 import type {Device} from '../src/device/Device';
 import {
   createCheckpoints,
   judgeCheckpoints,
 } from '../src/rules/goals/checkpoints';
+import {
+  changeFromToday,
+  newGoal,
+  type GoalChoices,
+} from '../src/rules/goals/planChanges';
+import {allowsNearbyDays} from '../src/rules/goals/schedule';
 import {emptyRecords} from '../src/rules/records/collections';
 import type {Goal, Records, WeighIn} from '../src/rules/records/records';
-import {dayAt, momentOn, type Day} from '../src/rules/time/days';
+import {dayAt, momentOn, weekdayOf, type Day} from '../src/rules/time/days';
 
 /** Days are counted from today. */
 const SAMPLE_GOALS = [
@@ -33,22 +40,36 @@ const trueKg = (daysAgo: number): number => {
 
 const toTenth = (kg: number): number => Math.round(kg * 10) / 10;
 
+/** Moves the end a day at a time, once a fortnight. */
+const replannedOften = (goal: Goal, times: number, {zone}: Clock): Goal =>
+  Array.from({length: times}, (_, index) =>
+    momentOn(goal.startDate + 14 * (index + 1), 720, zone),
+  ).reduce(
+    (changed, now) =>
+      changeFromToday(changed, {targetDate: changed.targetDate + 1}, now),
+    {...goal, targetDate: goal.targetDate - times},
+  );
+
 const sampleGoals = ({clock, random}: Device, today: Day): Goal[] =>
-  SAMPLE_GOALS.map(({name, from, to, toKg, frequency}) => ({
-    id: random.uuid(),
-    name,
-    startWeightKg: toTenth(trueKg(-from)),
-    startDate: today + from,
-    targetWeightKg: toKg,
-    targetDate: today + to,
-    frequency,
-    unit: 'kg',
-    adaptive: frequency === 'daily',
-    adaptiveSince: null,
-    archived: to < 0,
-    createdAt: clock.now(),
-    updatedAt: clock.now(),
-  }));
+  SAMPLE_GOALS.map(({name, from, to, toKg, frequency}) => {
+    const isLongRun = frequency === 'daily';
+    const choices: GoalChoices = {
+      name,
+      startWeightKg: toTenth(trueKg(-from)),
+      startDate: today + from,
+      targetWeightKg: toKg,
+      targetDate: today + to,
+      frequency,
+      weighInDay: weekdayOf(today + from),
+      unit: 'kg',
+      adaptive: isLongRun,
+      countsNearbyDays: allowsNearbyDays(frequency),
+    };
+    const goal = newGoal(random.uuid(), choices, clock.now());
+    return to < 0
+      ? {...goal, archived: true, archivedOn: today}
+      : replannedOften(goal, isLongRun ? 20 : 0, clock);
+  });
 
 /** Most mornings up to yesterday, and several a day once ten years are full. */
 const sampleWeighIns = (

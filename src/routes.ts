@@ -31,8 +31,10 @@ export type Routes = {
   PhotoView: {photoId: string};
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
-  /** `targetDate` is one to propose in place of the goal's own. */
-  GoalEditor: {goalId: string; targetDate?: number | null} | undefined;
+  /** `targetDate` is one to propose in place of the goal's own. `keepsGoing` re-plans an ended goal from today. */
+  GoalEditor:
+    {goalId: string; targetDate?: number | null; keepsGoing?: true} | undefined;
+  TakeBreak: {goalId: string};
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */
   LogWeight: {goalId?: string; day?: number; weighInId?: string} | undefined;
 };

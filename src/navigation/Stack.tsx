@@ -24,6 +24,7 @@ import Photos from '../screens/Photos/Photos';
 import PhotoView from '../screens/Photos/PhotoView';
 import Reminders from '../screens/Reminders/Reminders';
 import Settings from '../screens/Settings/Settings';
+import TakeBreak from '../screens/TakeBreak/TakeBreak';
 import UnreadableData from '../screens/UnreadableData';
 import ImportWeights from '../screens/WeightFiles/ImportWeights';
 import WeightFiles from '../screens/WeightFiles/WeightFiles';
@@ -91,6 +92,7 @@ const Stack = () => {
         <Group screenOptions={SHEET}>
           <Screen name="ChangeLock" component={ChangeLock} />
           <Screen name="GoalEditor" component={GoalEditor} />
+          <Screen name="TakeBreak" component={TakeBreak} />
           <Screen name="Height" component={Height} />
           <Screen name="LogWeight" component={LogWeight} />
         </Group>

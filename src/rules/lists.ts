@@ -29,3 +29,6 @@ export const partitionPoint = <Item>(
   }
   return low;
 };
+
+/** The last item of a list that is never empty. */
+export const lastOf = <Item>(items: Item[]): Item => items[items.length - 1];

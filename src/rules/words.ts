@@ -22,3 +22,16 @@ export const listed = (phrases: string[]): string =>
   [phrases.slice(0, -1).join(', '), phrases.at(-1)]
     .filter(Boolean)
     .join(' and ');
+
+const MONTH_DAYS = 30.44;
+const YEAR_DAYS = 365.25;
+
+/** "today", "12 days ago", "5 months ago" or "2 years ago" */
+export const ageText = (days: number): string => {
+  if (days < 2 * MONTH_DAYS) {
+    return days === 0 ? 'today' : `${counted(days, 'day')} ago`;
+  }
+  return days < 2 * YEAR_DAYS
+    ? `${Math.round(days / MONTH_DAYS)} months ago`
+    : `${Math.round(days / YEAR_DAYS)} years ago`;
+};

@@ -1,11 +1,13 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {checkpointsOfGoal, createCheckpoints} from '../rules/goals/checkpoints';
-import {editedGoal, type GoalChoices} from '../rules/goals/goalDraft';
+import {momentNow} from '../device/Clock';
+import {createCheckpoints} from '../rules/goals/checkpoints';
+import {newGoal, type GoalChoices} from '../rules/goals/planChanges';
 import {hasEntries} from '../rules/records/collections';
-import type {Goal} from '../rules/records/records';
+import type {Goal, Records} from '../rules/records/records';
+import {dayOf} from '../rules/time/days';
+import type {Unit} from '../rules/weights/weights';
 import type {Task} from '../store/createAppStore';
 import {goalDeleted, goalSaved} from '../store/slices/goals';
-import {selectToday} from '../store/slices/session';
 import {settingsChanged} from '../store/slices/settings';
 import {save, type Undoable} from './save';
 
@@ -16,47 +18,44 @@ const saveWithCheckpoints =
     return dispatch(save(goalSaved({goal, checkpoints}), ...more));
   };
 
+/** The region only guessed the unit, and a newcomer's first goal settles it. */
+export const adoptUnitIfFirst = (
+  unit: Unit,
+  records: Records,
+): UnknownAction[] =>
+  records.settings.isUnitChosen || hasEntries(records)
+    ? []
+    : [settingsChanged({defaultUnit: unit})];
+
 export const createGoal =
   (id: string, choices: GoalChoices): Task<boolean> =>
-  (dispatch, getState, {device}) => {
-    const goal: Goal = {
-      ...choices,
-      id,
-      adaptiveSince: null,
-      archived: false,
-      createdAt: device.clock.now(),
-      updatedAt: device.clock.now(),
-    };
-    // The region only guessed the unit, and a newcomer's first goal settles it.
-    const state = getState();
-    const defaultUnit =
-      state.settings.isUnitChosen || hasEntries(state)
-        ? state.settings.defaultUnit
-        : goal.unit;
-    return dispatch(saveWithCheckpoints(goal, settingsChanged({defaultUnit})));
-  };
-
-export const editGoal =
-  (goal: Goal, changes: Partial<GoalChoices>): Task<boolean> =>
   (dispatch, getState, {device}) =>
     dispatch(
-      saveWithCheckpoints({
-        ...editedGoal(goal, changes, selectToday(getState())),
-        updatedAt: device.clock.now(),
-      }),
-    );
-
-export const setArchived =
-  (goal: Goal, archived: boolean): Task<boolean> =>
-  (dispatch, getState, {device}) =>
-    dispatch(
-      save(
-        goalSaved({
-          goal: {...goal, archived, updatedAt: device.clock.now()},
-          checkpoints: checkpointsOfGoal(getState().checkpoints, goal.id),
-        }),
+      saveWithCheckpoints(
+        newGoal(id, choices, device.clock.now()),
+        ...adoptUnitIfFirst(choices.unit, getState()),
       ),
     );
+
+/** Every edit comes through here, so none can touch an archived goal. */
+export const updateGoal =
+  (goal: Goal): Task<boolean> =>
+  (dispatch, getState, {device}) =>
+    getState().goals.some(({id, archived}) => id === goal.id && !archived) &&
+    dispatch(saveWithCheckpoints({...goal, updatedAt: device.clock.now()}));
+
+export const setArchived =
+  (goal: Goal, archived: boolean, ...more: UnknownAction[]): Task<boolean> =>
+  (dispatch, _getState, {device}) => {
+    const now = momentNow(device.clock);
+    const archivedOn = archived ? dayOf(now) : null;
+    return dispatch(
+      saveWithCheckpoints(
+        {...goal, archived, archivedOn, updatedAt: now.takenAt},
+        ...more,
+      ),
+    );
+  };
 
 export const deleteGoal =
   (goal: Goal): Undoable =>

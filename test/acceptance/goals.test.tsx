@@ -47,6 +47,7 @@ test('2. A weekly goal of 90 to 80 kg over 70 days steps from 89.0 to 80.0', asy
   pickDay('Target date', 70);
   await tap('Save');
 
+  await tap('Show 7 later checkpoints');
   const rows = checkpointRows();
   expect(rows).toHaveLength(10);
   expect(rows[0]).toHaveTextContent(/Mon 11 Jan.*Target 89.0 kg/);

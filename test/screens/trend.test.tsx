@@ -52,7 +52,7 @@ describe('a goal that is Behind', () => {
 
     expect((await storedOn(phone)).goals[0]).toMatchObject({
       adaptive: true,
-      adaptiveSince: START + 35,
+      changes: [{day: START + 35}],
     });
   });
 
@@ -61,7 +61,7 @@ describe('a goal that is Behind', () => {
 
     await tap(/^Move to/);
     await tap('Save');
-    await tap('Change the plan');
+    await tap('From today');
 
     const [{targetDate}] = (await storedOn(phone)).goals;
     expect(Math.abs(targetDate - (START + 140))).toBeLessThan(10);

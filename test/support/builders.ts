@@ -4,7 +4,7 @@ import {
 } from '../../src/rules/goals/checkpoints';
 import {goalReport} from '../../src/rules/goals/goalReport';
 import {emptyRecords} from '../../src/rules/records/collections';
-import {calendarDay, momentOn} from '../../src/rules/time/days';
+import {calendarDay, momentOn, weekdayOf} from '../../src/rules/time/days';
 import {kgOf} from '../../src/rules/weights/weights';
 
 /** Monday 4 January 2027. Builders count their days from here. */
@@ -34,8 +34,12 @@ export const aGoal = ({day = 0, days = 70, ...fields} = {}) => ({
   frequency: 'weekly',
   unit: 'kg',
   adaptive: false,
-  adaptiveSince: null,
+  weighInDay: weekdayOf(fields.startDate ?? START + day),
+  countsNearbyDays: false,
+  changes: [],
+  nearbyDaysOffered: false,
   archived: false,
+  archivedOn: fields.archived ? START + day : null,
   createdAt: aMoment(day).takenAt,
   updatedAt: aMoment(day).takenAt,
   ...fields,

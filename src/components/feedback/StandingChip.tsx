@@ -9,6 +9,7 @@ const TONES: Record<Standing['kind'], Tone> = {
   'weigh-in': 'muted',
   'on-track': 'good',
   behind: 'caution',
+  'on-break': 'muted',
   reached: 'good',
   ended: 'muted',
 };

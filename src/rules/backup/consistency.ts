@@ -1,6 +1,8 @@
 import {UserFacingError} from '../errors';
 import {checkpointsOfGoal} from '../goals/checkpoints';
-import {checkpointDates, isValidPlan, plannedKgOn} from '../goals/plan';
+import {checkpointDates} from '../goals/legs';
+import {hasValidPlan} from '../goals/planProblems';
+import {lastOf} from '../lists';
 import {
   LONGEST_NAME,
   type Checkpoint,
@@ -8,8 +10,6 @@ import {
   type Records,
 } from '../records/records';
 import {compareWeighIns} from '../weighIns/weighIns';
-
-const SAME_TARGET_KG = 0.001;
 
 const checkUnique = (values: string[], noun: string): void => {
   if (new Set(values).size < values.length) {
@@ -19,12 +19,12 @@ const checkUnique = (values: string[], noun: string): void => {
 
 const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);
 
+/** Targets are worked out afresh. Version 5 could shift a monthly date in a zone that skipped a day, so only the count must agree. */
 const followsPlan = (checkpoints: Checkpoint[], goal: Goal): boolean =>
-  checkpoints.map(({date}) => date).join() === checkpointDates(goal).join() &&
-  checkpoints.every(
-    ({date, originalTargetKg}) =>
-      Math.abs(originalTargetKg - plannedKgOn(goal, date)) < SAME_TARGET_KG,
-  );
+  new Set(checkpoints.map(({date}) => date)).size === checkpoints.length &&
+  checkpoints.length === checkpointDates(goal).length &&
+  checkpoints[0].date > goal.startDate &&
+  lastOf(checkpoints).date === goal.targetDate;
 
 const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
   if (goal.name.trim() === '' || goal.name.length > LONGEST_NAME) {
@@ -33,7 +33,7 @@ const checkGoal = (goal: Goal, checkpoints: Checkpoint[]): void => {
     );
   }
   if (
-    !isValidPlan(goal) ||
+    !hasValidPlan(goal) ||
     !followsPlan(checkpointsOfGoal(checkpoints, goal.id), goal)
   ) {
     throw new UserFacingError(

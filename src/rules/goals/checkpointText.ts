@@ -1,5 +1,7 @@
 import type {Checkpoint, CheckpointStatus} from '../records/records';
+import {formatDay} from '../time/dateText';
 import {weightText, type Notation} from '../weights/weightText';
+import {wasSkipped} from './checkpoints';
 
 export const STATUS_NAMES: Record<CheckpointStatus, string> = {
   hit: 'Hit',
@@ -8,31 +10,27 @@ export const STATUS_NAMES: Record<CheckpointStatus, string> = {
   upcoming: 'Upcoming',
 };
 
-/** A goal's last checkpoint decides whether the goal as a whole was Hit or Missed. */
-export const finalResult = (checkpoints: Checkpoint[]): string => {
-  const {status, actualKg} = checkpoints[checkpoints.length - 1];
-  return STATUS_NAMES[status] + (actualKg === null ? ' (no weigh-in)' : '');
-};
-
-/** "3 hit · 2 missed · 5 to come" */
+/** "3 hit · 3 missed (2 with no weigh-in) " */
 export const tallyText = (checkpoints: Checkpoint[]): string => {
   const hit = checkpoints.filter(({status}) => status === 'hit').length;
   const missed = checkpoints.filter(({status}) => status === 'missed').length;
-  const toCome = checkpoints.length - hit - missed;
-  const results = `${hit} hit · ${missed} missed`;
-  return toCome > 0 ? `${results} · ${toCome} to come` : results;
+  const skipped = checkpoints.filter(wasSkipped).length;
+  return `${hit} hit · ${missed} missed${skipped > 0 ? ` (${skipped} with no weigh-in)` : ''}`;
 };
 
-/** "Target 86.4 kg (was 84.0 kg) · weighed 86.1 kg" */
+/** "Target 86.4 kg (was 84.0 kg) · weighed 86.1 kg on Tuesday" */
 export const checkpointDetail = (
-  {targetKg, originalTargetKg, actualKg, status}: Checkpoint,
+  checkpoint: Checkpoint,
   notation: Notation,
 ): string => {
+  const {date, targetKg, originalTargetKg, actualKg, weighedOn} = checkpoint;
   const now = weightText(targetKg, notation);
   const original = weightText(originalTargetKg, notation);
   const target = `Target ${now}${now === original ? '' : ` (was ${original})`}`;
-  if (actualKg !== null) {
-    return `${target} · weighed ${weightText(actualKg, notation)}`;
+  if (actualKg !== null && weighedOn !== null) {
+    const when =
+      weighedOn === date ? '' : ` on ${formatDay(weighedOn, 'EEEE')}`;
+    return `${target} · weighed ${weightText(actualKg, notation)}${when}`;
   }
-  return status === 'missed' ? `${target} · no weigh-in` : target;
+  return wasSkipped(checkpoint) ? `${target} · no weigh-in` : target;
 };

@@ -7,79 +7,110 @@ import type {
 } from '../records/records';
 import {dayOf, type Day} from '../time/days';
 import {latestBetween, latestOn} from '../weighIns/weighIns';
-import {checkpointDates, lineToTarget, meetsTarget, plannedKgOn} from './plan';
+import {goalStateOf, type GoalState} from './goalState';
+import {legDates, legOn, legsOf, plannedKgOn, type Leg} from './legs';
+import {lastDayFor, nearbyWeighIn, usesNearbyDays} from './nearbyDays';
+import {lineToTarget, meetsTarget} from './plan';
 
-/** A goal's checkpoints, yet to be judged. */
+/** A goal's checkpoints. `judgeCheckpoints` gives them their targets and results. */
 export const createCheckpoints = (
   goal: Goal,
   newId: () => string,
 ): Checkpoint[] =>
-  checkpointDates(goal).map(date => ({
-    id: newId(),
-    goalId: goal.id,
-    date,
-    targetKg: plannedKgOn(goal, date),
-    originalTargetKg: plannedKgOn(goal, date),
-    status: 'upcoming',
-    actualKg: null,
-  }));
+  legsOf(goal, []).flatMap(leg =>
+    legDates(leg).map((date): Checkpoint => ({
+      id: newId(),
+      goalId: goal.id,
+      date,
+      targetKg: plannedKgOn(leg, date),
+      originalTargetKg: plannedKgOn(leg, date),
+      status: 'upcoming',
+      actualKg: null,
+      weighedOn: null,
+    })),
+  );
 
-const isReplannedOn = (goal: Goal, date: Day): boolean =>
-  goal.adaptive && date > (goal.adaptiveSince ?? goal.startDate);
-
-const targetOf = (
-  {date, originalTargetKg}: Checkpoint,
-  goal: Goal,
+/** It comes from the days before `weighedOn`, so an early weigh-in can't move its own target. */
+const adaptiveTargetKg = (
+  leg: Leg,
+  date: Day,
+  weighedOn: Day,
   weighIns: WeighIn[],
 ): number => {
-  const last =
-    isReplannedOn(goal, date) &&
-    latestBetween(weighIns, goal.startDate, date - 1);
-  if (!last) {
-    return originalTargetKg;
-  }
-  // From beyond the goal weight, the line would ask for more than the goal does.
-  return meetsTarget(goal, last.weightKg, goal.targetWeightKg)
-    ? goal.targetWeightKg
-    : lineToTarget(goal, {day: dayOf(last), kg: last.weightKg}, date);
+  const last = latestBetween(
+    weighIns,
+    leg.origin.day,
+    Math.min(date, weighedOn) - 1,
+  );
+  return lineToTarget(
+    leg,
+    last ? {day: dayOf(last), kg: last.weightKg} : leg.origin,
+    date,
+  );
 };
 
-const statusWithoutWeighIn = (date: Day, today: Day): CheckpointStatus => {
-  if (date === today) {
-    return 'due';
+const decidingWeighIn = (
+  leg: Leg,
+  date: Day,
+  {weighIns, asOf}: GoalState,
+): WeighIn | undefined => {
+  const own = date <= asOf ? latestOn(weighIns, date) : undefined;
+  return !own && date < asOf && usesNearbyDays(leg)
+    ? nearbyWeighIn(leg, date, weighIns)
+    : own;
+};
+
+const statusWithoutWeighIn = (
+  leg: Leg,
+  date: Day,
+  today: Day,
+): CheckpointStatus => {
+  if (today < date) {
+    return 'upcoming';
   }
-  return date < today ? 'missed' : 'upcoming';
+  return today <= lastDayFor(leg, date) ? 'due' : 'missed';
 };
 
 const judgeCheckpoint = (
   checkpoint: Checkpoint,
-  goal: Goal,
-  weighIns: WeighIn[],
-  today: Day,
+  state: GoalState,
 ): Checkpoint => {
-  const targetKg = targetOf(checkpoint, goal, weighIns);
-  const actualKg = latestOn(weighIns, checkpoint.date)?.weightKg ?? null;
-  let status = statusWithoutWeighIn(checkpoint.date, today);
+  const {date} = checkpoint;
+  const leg = legOn(state.legs, date);
+  const weighIn = decidingWeighIn(leg, date, state);
+  const actualKg = weighIn ? weighIn.weightKg : null;
+  const weighedOn = weighIn ? dayOf(weighIn) : null;
+  const originalTargetKg = plannedKgOn(leg, date);
+  const targetKg = leg.adaptive
+    ? adaptiveTargetKg(leg, date, weighedOn ?? date, state.weighIns)
+    : originalTargetKg;
+  let status = statusWithoutWeighIn(leg, date, state.asOf);
   if (actualKg !== null) {
-    status = meetsTarget(goal, actualKg, targetKg) ? 'hit' : 'missed';
+    status = meetsTarget(leg, actualKg, targetKg) ? 'hit' : 'missed';
   }
   const isUnchanged =
     targetKg === checkpoint.targetKg &&
+    originalTargetKg === checkpoint.originalTargetKg &&
     actualKg === checkpoint.actualKg &&
+    weighedOn === checkpoint.weighedOn &&
     status === checkpoint.status;
-  return isUnchanged ? checkpoint : {...checkpoint, targetKg, actualKg, status};
+  return isUnchanged
+    ? checkpoint
+    : {...checkpoint, targetKg, originalTargetKg, actualKg, weighedOn, status};
 };
 
-/** Sets each checkpoint's target, reading and status from scratch. */
+/** Sets each checkpoint's target, weight and status from scratch. */
 export const judgeCheckpoints = (
   checkpoints: Checkpoint[],
   goals: Goal[],
   weighIns: WeighIn[],
   today: Day,
 ): Checkpoint[] => {
-  const goalsById = Object.fromEntries(goals.map(goal => [goal.id, goal]));
+  const states = Object.fromEntries(
+    goals.map(goal => [goal.id, goalStateOf(goal, weighIns, today)]),
+  );
   return mapIfChanged(checkpoints, checkpoint =>
-    judgeCheckpoint(checkpoint, goalsById[checkpoint.goalId], weighIns, today),
+    judgeCheckpoint(checkpoint, states[checkpoint.goalId]),
   );
 };
 
@@ -89,25 +120,18 @@ export const checkpointsOfGoal = (
 ): Checkpoint[] =>
   checkpoints.filter(checkpoint => checkpoint.goalId === goalId);
 
-const isDecided = ({status}: Checkpoint): boolean =>
+export const isDecided = ({status}: Checkpoint): boolean =>
   status === 'hit' || status === 'missed';
 
+/** Missed only for want of a weigh-in. */
+export const wasSkipped = ({status, actualKg}: Checkpoint): boolean =>
+  status === 'missed' && actualKg === null;
+
+/** The first that is still open on `today` or after it. */
 export const nextCheckpoint = (
   checkpoints: Checkpoint[],
-): Checkpoint | undefined =>
-  checkpoints.find(checkpoint => !isDecided(checkpoint));
-
-/** How many of a goal's Hits and Misses would flip or vanish if it became `edited`. */
-export const countChangedResults = (
-  checkpoints: Checkpoint[],
-  edited: Goal,
-  weighIns: WeighIn[],
   today: Day,
-): number => {
-  const planned = createCheckpoints(edited, () => '');
-  const judged = judgeCheckpoints(planned, [edited], weighIns, today);
-  const statusOn = new Map(judged.map(({date, status}) => [date, status]));
-  return checkpoints
-    .filter(isDecided)
-    .filter(({date, status}) => statusOn.get(date) !== status).length;
-};
+): Checkpoint | undefined =>
+  checkpoints.find(
+    checkpoint => checkpoint.date >= today && !isDecided(checkpoint),
+  );

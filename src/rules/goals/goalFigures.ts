@@ -1,17 +1,23 @@
+import {lastOf} from '../lists';
 import {clamp} from '../numbers';
-import type {Plan, WeighIn} from '../records/records';
+import type {WeighIn} from '../records/records';
 import type {Day} from '../time/days';
-import {latestBetween, weighInsBetween} from '../weighIns/weighIns';
+import {shownChangeKg} from '../weights/weights';
+import type {GoalState} from './goalState';
 import {actualPace, requiredPace} from './pace';
-import {marginKg, meetsTarget, shareOfTheWay} from './plan';
+import {marginKg, shareOfTheWay} from './plan';
+import {dayReached} from './reaching';
 
 export type GoalFigures = {
-  /** The last weigh-in within the goal's dates. */
+  /** The last weigh-in that counts for the goal. */
   latest: WeighIn | undefined;
   /** Its weight, or else the start weight. */
   currentKg: number;
+  /** From the start weight, so negative for a loss. */
+  changeKg: number;
   percent: number;
-  isReached: boolean;
+  /** It stays, even if the weight drifts back. */
+  reachedOn: Day | null;
   /** Negative once past the target. */
   toGoKg: number;
   daysLeft: number;
@@ -19,34 +25,23 @@ export type GoalFigures = {
   requiredWeeklyKg: number | null;
 };
 
-export const goalFigures = (
-  plan: Plan,
-  weighIns: WeighIn[],
-  today: Day,
-): GoalFigures => {
-  const latest = latestBetween(weighIns, plan.startDate, plan.targetDate);
-  const currentKg = latest?.weightKg ?? plan.startWeightKg;
-  const toGoKg = 0 - marginKg(plan, currentKg, plan.targetWeightKg);
-  const isReached = toGoKg <= 0;
+export const goalFigures = (state: GoalState): GoalFigures => {
+  const {goal, weighIns, legs, asOf} = state;
+  const latest = weighIns.at(-1);
+  const currentKg = latest?.weightKg ?? goal.startWeightKg;
+  const toGoKg = 0 - marginKg(goal, currentKg, goal.targetWeightKg);
   return {
     latest,
     currentKg,
-    percent: isReached
-      ? 100
-      : clamp(Math.round(shareOfTheWay(plan, currentKg) * 100), 0, 99),
-    isReached,
+    changeKg: shownChangeKg(goal.startWeightKg, currentKg, goal.unit),
+    percent:
+      toGoKg <= 0
+        ? 100
+        : clamp(Math.round(shareOfTheWay(goal, currentKg) * 100), 0, 99),
+    reachedOn: dayReached(state),
     toGoKg,
-    daysLeft: Math.max(0, plan.targetDate - today),
-    weeklyKg: actualPace(plan, weighIns, today),
-    requiredWeeklyKg: requiredPace(plan, currentKg, today),
+    daysLeft: Math.max(0, goal.targetDate - asOf),
+    weeklyKg: actualPace(weighIns, asOf),
+    requiredWeeklyKg: requiredPace(lastOf(legs), currentKg, asOf),
   };
 };
-
-/** The first weigh-in within the goal's dates that met its target weight. */
-export const firstToReach = (
-  plan: Plan,
-  weighIns: WeighIn[],
-): WeighIn | undefined =>
-  weighInsBetween(weighIns, plan.startDate, plan.targetDate).find(
-    ({weightKg}) => meetsTarget(plan, weightKg, plan.targetWeightKg),
-  );

@@ -1,12 +1,13 @@
 import type {Checkpoint, Goal, WeighIn} from '../records/records';
-import type {Day} from '../time/days';
+import {WEEK_DAYS, type Day} from '../time/days';
 import {checkpointsOfGoal} from './checkpoints';
 import {goalFigures, type GoalFigures} from './goalFigures';
+import {goalStateOf, type GoalState} from './goalState';
+import {isQuickPace} from './pace';
 import {standingOf, type Standing} from './standing';
 
 /** A goal with everything that the screens say about it. */
-export type GoalReport = {
-  goal: Goal;
+export type GoalReport = GoalState & {
   checkpoints: Checkpoint[];
   figures: GoalFigures;
   standing: Standing;
@@ -18,11 +19,19 @@ export const goalReport = (
   weighIns: WeighIn[],
   today: Day,
 ): GoalReport => {
-  const figures = goalFigures(goal, weighIns, today);
+  const state = goalStateOf(goal, weighIns, today);
+  const checkpoints = checkpointsOfGoal(allCheckpoints, goal.id);
+  const figures = goalFigures(state);
   return {
-    goal,
-    checkpoints: checkpointsOfGoal(allCheckpoints, goal.id),
+    ...state,
+    checkpoints,
     figures,
-    standing: standingOf(goal, figures, weighIns, today),
+    standing: standingOf(state, figures, checkpoints),
   };
 };
+
+/** In the last week of a goal that is on track, a day's swing alone would look quick. */
+export const needsQuickPace = ({figures, standing}: GoalReport): boolean =>
+  standing.kind !== 'reached' &&
+  (standing.kind === 'behind' || figures.daysLeft >= WEEK_DAYS) &&
+  isQuickPace(figures.requiredWeeklyKg ?? 0, figures.currentKg);

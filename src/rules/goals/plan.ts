@@ -1,28 +1,7 @@
-import type {Frequency, Plan} from '../records/records';
-import {monthsAfter, WEEK_DAYS, type Day} from '../time/days';
+import type {Plan, Terms} from '../records/records';
+import type {Day} from '../time/days';
+import type {DailyWeight} from '../trend/trendFilter';
 import {shownChangeKg} from '../weights/weights';
-
-const INTERVAL_DAYS = {daily: 1, '3d': 3, weekly: 7, '2w': 14};
-
-/** Months count from `day` each time, so 31 January gives 28 February, then 31 March. */
-export const intervalsAfter = (
-  day: Day,
-  frequency: Frequency,
-  count: number,
-): Day =>
-  frequency === 'monthly'
-    ? monthsAfter(day, count)
-    : day + INTERVAL_DAYS[frequency] * count;
-
-export const checkpointDates = (plan: Plan): Day[] => {
-  const dates: Day[] = [];
-  let next = intervalsAfter(plan.startDate, plan.frequency, 1);
-  while (next < plan.targetDate) {
-    dates.push(next);
-    next = intervalsAfter(plan.startDate, plan.frequency, dates.length + 1);
-  }
-  return [...dates, plan.targetDate];
-};
 
 export const isLoss = (plan: Plan): boolean =>
   plan.targetWeightKg < plan.startWeightKg;
@@ -48,31 +27,19 @@ export const shareOfTheWay = (plan: Plan, kg: number): number =>
 /** The straight line from a day and weight to the goal's end, read at `day`. */
 export const lineToTarget = (
   plan: Plan,
-  from: {day: Day; kg: number},
+  from: DailyWeight,
   day: Day,
-): number =>
-  plan.targetWeightKg +
-  ((from.kg - plan.targetWeightKg) * (plan.targetDate - day)) /
-    (plan.targetDate - from.day);
+): number => {
+  const toGoKg = plan.targetWeightKg - from.kg;
+  // From beyond the goal weight, the line would ask for more than the goal does.
+  if (towardsGoal(plan, toGoKg) <= 0) {
+    return plan.targetWeightKg;
+  }
+  return (
+    plan.targetWeightKg -
+    (toGoKg * (plan.targetDate - day)) / (plan.targetDate - from.day)
+  );
+};
 
-export const plannedKgOn = (plan: Plan, day: Day): number =>
-  lineToTarget(plan, {day: plan.startDate, kg: plan.startWeightKg}, day);
-
-export const plannedWeeklyKg = (plan: Plan): number =>
-  plannedKgOn(plan, plan.startDate + WEEK_DAYS) - plan.startWeightKg;
-
-export const hasEnded = (plan: Plan, today: Day): boolean =>
-  today > plan.targetDate;
-
-const LONGEST_GOAL_MONTHS = 120;
-
-export const earliestTargetDate = (startDate: Day, frequency: Frequency): Day =>
-  intervalsAfter(startDate, frequency, 1);
-
-export const latestTargetDate = (startDate: Day): Day =>
-  monthsAfter(startDate, LONGEST_GOAL_MONTHS);
-
-export const isValidPlan = (plan: Plan): boolean =>
-  !meetsTarget(plan, plan.startWeightKg, plan.targetWeightKg) &&
-  plan.targetDate >= earliestTargetDate(plan.startDate, plan.frequency) &&
-  plan.targetDate <= latestTargetDate(plan.startDate);
+export const hasEnded = (terms: Terms, today: Day): boolean =>
+  today > terms.targetDate;

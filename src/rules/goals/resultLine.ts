@@ -2,66 +2,52 @@ import type {WeighIn} from '../records/records';
 import {shortDate} from '../time/dateText';
 import type {Day} from '../time/days';
 import {onlyTheWeighInMissed} from '../trend/outlook';
-import {latestOn} from '../weighIns/weighIns';
 import {weightText} from '../weights/weightText';
 import {nextCheckpoint} from './checkpoints';
 import {STATUS_NAMES} from './checkpointText';
-import {firstToReach} from './goalFigures';
 import type {GoalReport} from './goalReport';
-import {meetsTarget} from './plan';
 
-type Context = {weighIns: WeighIn[]; today: Day; decimalMark: string};
-
-const justReached = (
-  {goal}: GoalReport,
-  day: Day,
-  weighIns: WeighIn[],
-): boolean => {
-  const latest = latestOn(weighIns, day);
-  return (
-    latest !== undefined &&
-    meetsTarget(goal, latest.weightKg, goal.targetWeightKg) &&
-    firstToReach(goal, weighIns) === latest
-  );
-};
+/** A weigh-in that was just saved, with every weigh-in as they now stand. */
+export type Saved = {day: Day; weighIns: WeighIn[]; decimalMark: string};
 
 const resultOn = (
-  report: GoalReport,
-  day: Day,
-  weighIns: WeighIn[],
+  before: GoalReport,
+  after: GoalReport,
+  {day, weighIns}: Saved,
 ): string | null => {
-  const {goal, checkpoints} = report;
-  const judged = checkpoints.find(({date}) => date === day);
-  if (justReached(report, day, weighIns)) {
+  const judged = after.checkpoints
+    .filter(({weighedOn}) => weighedOn === day)
+    .at(-1);
+  if (before.figures.reachedOn === null && after.figures.reachedOn !== null) {
     return judged ? 'Hit, and goal reached!' : 'goal reached!';
   }
   if (!judged) {
     return null;
   }
-  return onlyTheWeighInMissed(judged, goal, weighIns)
+  return onlyTheWeighInMissed(judged, after.goal, weighIns)
     ? 'Missed, but your trend is on target'
     : STATUS_NAMES[judged.status];
 };
 
 const nextTarget = (
-  {goal, checkpoints}: GoalReport,
-  {today, decimalMark}: Context,
+  {goal, checkpoints, asOf}: GoalReport,
+  decimalMark: string,
 ): string | null => {
-  const next = nextCheckpoint(checkpoints);
+  const next = nextCheckpoint(checkpoints, asOf);
   if (!next) {
     return null;
   }
   const target = weightText(next.targetKg, {unit: goal.unit, decimalMark});
-  return `next target ${target} on ${shortDate(next.date, today)}`;
+  return `next target ${target} on ${shortDate(next.date, asOf)}`;
 };
 
-/** What a weigh-in on `day` meant for a goal: its result, or else the next target. */
+/** What a weigh-in meant for a goal: its result, or else the next target. */
 export const resultLine = (
-  report: GoalReport,
-  day: Day,
-  context: Context,
+  before: GoalReport,
+  after: GoalReport,
+  saved: Saved,
 ): string | null => {
   const news =
-    resultOn(report, day, context.weighIns) ?? nextTarget(report, context);
-  return news && `${report.goal.name}: ${news}`;
+    resultOn(before, after, saved) ?? nextTarget(after, saved.decimalMark);
+  return news && `${after.goal.name}: ${news}`;
 };

@@ -1,20 +1,28 @@
-import {differenceText, weightText, type Notation} from '../weights/weightText';
+import {dayName, shortDate} from '../time/dateText';
+import {dayOf, WEEK_DAYS, type Day} from '../time/days';
+import {
+  differenceText,
+  weightPairText,
+  type Notation,
+} from '../weights/weightText';
 import {counted} from '../words';
-import {tallyText} from './checkpointText';
 import type {GoalReport} from './goalReport';
+import {isLoss, towardsGoal} from './plan';
 import type {Standing} from './standing';
 
 const NAMES = {
   'weigh-in': 'Weigh in',
   'on-track': 'On track',
   behind: 'Behind',
+  'on-break': 'On a break',
   reached: 'Reached',
   ended: 'Ended',
 };
 
 const ON_TRACK_DESPITE_LATEST = {
   week: 'Your week averages close to plan',
-  pace: 'Your pace will get you there',
+  pace: 'Your pace is what you need',
+  checkpoint: 'You hit your latest target',
 };
 
 export const standingName = (standing: Standing): string =>
@@ -27,11 +35,27 @@ const marginText = (marginKg: number, notation: Notation): string =>
     ? 'Right on plan'
     : `${differenceText(marginKg, notation)} ${marginKg > 0 ? 'ahead of' : 'behind'} plan`;
 
-/** The line beside the badge. */
-export const standingReason = (
-  standing: Standing,
+/** "Reached on 21 Aug", with the distance if the weight has drifted back. */
+const reachedText = (
+  day: Day,
+  {goal, figures}: GoalReport,
+  today: Day,
   notation: Notation,
 ): string => {
+  const reached = `Reached on ${shortDate(day, today)}`;
+  const side = isLoss(goal) ? 'above' : 'below';
+  return figures.toGoKg > 0
+    ? `${reached} · now ${differenceText(figures.toGoKg, notation)} ${side}`
+    : reached;
+};
+
+/** The line beside the badge. */
+export const standingReason = (
+  report: GoalReport,
+  today: Day,
+  notation: Notation,
+): string => {
+  const {standing} = report;
   switch (standing.kind) {
     case 'waiting':
       return 'Weigh-ins count from the start date';
@@ -46,24 +70,35 @@ export const standingReason = (
     case 'behind':
       return marginText(standing.marginKg, notation);
     case 'reached':
-      return 'You made it. Well done!';
+      return reachedText(standing.day, report, today, notation);
+    case 'on-break':
+      return `Back on ${dayName(standing.returnDay, today)}`;
     case 'ended':
       return 'The target date has passed';
   }
 };
 
-/** "8 hit · 2 missed. Last weight 80.4 kg." */
-export const endingDetail = (
-  {checkpoints, figures}: GoalReport,
+/** "You lost 8.7 kg". A goal that went the other way gets no verdict. */
+export const achievementText = (
+  {goal, figures}: GoalReport,
+  notation: Notation,
+): string =>
+  towardsGoal(goal, figures.changeKg) > 0
+    ? `You ${isLoss(goal) ? 'lost' : 'gained'} ${differenceText(figures.changeKg, notation)}`
+    : 'This goal has ended';
+
+/** "90.0 to 81.3 kg in 20 weeks" */
+export const journeyText = (
+  {goal, figures: {latest}}: GoalReport,
   notation: Notation,
 ): string => {
-  const lastWeight = figures.latest
-    ? `Last weight ${weightText(figures.currentKg, notation)}.`
-    : 'No weigh-ins.';
-  const wasOnlyUnweighed =
-    figures.isReached && checkpoints.at(-1)?.actualKg === null;
-  const comfort = wasOnlyUnweighed
-    ? 'You reached your target, but the last day has no weigh-in. '
-    : '';
-  return `${comfort}${tallyText(checkpoints)}. ${lastWeight}`;
+  if (!latest) {
+    return 'It had no weigh-ins';
+  }
+  const days = Math.max(1, dayOf(latest) - goal.startDate);
+  const time =
+    days < 2 * WEEK_DAYS
+      ? counted(days, 'day')
+      : counted(Math.round(days / WEEK_DAYS), 'week');
+  return `${weightPairText(goal.startWeightKg, 'to', latest.weightKg, notation)} in ${time}`;
 };

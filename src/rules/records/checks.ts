@@ -36,6 +36,17 @@ export const orNull =
   value =>
     value === null || check(value);
 
+export const shapeOf =
+  (checks: Record<string, Check>): Check =>
+  value =>
+    isObject(value) &&
+    Object.entries(checks).every(([field, check]) => check(value[field]));
+
+export const listOf =
+  (check: Check): Check =>
+  value =>
+    Array.isArray(value) && value.every(check);
+
 export const isId: Check = value => typeof value === 'string' && value !== '';
 export const isInstant = numberUpTo(FARTHEST_DAY * DAY_MS);
 export const isText: Check = value => typeof value === 'string';

@@ -1,6 +1,6 @@
 import {THEME_NAMES} from '../../theme/palettes';
 import {isValidHeight} from '../body/height';
-import {DAY_MINUTES} from '../time/days';
+import {DAY_MINUTES, WEEK_DAYS} from '../time/days';
 import {UNITS} from '../weights/weights';
 import {
   isCount,
@@ -12,13 +12,16 @@ import {
   isOffset,
   isText,
   isWeight,
+  listOf,
   oneOf,
   orNull,
+  shapeOf,
   type Checks,
 } from './checks';
 import {
   FREQUENCIES,
   LOCK_MODES,
+  PLAN_CHANGE_KINDS,
   REMINDER_MODES,
   SOURCES,
   STATUSES,
@@ -26,22 +29,40 @@ import {
   type Goal,
   type OverruledSample,
   type Photo,
+  type PlanChange,
   type Settings,
+  type Terms,
   type WeighIn,
 } from './records';
+
+const TERMS_CHECKS: Checks<Terms> = {
+  targetWeightKg: isWeight,
+  targetDate: isDay,
+  frequency: oneOf(FREQUENCIES),
+  weighInDay: value => isCount(value) && Number(value) < WEEK_DAYS,
+  unit: oneOf(UNITS),
+  adaptive: isFlag,
+  countsNearbyDays: isFlag,
+};
+
+const PLAN_CHANGE_CHECKS: Checks<PlanChange> = {
+  kind: oneOf(PLAN_CHANGE_KINDS),
+  day: isDay,
+  before: shapeOf(TERMS_CHECKS),
+  resumeDay: isDay,
+  madeAt: isInstant,
+};
 
 export const GOAL_CHECKS: Checks<Goal> = {
   id: isId,
   name: isText,
   startWeightKg: isWeight,
   startDate: isDay,
-  targetWeightKg: isWeight,
-  targetDate: isDay,
-  frequency: oneOf(FREQUENCIES),
-  unit: oneOf(UNITS),
-  adaptive: isFlag,
-  adaptiveSince: orNull(isDay),
+  ...TERMS_CHECKS,
+  changes: listOf(shapeOf(PLAN_CHANGE_CHECKS)),
+  nearbyDaysOffered: isFlag,
   archived: isFlag,
+  archivedOn: orNull(isDay),
   createdAt: isInstant,
   updatedAt: isInstant,
 };
@@ -54,6 +75,7 @@ export const CHECKPOINT_CHECKS: Checks<Checkpoint> = {
   originalTargetKg: isNumber,
   status: oneOf(STATUSES),
   actualKg: orNull(isWeight),
+  weighedOn: orNull(isDay),
 };
 
 export const WEIGH_IN_CHECKS: Checks<WeighIn> = {

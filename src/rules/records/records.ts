@@ -1,5 +1,5 @@
 import type {ThemeName} from '../../theme/palettes';
-import type {Day, Moment} from '../time/days';
+import type {Day, Moment, Weekday} from '../time/days';
 import type {Unit} from '../weights/weights';
 
 export const LONGEST_NAME = 40;
@@ -8,24 +8,45 @@ export const LONGEST_NOTE = 200;
 export const FREQUENCIES = ['daily', '3d', 'weekly', '2w', 'monthly'] as const;
 export type Frequency = (typeof FREQUENCIES)[number];
 
-/** The part of a goal that decides its checkpoints. */
-export type Plan = {
-  startWeightKg: number;
-  startDate: Day;
+/** The settings of a plan that can be changed part way. */
+export type Terms = {
   targetWeightKg: number;
   targetDate: Day;
   frequency: Frequency;
+  /** Used by weekly and fortnightly plans. */
+  weighInDay: Weekday;
+  /** Weights are compared as they show in this unit. */
   unit: Unit;
+  adaptive: boolean;
+  countsNearbyDays: boolean;
 };
 
+export type Plan = Terms & {startWeightKg: number; startDate: Day};
+
+export const PLAN_CHANGE_KINDS = ['switch', 'replan', 'break'] as const;
+
+/** Where one leg of a plan gives way to the next. Only a switch keeps the same line. */
+export type PlanChange = {
+  kind: (typeof PLAN_CHANGE_KINDS)[number];
+  /** The last day of the old leg, and the terms that it had. */
+  day: Day;
+  before: Terms;
+  /** When the new leg begins: the same day, or the day of return from a break. */
+  resumeDay: Day;
+  madeAt: number;
+};
+
+/** Its own terms are those in force now. */
 export type Goal = Plan & {
   id: string;
   name: string;
-  adaptive: boolean;
-  /** The day adaptive mode was turned on, if not when the goal was made. */
-  adaptiveSince: Day | null;
+  /** Oldest first. */
+  changes: PlanChange[];
+  nearbyDaysOffered: boolean;
   archived: boolean;
+  archivedOn: Day | null;
   createdAt: number;
+  /** Nothing edits an archived goal, so there this is the instant that it was archived. */
   updatedAt: number;
 };
 
@@ -40,6 +61,8 @@ export type Checkpoint = {
   originalTargetKg: number;
   status: CheckpointStatus;
   actualKg: number | null;
+  /** The day of the weigh-in that decided it, which may be a nearby one. */
+  weighedOn: Day | null;
 };
 
 export const SOURCES = ['manual', 'health', 'import'] as const;

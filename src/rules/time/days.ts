@@ -1,5 +1,3 @@
-import {addMonths} from 'date-fns';
-
 /** A calendar date, as whole days since 1 January 1970. It has no time zone. */
 export type Day = number;
 
@@ -69,5 +67,24 @@ export const dateOfDay = (day: Day): Date => new Date(1970, 0, 1 + day, 12);
 export const dayOfDate = (date: Date): Day =>
   calendarDay(date.getFullYear(), date.getMonth() + 1, date.getDate());
 
-export const monthsAfter = (day: Day, months: number): Day =>
-  dayOfDate(addMonths(dateOfDay(day), months));
+/** Ends on the last day of a shorter month. In UTC, since some zones have skipped a whole day. */
+export const monthsAfter = (day: Day, months: number): Day => {
+  const date = new Date(day * DAY_MS);
+  const year = date.getUTCFullYear();
+  const month = date.getUTCMonth() + 1 + months;
+  return Math.min(
+    calendarDay(year, month, date.getUTCDate()),
+    calendarDay(year, month + 1, 1) - 1,
+  );
+};
+
+/** From 0 for Monday to 6 for Sunday. */
+export type Weekday = number;
+
+const A_MONDAY = calendarDay(1970, 1, 5);
+
+export const weekdayOf = (day: Day): Weekday =>
+  (((day - A_MONDAY) % WEEK_DAYS) + WEEK_DAYS) % WEEK_DAYS;
+
+export const weekdayOnOrAfter = (day: Day, weekday: Weekday): Day =>
+  day + ((weekday - weekdayOf(day) + WEEK_DAYS) % WEEK_DAYS);

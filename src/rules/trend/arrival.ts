@@ -1,9 +1,5 @@
-import {
-  latestTargetDate,
-  meetsTarget,
-  shareOfTheWay,
-  towardsGoal,
-} from '../goals/plan';
+import {meetsTarget, towardsGoal} from '../goals/plan';
+import {latestTargetDate, roundUpToCheckpoint} from '../goals/schedule';
 import type {Plan} from '../records/records';
 import type {Day} from '../time/days';
 import type {DailyWeight} from './trend';
@@ -34,22 +30,15 @@ export const arrivalOf = (
   return day > today + FARTHEST_DAYS ? 'too-far' : Math.max(day, today);
 };
 
-/** A later target date that the trend would meet, and whose plan line it is on already. */
+/** A later checkpoint day that the trend would meet. */
 export const dateThatFits = (
   plan: Plan,
-  trend: DailyWeight,
   arrival: Arrival,
+  today: Day,
 ): Day | null => {
-  const share = shareOfTheWay(plan, trend.kg);
-  if (typeof arrival !== 'number' || share <= 0) {
+  if (typeof arrival !== 'number' || arrival <= plan.targetDate) {
     return null;
   }
-  const onTheLine =
-    plan.startDate + Math.ceil((trend.day - plan.startDate) / share);
-  const date = Math.max(arrival, onTheLine);
-  const latest = Math.min(
-    latestTargetDate(plan.startDate),
-    trend.day + FARTHEST_DAYS,
-  );
-  return date > plan.targetDate && date <= latest ? date : null;
+  const date = roundUpToCheckpoint(plan, today, arrival);
+  return date <= latestTargetDate(plan.startDate) ? date : null;
 };

@@ -1,6 +1,7 @@
 import {forecastBand} from '../chart/forecastBand';
 import type {Series} from '../chart/series';
-import {intervalsAfter, meetsTarget, towardsGoal} from '../goals/plan';
+import {meetsTarget, towardsGoal} from '../goals/plan';
+import {intervalsAfter} from '../goals/schedule';
 import type {Checkpoint, Goal, WeighIn} from '../records/records';
 import {WEEK_DAYS, type Day} from '../time/days';
 import {arrivalOf, type Arrival} from './arrival';

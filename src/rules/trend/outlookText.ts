@@ -57,7 +57,7 @@ export const outlookText = (
             shortDate(goal.targetDate, today),
             notation,
           ),
-          figures.isReached ? '' : arrivalText(outlook.arrival, today),
+          figures.reachedOn !== null ? '' : arrivalText(outlook.arrival, today),
         ],
       }
     : NO_FORECAST[outlook.kind];

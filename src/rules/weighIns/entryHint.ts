@@ -4,7 +4,7 @@ import {dayOf, type Day, type Moment} from '../time/days';
 import type {ParsedEntry} from '../weights/weightEntry';
 import {shownChangeKg} from '../weights/weights';
 import {differenceText, weightText, type Notation} from '../weights/weightText';
-import {contradictedKg} from './nearbyWeights';
+import {contradictedKg} from './typos';
 import {latestBetween} from './weighIns';
 
 export type EntrySoFar = {
@@ -26,7 +26,7 @@ const slipQuestion = (
   const weightKg = parsed?.kg;
   const knownKg =
     weightKg &&
-    contradictedKg(weighIns, startKg, {...moment, id: editedId, weightKg});
+    contradictedKg({...moment, id: editedId, weightKg}, weighIns, startKg);
   if (!knownKg) {
     return null;
   }
@@ -36,6 +36,22 @@ const slipQuestion = (
   return {text: `That is ${jump} from ${known}. Is it right?`, tone: 'caution'};
 };
 
+/** "Today’s target 89.0 kg". With several goals, each target has its goal's name. */
+const targetTexts = (
+  reports: GoalReport[],
+  day: Day,
+  today: Day,
+  notation: Notation,
+): string[] =>
+  reports.flatMap(({goal, checkpoints}) => {
+    const checkpoint = checkpoints.find(({date}) => date === day);
+    const soleName = day === today ? 'Today’s target' : 'That day’s target';
+    const name = reports.length > 1 ? `${goal.name}:` : soleName;
+    return checkpoint
+      ? [`${name} ${weightText(checkpoint.targetKg, notation)}`]
+      : [];
+  });
+
 const targetAndLast = (
   {moment, editedId, notation}: EntrySoFar,
   reports: GoalReport[],
@@ -44,13 +60,8 @@ const targetAndLast = (
 ): Hint => {
   const day = dayOf(moment);
   const last = latestBetween(weighIns, -Infinity, editedId ? day - 1 : day);
-  const checkpoint = reports
-    .flatMap(({checkpoints}) => checkpoints)
-    .find(({date}) => date === day);
-  const whose = day === today ? 'Today’s' : 'That day’s';
   const facts = [
-    checkpoint &&
-      `${whose} target ${weightText(checkpoint.targetKg, notation)}`,
+    ...targetTexts(reports, day, today, notation),
     last && `Last ${weightText(last.weightKg, notation)}`,
   ];
   return {

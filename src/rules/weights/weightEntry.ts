@@ -4,6 +4,7 @@ import {
   kgOfStone,
   LIGHTEST_KG,
   POUNDS_PER_STONE,
+  type Unit,
 } from './weights';
 import {validRangeText, weightParts, type Notation} from './weightText';
 
@@ -81,4 +82,21 @@ export const parseEntry = (
   return Number.isNaN(amount)
     ? invalid('Enter a number with one decimal place at most')
     : withinRange(kgOf(amount, notation.unit), notation);
+};
+
+/** With `keepsTyped`, a typed number that makes sense in the new unit is left as it is. */
+export const entryInUnit = (
+  entry: WeightEntry,
+  from: Notation,
+  unit: Unit,
+  keepsTyped: boolean,
+): WeightEntry => {
+  const to = {unit, decimalMark: from.decimalMark};
+  const {kg} = parseEntry(entry, from);
+  const stays =
+    keepsTyped &&
+    entry.exactKg === null &&
+    from.unit !== 'st' &&
+    parseEntry(entry, to).kg !== null;
+  return kg === null || stays ? entry : entryOf(kg, to);
 };

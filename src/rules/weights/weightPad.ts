@@ -1,14 +1,14 @@
-import {
-  EMPTY_ENTRY,
-  withTyped,
-  type EntryField,
-  type WeightEntry,
-} from './weightEntry';
+import {withTyped, type EntryField, type WeightEntry} from './weightEntry';
 import {HEAVIEST_KG, kgOfStone} from './weights';
 import type {Notation} from './weightText';
 
 /** What is on the number pad's display, and which field the keys go to. */
-export type Pad = {entry: WeightEntry; field: EntryField};
+export type Pad = {
+  entry: WeightEntry;
+  field: EntryField;
+  /** The keys have just moved to this field, so the next one replaces its text. */
+  isFieldSelected?: boolean;
+};
 
 /** A digit more than any weight has, so that 1854 is refused rather than cut to 185. */
 const ACCEPTABLE_TEXT = /^\d{1,4}([.,]\d?)?$/;
@@ -19,12 +19,14 @@ const retyped = ({entry, field}: Pad, text: string): Pad => ({
 });
 
 /** A weight that was filled in is typed over, as selected text would be. */
-const readyForTyping = (pad: Pad): Pad => {
-  if (pad.entry.exactKg === null) {
-    return pad;
-  }
-  return pad.field === 'main' ? {...pad, entry: EMPTY_ENTRY} : retyped(pad, '');
-};
+const readyForTyping = (pad: Pad): Pad =>
+  pad.isFieldSelected || pad.entry.exactKg !== null ? retyped(pad, '') : pad;
+
+export const selectField = ({entry}: Pad, field: EntryField): Pad => ({
+  entry,
+  field,
+  isFieldSelected: true,
+});
 
 /** Ignores a key that would make no number, such as a point with no digit before it. */
 const appended = (pad: Pad, key: string): Pad => {
@@ -35,11 +37,11 @@ const appended = (pad: Pad, key: string): Pad => {
 /** The keys move on to the pounds once the stone can take no more digits. */
 const withStoneKey = (pad: Pad, key: string, decimalMark: string): Pad => {
   if (key === decimalMark) {
-    return pad.entry.main === '' ? pad : {...pad, field: 'pounds'};
+    return pad.entry.main === '' ? pad : selectField(pad, 'pounds');
   }
-  const {entry} = appended(pad, key);
-  const isFull = kgOfStone(Number(entry.main) * 10, 0) > HEAVIEST_KG;
-  return {entry, field: isFull ? 'pounds' : 'main'};
+  const typed = appended(pad, key);
+  const isFull = kgOfStone(Number(typed.entry.main) * 10, 0) > HEAVIEST_KG;
+  return isFull ? selectField(typed, 'pounds') : typed;
 };
 
 /** `key` is a digit or the decimal mark. */

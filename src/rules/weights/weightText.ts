@@ -38,9 +38,12 @@ export const weightText = (kg: number, notation: Notation): string =>
     .map(({digits, unit}) => `${digits} ${unit}`)
     .join(' ');
 
+/** Small amounts are in pounds for those who weigh in stone. */
+export const smallUnit = (unit: Unit): Unit => (unit === 'kg' ? 'kg' : 'lb');
+
 /** A size with no sign, in pounds for stone: "0.5 kg", "15.0 lb". */
 export const smallWeightText = (kg: number, notation: Notation): string =>
-  `${amountText(Math.abs(kg), notation)} ${notation.unit === 'kg' ? 'kg' : 'lb'}`;
+  `${amountText(Math.abs(kg), notation)} ${smallUnit(notation.unit)}`;
 
 /** The size of a difference. Under a stone it reads in pounds. */
 export const differenceText = (kg: number, notation: Notation): string =>
@@ -75,3 +78,10 @@ export const weightPairText = (
 /** "between 44.1 and 881.8 lb" */
 export const validRangeText = (notation: Notation): string =>
   `between ${weightPairText(LIGHTEST_KG, 'and', HEAVIEST_KG, notation)}`;
+
+/** "75 kg" or "12 st": a weight as a name has it, with no needless zero. */
+export const roundWeightText = (kg: number, notation: Notation): string =>
+  weightParts(kg, notation)
+    .map(({digits, unit}) => `${digits.replace(/[.,]0$/, '')} ${unit}`)
+    .filter(part => !part.startsWith('0 '))
+    .join(' ');

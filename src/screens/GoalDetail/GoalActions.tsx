@@ -7,6 +7,7 @@ import type {Goal} from '../../rules/records/records';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteGoal} from '../../tasks/goals';
 import {useArchiveChoice} from './useArchiveChoice';
+import {useBreakChoice} from './useBreakChoice';
 
 type GoalActionsProps = {goal: Goal; onDeleted?: () => void};
 
@@ -15,6 +16,7 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
   const dispatch = useAppDispatch();
   const ask = useAsk();
   const showToast = useShowToast();
+  const breakChoice = useBreakChoice(goal);
   const archive = useArchiveChoice(goal);
 
   const deleteNow = (): void => {
@@ -43,7 +45,9 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
     onPress: () => navigation.navigate('GoalEditor', {goalId: goal.id}),
   };
   const remove = {label: 'Delete', isDestructive: true, onPress: confirmDelete};
-  const choices = goal.archived ? [archive, remove] : [edit, archive, remove];
+  const choices = goal.archived
+    ? [archive, remove]
+    : [edit, ...breakChoice, archive, remove];
 
   return (
     <>

@@ -11,30 +11,33 @@ import {
   summarise,
   type Series,
 } from '../../rules/chart/series';
-import type {Goal} from '../../rules/records/records';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {planLines} from '../../rules/goals/planLines';
 import {useAppSelector} from '../../store/hooks';
 import {selectWeighInSeries} from '../../store/slices/weighIns';
 import {GAP} from '../../theme/sizes';
 
 /** `band` outlines the forecast's likely range. */
-type GoalChartProps = {goal: Goal; band: Series | undefined};
+type GoalChartProps = {report: GoalReport; band: Series | undefined};
 
 const HEIGHT = 176;
 
-const GoalChart = ({goal, band}: GoalChartProps) => {
+const GoalChart = ({report, band}: GoalChartProps) => {
+  const {goal} = report;
   const palette = usePalette();
   const notation = useNotation(goal.unit);
   const weighIns = useAppSelector(selectWeighInSeries);
   const [width, onLayout] = useMeasuredWidth();
 
   const span = {from: goal.startDate, to: goal.targetDate + 1};
-  const plan = seriesOfDailyWeights([
-    {day: goal.startDate, kg: goal.startWeightKg},
-    {day: goal.targetDate, kg: goal.targetWeightKg},
-  ]);
+  const plan = planLines(report).map(seriesOfDailyWeights);
   const seen = summarise(weighIns, span);
   const seenKgs = seen ? [weighIns.kgs[seen.low], weighIns.kgs[seen.high]] : [];
-  const kgs = [...plan.kgs, ...seenKgs, ...(band?.kgs ?? [])];
+  const kgs = [
+    ...plan.flatMap(line => line.kgs),
+    ...seenKgs,
+    ...(band?.kgs ?? []),
+  ];
   const plot = plotOf({width, height: HEIGHT}, span, kgs, notation);
 
   return (
@@ -53,7 +56,7 @@ const GoalChart = ({goal, band}: GoalChartProps) => {
           />
         )}
         <Path
-          d={outlinePath(plan, plot)}
+          d={plan.map(line => outlinePath(line, plot)).join('')}
           fill="none"
           stroke={palette.planLine}
           strokeWidth={2}

@@ -21,7 +21,7 @@ const GoalChartCard = ({report, outlook}: GoalChartCardProps) => {
     <Card fill="tintedCard" style={styles.card}>
       {text && <TitledText title={text.title} captions={text.lines} />}
       <GoalChart
-        goal={goal}
+        report={report}
         band={outlook?.kind === 'known' ? outlook.likely?.band : undefined}
       />
     </Card>

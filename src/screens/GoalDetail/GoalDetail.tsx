@@ -5,7 +5,7 @@ import PageHeader from '../../components/layout/PageHeader';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport} from '../../store/slices/goals';
-import HealthBanner from '../Health/HealthBanner';
+import EndedActions from './EndedActions';
 import GoalActions from './GoalActions';
 import GoalBody from './GoalBody';
 
@@ -16,6 +16,16 @@ const GoalDetail = ({navigation, route}: ScreenProps<'GoalDetail'>) => {
   if (!report) {
     return <Backdrop />;
   }
+  const actions =
+    report.standing.kind === 'ended' ? (
+      <EndedActions goal={report.goal} />
+    ) : (
+      <Button
+        label="Log weight"
+        icon="scale-outline"
+        onPress={() => navigation.navigate('LogWeight', {goalId})}
+      />
+    );
   return (
     <Page
       header={
@@ -23,16 +33,8 @@ const GoalDetail = ({navigation, route}: ScreenProps<'GoalDetail'>) => {
           <GoalActions goal={report.goal} onDeleted={navigation.goBack} />
         </PageHeader>
       }
-      footer={
-        !report.goal.archived && (
-          <Button
-            label="Log weight"
-            icon="scale-outline"
-            onPress={() => navigation.navigate('LogWeight', {goalId})}
-          />
-        )
-      }>
-      <GoalBody report={report} banner={<HealthBanner />} />
+      footer={!report.goal.archived && actions}>
+      <GoalBody report={report} />
     </Page>
   );
 };

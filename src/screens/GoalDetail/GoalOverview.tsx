@@ -10,12 +10,10 @@ import {outlookOf} from '../../rules/trend/outlook';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 import {selectWeighIns} from '../../store/slices/weighIns';
-import ReminderOffer from '../Reminders/ReminderOffer';
-import ClosingNotices from './ClosingNotices';
 import GoalChartCard from './GoalChartCard';
+import GoalPrompt from './GoalPrompt';
 import GoalRing from './GoalRing';
 import GoalTiles from './GoalTiles';
-import WaysOut from './WaysOut';
 
 type GoalOverviewProps = {report: GoalReport};
 
@@ -24,7 +22,10 @@ const GoalOverview = ({report}: GoalOverviewProps) => {
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
-  const isUnderWay = standing.kind !== 'waiting' && standing.kind !== 'ended';
+  const isUnderWay =
+    !goal.archived &&
+    standing.kind !== 'waiting' &&
+    standing.kind !== 'on-break';
   const outlook = useMemo(
     () => (isUnderWay ? outlookOf(goal, weighIns, today) : null),
     [isUnderWay, goal, weighIns, today],
@@ -36,16 +37,12 @@ const GoalOverview = ({report}: GoalOverviewProps) => {
       <Row spread style={styles.standing}>
         <StandingChip standing={standing} />
         <AppText type="caption" color="muted" centered>
-          {standingReason(standing, notation)}
+          {standingReason(report, today, notation)}
         </AppText>
       </Row>
-      <ClosingNotices report={report} />
-      {standing.kind !== 'ended' && <GoalTiles report={report} />}
-      {!goal.archived && standing.kind !== 'ended' && <ReminderOffer />}
+      <GoalTiles report={report} />
+      <GoalPrompt report={report} outlook={outlook} />
       <GoalChartCard report={report} outlook={outlook} />
-      {standing.kind === 'behind' && outlook && (
-        <WaysOut goal={goal} outlook={outlook} />
-      )}
     </>
   );
 };

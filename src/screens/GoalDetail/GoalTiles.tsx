@@ -4,7 +4,7 @@ import {trendIcon} from '../../components/trendIcon';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useNotation} from '../../hooks/useNotation';
 import type {GoalReport} from '../../rules/goals/goalReport';
-import {isLoss, plannedWeeklyKg} from '../../rules/goals/plan';
+import {isLoss} from '../../rules/goals/plan';
 import {differenceText, paceText} from '../../rules/weights/weightText';
 import {counted} from '../../rules/words';
 
@@ -21,7 +21,9 @@ const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
         caption={figures.toGoKg < 0 ? 'past target' : stillTo}
       />
       <Tile
-        icon={trendIcon(figures.weeklyKg ?? plannedWeeklyKg(goal))}
+        icon={trendIcon(
+          figures.weeklyKg ?? goal.targetWeightKg - goal.startWeightKg,
+        )}
         value={paceText(figures.weeklyKg, notation)}
         caption={
           figures.requiredWeeklyKg === null

@@ -1,37 +1,38 @@
 import {useNavigation} from '@react-navigation/native';
 import Notice from '../../components/feedback/Notice';
+import {useDevice} from '../../contexts/DeviceContext';
 import type {Choice} from '../../contexts/DialogContext';
-import {useShowToast} from '../../contexts/ToastContext';
+import {momentNow} from '../../device/Clock';
+import {useUpdateGoal} from '../../hooks/useUpdateGoal';
 import type {Navigation} from '../../routes';
-import type {Goal} from '../../rules/records/records';
+import {needsQuickPace, type GoalReport} from '../../rules/goals/goalReport';
+import {QUICK_PACE_TEXT} from '../../rules/goals/pace';
+import {changeFromToday} from '../../rules/goals/planChanges';
 import {fullDate} from '../../rules/time/dateText';
 import {dateThatFits} from '../../rules/trend/arrival';
 import type {Outlook} from '../../rules/trend/outlook';
-import {useAppDispatch} from '../../store/hooks';
-import {editGoal} from '../../tasks/goals';
 
-type WaysOutProps = {goal: Goal; outlook: Outlook};
+type WaysOutProps = {report: GoalReport; outlook: Outlook | null};
 
-/** What a goal that is Behind can do about it. */
-const WaysOut = ({goal, outlook}: WaysOutProps) => {
+/** What can be done about a goal that is Behind, or needs a quick pace. */
+const WaysOut = ({report, outlook}: WaysOutProps) => {
+  const {goal, standing, asOf} = report;
   const navigation = useNavigation<Navigation>();
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const {clock} = useDevice();
+  const update = useUpdateGoal(goal);
   const targetDate =
-    outlook.kind === 'known'
-      ? dateThatFits(goal, outlook.trend, outlook.arrival)
+    outlook?.kind === 'known'
+      ? dateThatFits(goal, outlook.arrival, asOf)
       : null;
+  const offersAdaptive = !goal.adaptive && standing.kind === 'behind';
 
   const adapt: Choice = {
     label: 'Turn on adaptive',
-    onPress: () => {
-      if (dispatch(editGoal(goal, {adaptive: true}))) {
-        showToast({
-          title: 'Adaptive is on',
-          lines: ['Upcoming targets now follow your latest weigh-in.'],
-        });
-      }
-    },
+    onPress: () =>
+      update(changeFromToday(goal, {adaptive: true}, momentNow(clock)), {
+        title: 'Adaptive is on',
+        lines: ['Upcoming targets now follow your latest weigh-in.'],
+      }),
   };
 
   const moveDate: Choice = {
@@ -40,16 +41,18 @@ const WaysOut = ({goal, outlook}: WaysOutProps) => {
       navigation.navigate('GoalEditor', {goalId: goal.id, targetDate}),
   };
 
+  const canBend = {
+    title: 'Plans can bend',
+    message: offersAdaptive
+      ? 'Re-plan from where you are now, or give yourself more time.'
+      : 'A little more time would ease the targets ahead.',
+  };
+
   return (
     <Notice
       icon="git-branch-outline"
-      title="Plans can bend"
-      message={
-        goal.adaptive
-          ? 'A little more time would ease the targets ahead.'
-          : 'Re-plan from where you are now, or give yourself more time.'
-      }
-      choices={goal.adaptive ? [moveDate] : [adapt, moveDate]}
+      {...(needsQuickPace(report) ? QUICK_PACE_TEXT : canBend)}
+      choices={offersAdaptive ? [adapt, moveDate] : [moveDate]}
     />
   );
 };

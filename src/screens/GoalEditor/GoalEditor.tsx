@@ -1,77 +1,80 @@
 import {useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {ScrollView} from 'react-native';
 import Button from '../../components/forms/Button';
 import Page from '../../components/layout/Page';
 import ScrollBody from '../../components/layout/ScrollBody';
 import SheetHeader from '../../components/layout/SheetHeader';
-import {announce} from '../../contexts/announce';
 import {useNotation} from '../../hooks/useNotation';
 import type {ScreenProps} from '../../routes';
 import {
-  choicesOf,
   draftOf,
   newDraft,
-  problemSummary,
-} from '../../rules/goals/goalDraft';
+  restartOf,
+  type GoalDraft,
+} from '../../rules/editor/goalDraft';
+import {DEFAULT_PACE} from '../../rules/editor/paces';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport} from '../../store/slices/goals';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighIns} from '../../store/slices/weighIns';
-import GoalForm from './GoalForm';
+import {selectWeighInsToDate} from '../../store/weighInResults';
+import CheckpointFields from './CheckpointFields';
+import DateFields from './DateFields';
+import NameField from './NameField';
 import PlanPreview from './PlanPreview';
-import {useSaveGoal} from './useSaveGoal';
+import {useGoalSubmit} from './useGoalSubmit';
+import WeightFields from './WeightFields';
 
 const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
+  const {goalId, targetDate, keepsGoing = false} = route.params ?? {};
   const notation = useNotation();
   const today = useAppSelector(selectToday);
-  const weighIns = useAppSelector(selectWeighIns);
-  const edited = useAppSelector(state =>
-    selectGoalReport(state, route.params?.goalId),
-  );
+  const weighIns = useAppSelector(selectWeighInsToDate);
+  const edited = useAppSelector(state => selectGoalReport(state, goalId));
 
-  const [firstDraft] = useState(() =>
-    edited
-      ? draftOf(edited.goal, notation.decimalMark)
-      : newDraft(notation, today, weighIns),
-  );
-  const targetDate = route.params?.targetDate;
-  const [draft, setDraft] = useState(
-    targetDate ? {...firstDraft, targetDate} : firstDraft,
-  );
-  const [hasTriedToSave, setHasTriedToSave] = useState(false);
-  const form = useRef<ScrollView>(null);
-  const saveGoal = useSaveGoal(
-    edited,
-    JSON.stringify(draft) !== JSON.stringify(firstDraft),
-  );
-
-  const submit = (): void => {
-    const choices = choicesOf(draft);
-    if (choices) {
-      saveGoal(choices);
-    } else {
-      setHasTriedToSave(true);
-      form.current?.scrollTo({y: 0});
-      announce(problemSummary(draft));
+  const [firstDraft] = useState<GoalDraft>(() => {
+    if (!edited) {
+      return newDraft(notation, today, weighIns);
     }
-  };
+    const stored = draftOf(edited.goal, notation.decimalMark);
+    const end = keepsGoing
+      ? {pace: DEFAULT_PACE}
+      : {date: targetDate ?? edited.goal.targetDate};
+    return {...stored, end, restart: restartOf(edited, weighIns)};
+  });
+  const [draft, setDraft] = useState(firstDraft);
+  const form = useRef<ScrollView>(null);
+  const {problems, submit} = useGoalSubmit({
+    draft,
+    edited,
+    keepsGoing,
+    hasChanges: JSON.stringify(draft) !== JSON.stringify(firstDraft),
+    onRefused: () => form.current?.scrollTo({y: 0}),
+  });
+
+  const change = (changes: Partial<GoalDraft>): void =>
+    setDraft(old => ({...old, ...changes}));
+  const editTitle = keepsGoing ? 'Keep going' : 'Edit goal';
 
   return (
     <Page
       header={
         <SheetHeader
-          title={edited ? 'Edit goal' : 'New goal'}
+          title={edited ? editTitle : 'New goal'}
           onClose={navigation.goBack}
         />
       }
       footer={<Button label="Save" onPress={submit} />}>
       <ScrollBody ref={form}>
-        <GoalForm
+        <WeightFields
           draft={draft}
-          showsProblems={hasTriedToSave}
-          onChange={changes => setDraft(old => ({...old, ...changes}))}
+          problems={problems}
+          isNew={!edited}
+          onChange={change}
         />
-        <PlanPreview draft={draft} />
+        <DateFields draft={draft} problems={problems} onChange={change} />
+        <PlanPreview draft={draft} edited={edited} />
+        <CheckpointFields draft={draft} onChange={change} />
+        <NameField draft={draft} onChange={change} />
       </ScrollBody>
     </Page>
   );

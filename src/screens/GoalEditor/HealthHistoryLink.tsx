@@ -4,7 +4,7 @@ import Button from '../../components/forms/Button';
 import Row from '../../components/layout/Row';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useAsk} from '../../contexts/DialogContext';
-import type {GoalDraft} from '../../rules/goals/goalDraft';
+import type {GoalDraft} from '../../rules/editor/goalDraft';
 import {canRead} from '../../rules/health/access';
 import {accessAdvice, readAdvice} from '../../rules/health/advice';
 import {fullDate} from '../../rules/time/dateText';

@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import type {GoalDraft} from '../../rules/goals/goalDraft';
+import type {GoalDraft} from '../../rules/editor/goalDraft';
 import type {WeighIn} from '../../rules/records/records';
 import {entryOf, type WeightEntry} from '../../rules/weights/weightEntry';
 import {useAppDispatch} from '../../store/hooks';

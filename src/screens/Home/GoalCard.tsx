@@ -10,8 +10,9 @@ import {usePalette} from '../../contexts/ThemeContext';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useNotation} from '../../hooks/useNotation';
 import {nextCheckpoint} from '../../rules/goals/checkpoints';
-import {finalResult} from '../../rules/goals/checkpointText';
+import {STATUS_NAMES} from '../../rules/goals/checkpointText';
 import type {GoalReport} from '../../rules/goals/goalReport';
+import {lastOf} from '../../rules/lists';
 import {shortDate} from '../../rules/time/dateText';
 import {
   differenceText,
@@ -34,7 +35,7 @@ const GoalCard = ({report, isChosen, onPress}: GoalCardProps) => {
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
 
-  const next = nextCheckpoint(checkpoints);
+  const next = nextCheckpoint(checkpoints, report.asOf);
   const span = weightPairText(
     goal.startWeightKg,
     'to',
@@ -66,7 +67,10 @@ const GoalCard = ({report, isChosen, onPress}: GoalCardProps) => {
               value={weightText(next.targetKg, notation)}
             />
           ) : (
-            <Figure label="Final target" value={finalResult(checkpoints)} />
+            <Figure
+              label="Final target"
+              value={STATUS_NAMES[lastOf(checkpoints).status]}
+            />
           )}
           <Figure
             label={figures.toGoKg < 0 ? 'Past target' : 'To go'}

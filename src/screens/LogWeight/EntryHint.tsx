@@ -5,7 +5,7 @@ import {entryHint, type EntrySoFar} from '../../rules/weighIns/entryHint';
 import {useAppSelector} from '../../store/hooks';
 import {selectActiveReports} from '../../store/slices/goals';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighIns} from '../../store/slices/weighIns';
+import {selectWeighInsToDate} from '../../store/weighInResults';
 
 type EntryHintProps = EntrySoFar & {
   /** The goal that the user came from, if any. */
@@ -13,7 +13,7 @@ type EntryHintProps = EntrySoFar & {
 };
 
 const EntryHint = ({report, ...entry}: EntryHintProps) => {
-  const weighIns = useAppSelector(selectWeighIns);
+  const weighIns = useAppSelector(selectWeighInsToDate);
   const today = useAppSelector(selectToday);
   const activeReports = useAppSelector(selectActiveReports);
   const reports = report ? [report] : activeReports;

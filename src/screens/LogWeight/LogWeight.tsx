@@ -22,6 +22,7 @@ import NearbyStrip from './NearbyStrip';
 import NoteField from './NoteField';
 import PadDisplay from './PadDisplay';
 import {useMomentChoice} from './useMomentChoice';
+import {useSaveQuestion} from './useSaveQuestion';
 import {useSaveWeighIn} from './useSaveWeighIn';
 import WeightKeys from './WeightKeys';
 
@@ -46,9 +47,14 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   );
   const saveWeighIn = useSaveWeighIn({edited, notation, guard});
 
+  const confirmAndSave = useSaveQuestion(saveWeighIn, edited, notation);
+
   const submit = (): void => {
     if (parsed.kg !== null) {
-      saveWeighIn({...when.current(), weightKg: parsed.kg, note: note.trim()});
+      confirmAndSave(
+        {...when.current(), weightKg: parsed.kg, note: note.trim()},
+        pad.entry,
+      );
     }
   };
 

@@ -11,6 +11,7 @@ import {
 import {spoken} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
+import {selectWeighInsToDate} from '../../store/weighInResults';
 import {GUTTER} from '../../theme/sizes';
 
 type NearbyStripProps = {
@@ -22,7 +23,8 @@ type NearbyStripProps = {
 };
 
 const selectLastKnownKg = (state: RootState): number | undefined =>
-  state.weighIns.at(-1)?.weightKg ?? state.goals.at(-1)?.startWeightKg;
+  selectWeighInsToDate(state).at(-1)?.weightKg ??
+  state.goals.at(-1)?.startWeightKg;
 
 const NearbyStrip = ({
   aroundKg,

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Tappable from '../../components/forms/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import type {Pad} from '../../rules/weights/weightPad';
+import {selectField, type Pad} from '../../rules/weights/weightPad';
 import type {Unit} from '../../rules/weights/weights';
 import {spoken} from '../../rules/words';
 import {GUTTER} from '../../theme/sizes';
@@ -37,7 +37,7 @@ const PadDisplay = ({pad, unit, onChange}: PadDisplayProps) => {
           role="radio"
           aria-checked={field === pad.field}
           aria-label={inWords(pad.entry[field], fieldUnit)}
-          onPress={() => onChange({...pad, field})}
+          onPress={() => onChange(selectField(pad, field))}
           style={[
             styles.field,
             {

@@ -28,6 +28,7 @@ const DisplayRows = () => {
       <SegmentedRow
         icon="scale"
         label="Unit"
+        note="Goals keep their own unit."
         options={UNIT_OPTIONS}
         chosen={settings.defaultUnit}
         onChoose={defaultUnit =>

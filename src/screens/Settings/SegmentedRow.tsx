@@ -1,22 +1,42 @@
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import type {ChooserProps} from '../../components/forms/Pill';
 import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
 import type {IconName} from '../../components/Icon';
 import IconLabel from '../../components/IconLabel';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 
-type SegmentedRowProps<Value> = ChooserProps<Value> & {icon: IconName};
+type SegmentedRowProps<Value> = ChooserProps<Value> & {
+  icon: IconName;
+  note?: string;
+};
 
-const SegmentedRow = <Value,>({icon, ...chooser}: SegmentedRowProps<Value>) => {
+const MOST_INLINE_OPTIONS = 3;
+
+const SegmentedRow = <Value,>({
+  icon,
+  note,
+  ...chooser
+}: SegmentedRowProps<Value>) => {
   const {isCramped, hasLargeText} = useBreakpoints();
-  const isInline = !isCramped && !hasLargeText;
+  const isInline =
+    !isCramped &&
+    !hasLargeText &&
+    chooser.options.length <= MOST_INLINE_OPTIONS;
   return (
-    <View style={isInline ? styles.inline : styles.stacked}>
-      <IconLabel icon={icon} label={chooser.label} />
-      <View style={isInline && styles.narrow}>
-        <SegmentedSwitch {...chooser} />
+    <>
+      <View style={isInline ? styles.inline : styles.stacked}>
+        <IconLabel icon={icon} label={chooser.label} />
+        <View style={isInline && styles.narrow}>
+          <SegmentedSwitch {...chooser} />
+        </View>
       </View>
-    </View>
+      {note !== undefined && (
+        <AppText type="caption" color="muted">
+          {note}
+        </AppText>
+      )}
+    </>
   );
 };
 

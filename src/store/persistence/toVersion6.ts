@@ -1,4 +1,5 @@
 import {isObject, type Unchecked} from '../../rules/records/checks';
+import {goalsToVersion6} from './goalsToVersion6';
 
 const migrateSettings = (settings: unknown): unknown =>
   isObject(settings) && {
@@ -9,5 +10,6 @@ const migrateSettings = (settings: unknown): unknown =>
 
 export const toVersion6 = (data: Unchecked): Unchecked => ({
   ...data,
+  ...goalsToVersion6(data),
   settings: migrateSettings(data.settings),
 });

@@ -1,8 +1,6 @@
 import {createAction, createSelector, type Reducer} from '@reduxjs/toolkit';
 import {goalReport, type GoalReport} from '../../rules/goals/goalReport';
-import {resultLine} from '../../rules/goals/resultLine';
 import type {Checkpoint, Goal} from '../../rules/records/records';
-import type {Day} from '../../rules/time/days';
 import type {RootState} from '../rootReducer';
 import {selectToday} from './session';
 import {selectWeighIns} from './weighIns';
@@ -59,18 +57,3 @@ export const selectGoalReport = (
   goalId: string | undefined,
 ): GoalReport | undefined =>
   selectGoalReports(state).find(({goal}) => goal.id === goalId);
-
-/** What a weigh-in on `day` meant for each active goal. */
-export const selectResultLines = (
-  state: RootState,
-  day: Day,
-  decimalMark: string,
-): string[] =>
-  selectActiveReports(state).flatMap(
-    report =>
-      resultLine(report, day, {
-        weighIns: state.weighIns,
-        today: selectToday(state),
-        decimalMark,
-      }) ?? [],
-  );

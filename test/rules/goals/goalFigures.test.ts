@@ -69,3 +69,7 @@ describe('required pace', () => {
     expect(figuresOn(70, {70: 82}).requiredWeeklyKg).toBeNull();
   });
 });
+
+test('a weigh-in dated after today is not the current weight', () => {
+  expect(figuresOn(5, {5: 83, 35: 85}).currentKg).toBe(83);
+});

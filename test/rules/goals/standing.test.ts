@@ -1,12 +1,14 @@
+import {changeFromToday} from '../../../src/rules/goals/planChanges';
 import {
   standingName,
   standingReason,
 } from '../../../src/rules/goals/standingText';
-import {aGoal, KG, reportOf, weighInsOf} from '../../support/builders';
+import {aGoal, KG, reportOf, START, weighInsOf} from '../../support/builders';
+import {noonOn} from '../../support/goals';
 
 const standingOn = (today, kgByDay, goal = aGoal()) => {
-  const {standing} = reportOf(goal, weighInsOf(kgByDay), today);
-  return `${standingName(standing)}: ${standingReason(standing, KG)}`;
+  const report = reportOf(goal, weighInsOf(kgByDay), today);
+  return `${standingName(report.standing)}: ${standingReason(report, START + today, KG)}`;
 };
 
 test('before its start date, a goal counts down', () => {
@@ -71,4 +73,22 @@ test('a week below the line of a gain is Behind', () => {
   const {standing} = reportOf(goal, weighInsOf({5: 59, 6: 59, 7: 59}), 7);
 
   expect(standing.kind).toBe('behind');
+});
+
+test('hitting an adaptive target exactly is On track', () => {
+  const goal = changeFromToday(aGoal(), {adaptive: true}, noonOn(35));
+
+  expect(standingOn(42, {28: 88, 35: 88, 42: 86.4}, goal)).toMatch(/^On track/);
+});
+
+test('a goal is on track as soon as it is re-planned', () => {
+  const goal = changeFromToday(aGoal(), {targetDate: START + 140}, noonOn(38));
+
+  expect(standingOn(38, {35: 87.3}, goal)).toBe('On track: Right on plan');
+});
+
+test('Reached stays when the weight drifts back, and gives the distance', () => {
+  expect(standingOn(56, {49: 80, 56: 81.2})).toBe(
+    'Reached: Reached on 22 Feb · now 1.2 kg above',
+  );
 });

@@ -1,3 +1,4 @@
+import {changeFromToday} from '../../../src/rules/goals/planChanges';
 import {dateThatFits} from '../../../src/rules/trend/arrival';
 import {outlookOf} from '../../../src/rules/trend/outlook';
 import {
@@ -8,6 +9,7 @@ import {
   steadyLog,
   weighInsOf,
 } from '../../support/builders';
+import {noonOn} from '../../support/goals';
 
 const outlookOn = (today, weighIns, goal = aGoal()) =>
   outlookOf(goal, weighIns, START + today);
@@ -69,21 +71,22 @@ test.each([
 });
 
 test('no later date is offered to a trend that arrives early', () => {
-  const {trend, arrival} = outlookOn(35, steadyLog(35, -1.5));
+  const {arrival} = outlookOn(35, steadyLog(35, -1.5));
 
-  expect(dateThatFits(aGoal(), trend, arrival)).toBeNull();
+  expect(dateThatFits(aGoal(), arrival, START + 35)).toBeNull();
 });
 
 test('the later date that is offered puts the goal back on track', () => {
   const goal = aGoal({startWeightKg: 88.5});
   const weighIns = steadyLog(28, -0.7);
-  const {trend, arrival} = outlookOn(28, weighIns, goal);
+  const {arrival} = outlookOn(28, weighIns, goal);
 
-  const targetDate = dateThatFits(goal, trend, arrival);
+  const targetDate = dateThatFits(goal, arrival, START + 28);
 
-  expect(reportOf({...goal, targetDate}, weighIns, 28).standing.kind).toBe(
-    'on-track',
-  );
+  expect(
+    reportOf(changeFromToday(goal, {targetDate}, noonOn(28)), weighIns, 28)
+      .standing.kind,
+  ).toBe('on-track');
 });
 
 test('a week’s weights give no range for a date two years off', () => {

@@ -1,5 +1,6 @@
 import {EMPTY_ENTRY, entryOf} from '../../../src/rules/weights/weightEntry';
 import {pressBackspace, pressKey} from '../../../src/rules/weights/weightPad';
+import {kgOfStone} from '../../../src/rules/weights/weights';
 import {KG, ST} from '../../support/builders';
 
 /** "<" is backspace. */
@@ -40,5 +41,15 @@ test('backspace edits a weight that was filled in', () => {
   expect(type('<3', KG, entryOf(85.1, KG))).toMatchObject({
     main: '85.3',
     exactKg: null,
+  });
+});
+
+test.each([
+  ['keeps the pounds', '13', '3.4'],
+  ['and typing on replaces them', '135', '5'],
+])('retyping the stone %s', (_, keys, pounds) => {
+  expect(type(keys, ST, entryOf(kgOfStone(12, 3.4), ST))).toMatchObject({
+    main: '13',
+    pounds,
   });
 });

@@ -7,6 +7,10 @@ import {aPhone, openStore, storedOn} from '../../support/phone';
 const VERSIONS = [5];
 const DAY_WRITTEN = 8;
 
+/** Fields that a later version holds in another form. Each has a test of its own. */
+const withoutReplacedFields = (field, value) =>
+  field === 'adaptiveSince' ? undefined : value;
+
 describe.each(VERSIONS)('version %d', version => {
   const fixture = (name, encoding = 'utf8') =>
     readFileSync(
@@ -17,7 +21,7 @@ describe.each(VERSIONS)('version %d', version => {
   const documents = Object.entries(JSON.parse(fixture('stored')));
 
   const collections = Object.fromEntries(
-    documents
+    Object.entries(JSON.parse(fixture('stored'), withoutReplacedFields))
       .filter(([key]) => key !== 'index')
       .map(([key, rows]) => [key.split('.')[0], rows]),
   );
@@ -48,6 +52,7 @@ describe.each(VERSIONS)('version %d', version => {
   test('a backup restores whole', async () => {
     const {goals, checkpoints, weighIns, photos} = JSON.parse(
       fixture('backup'),
+      withoutReplacedFields,
     );
 
     const phone = await restoreOn(

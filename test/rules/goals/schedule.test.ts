@@ -1,8 +1,9 @@
-import {checkpointDates} from '../../../src/rules/goals/plan';
+import {checkpointDates, legsOf} from '../../../src/rules/goals/legs';
 import {planHeadline} from '../../../src/rules/goals/planText';
 import {formatDay} from '../../../src/rules/time/dateText';
 import {calendarDay} from '../../../src/rules/time/days';
 import {aGoal, KG, START} from '../../support/builders';
+import {shownTargetOn} from '../../support/goals';
 
 const datesOf = (frequency, [startMonth, startDate], [endMonth, endDate]) =>
   checkpointDates(
@@ -49,7 +50,33 @@ test('months count from the start date', () => {
 });
 
 test('a very slow plan is never described as 0.0 a week', () => {
-  expect(planHeadline(aGoal({days: 3650}), KG)).toBe(
+  expect(planHeadline(legsOf(aGoal({days: 3650}), [])[0], KG)).toBe(
     'Lose under 0.1 kg a week',
   );
 });
+
+describe('begun on a Friday, with Tuesday as the weigh-in day', () => {
+  const goal = aGoal({day: 4, weighInDay: 1});
+
+  test('the first target is 89.4 on 12 January', () => {
+    expect(shownTargetOn(8, goal, [])).toBe(89.4);
+  });
+
+  test('the goal still ends on 19 March', () => {
+    expect(checkpointDates(goal).at(-1)).toBe(calendarDay(2027, 3, 19));
+  });
+});
+
+test.each([
+  ['weekly', 3, 10],
+  ['weekly', 4, 4],
+  ['2w', 0, 14],
+  ['2w', 1, 8],
+])(
+  'from a Monday, %s on weekday %d first falls on day %d',
+  (frequency, weighInDay, day) => {
+    expect(checkpointDates(aGoal({frequency, weighInDay}))[0]).toBe(
+      START + day,
+    );
+  },
+);

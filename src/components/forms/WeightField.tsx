@@ -1,7 +1,7 @@
-import Field from '../../components/forms/Field';
-import MeasureInput from '../../components/forms/MeasureInput';
 import {withTyped, type WeightEntry} from '../../rules/weights/weightEntry';
 import type {Unit} from '../../rules/weights/weights';
+import Field from './Field';
+import MeasureInput from './MeasureInput';
 
 type WeightFieldProps = {
   label: string;

@@ -1,0 +1,45 @@
+import Notice from '../../components/feedback/Notice';
+import {needsQuickPace, type GoalReport} from '../../rules/goals/goalReport';
+import {wouldNearbyDaysHelp} from '../../rules/goals/nearbyDays';
+import {allowsNearbyDays} from '../../rules/goals/schedule';
+import type {Outlook} from '../../rules/trend/outlook';
+import ReminderOffer from '../Reminders/ReminderOffer';
+import ArchivedNotice from './ArchivedNotice';
+import NearbyDaysOffer from './NearbyDaysOffer';
+import {useBreakChoice} from './useBreakChoice';
+import WaysOut from './WaysOut';
+
+type GoalPromptProps = {report: GoalReport; outlook: Outlook | null};
+
+/** The one prompt that matters most now. */
+const GoalPrompt = ({report, outlook}: GoalPromptProps) => {
+  const {goal, standing, checkpoints, legs, weighIns} = report;
+  const breakChoice = useBreakChoice(goal);
+
+  if (goal.archived) {
+    return <ArchivedNotice goal={goal} />;
+  }
+  if (standing.kind === 'on-break') {
+    return (
+      <Notice
+        icon="cafe-outline"
+        title="No checkpoints until you are back"
+        message="The plan then picks up from your latest weight."
+        choices={breakChoice}
+      />
+    );
+  }
+  if (standing.kind === 'behind' || needsQuickPace(report)) {
+    return <WaysOut report={report} outlook={outlook} />;
+  }
+  if (
+    !goal.nearbyDaysOffered &&
+    allowsNearbyDays(goal.frequency) &&
+    wouldNearbyDaysHelp(checkpoints, legs, weighIns)
+  ) {
+    return <NearbyDaysOffer goal={goal} />;
+  }
+  return <ReminderOffer />;
+};
+
+export default GoalPrompt;
