@@ -26,7 +26,7 @@ const trustInSlope = (estimate: Estimate): number => {
 const withinLimits = (kg: number): number =>
   clamp(kg, LIGHTEST_KG, HEAVIEST_KG);
 
-/** `daysAhead` counts from the last reading. Null with too few weights to say. */
+/** `daysAhead` counts from the last weight. Null with too few weights to say. */
 export const forecastWeight = (
   weights: DailyWeight[],
   daysAhead: number,

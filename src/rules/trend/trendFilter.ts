@@ -6,13 +6,13 @@ export type DailyWeight = {day: Day; kg: number};
 
 export type Trend = DailyWeight & {
   kgPerDay: number;
-  /** The last reading was set aside as wild, but came long enough after the one before to be true. */
+  /** The last weight was set aside as wild, but came long enough after the one before to be true. */
   isInDoubt: boolean;
 };
 
 /**
- * What a Kalman filter believes after a reading (see docs/forecast.md). Every
- * variance is in shares of body weight, so that it suits a person of any size.
+ * What a Kalman filter believes after a day's weight (see docs/forecast.md).
+ * Variances are in shares of body weight, so that they suit a person of any size.
  */
 export type Estimate = Trend & {
   levelVariance: number;
@@ -22,19 +22,20 @@ export type Estimate = Trend & {
   noisiness: number;
 };
 
-/** Water and food: how far a reading lies from the weight beneath it. */
-const READING_VARIANCE = 0.005 ** 2;
-/** How far that weight, and its slope, wander in a day. */
+/** Water and food: how far a day's weight lies from the level beneath it. */
+const SCATTER_VARIANCE = 0.005 ** 2;
+/** How far that level, and its slope, wander in a day. */
 const LEVEL_DRIFT = 0.002 ** 2;
 const SLOPE_DRIFT = 0.00004 ** 2;
 /** Before any evidence, about 1% a week either way is believable. */
 const FIRST_SLOPE_VARIANCE = 0.0015 ** 2;
 
-const NOISE_MEMORY_WEIGHTS = 50;
+/** About how many of the latest weights a log's noisiness is learned from. */
+const NOISE_MEMORY = 50;
 /** However calm a log has been, its future is not certain. */
 const LEAST_NOISINESS = 0.5;
 
-/** A wild reading is both far off the trend and too quick a change for a body. */
+/** A wild weight is both far off the trend and too quick a change for a body. */
 const WILD_DEVIATIONS = 2.5;
 const WILD_SHARE_A_DAY = 0.002;
 const LASTING_DAYS = 2;
@@ -65,13 +66,13 @@ const lasts = (
   return false;
 };
 
-/** The variance of a usual log's reading `days` later, if its slope counts for `slopeDays` of them. */
+/** The variance of a usual log's weight `days` later, if its slope counts for `slopeDays` of them. */
 export const varianceAfter = (
   estimate: Estimate,
   days: number,
   slopeDays: number,
 ): number =>
-  READING_VARIANCE +
+  SCATTER_VARIANCE +
   estimate.levelVariance +
   days * LEVEL_DRIFT +
   2 * slopeDays * estimate.covariance +
@@ -82,7 +83,7 @@ const firstEstimate = ({day, kg}: DailyWeight): Estimate => ({
   kg,
   kgPerDay: 0,
   isInDoubt: false,
-  levelVariance: READING_VARIANCE,
+  levelVariance: SCATTER_VARIANCE,
   slopeVariance: FIRST_SLOPE_VARIANCE,
   covariance: 0,
   noisiness: 1,
@@ -105,34 +106,34 @@ const nextEstimate = (
   const limit = WILD_DEVIATIONS * WILD_DEVIATIONS * last.noisiness;
   const isWild =
     surprise > limit && Math.abs(kg - last.kg) > WILD_SHARE_A_DAY * days * kg;
-  // What the model can't explain is a step in the weight if it lasts, and a bad
-  // reading if it doesn't. Neither says much about the slope.
+  // What the model can't explain is a step in the level if it lasts, and a
+  // one-off if it doesn't. Neither says much about the slope.
   const doubt = isWild ? (surprise / limit) ** 2 : 1;
-  const total = variance + (doubt - 1) * READING_VARIANCE;
+  const total = variance + (doubt - 1) * SCATTER_VARIANCE;
   const isStep = isWild && lasts(weights, index, expectedKg);
-  const readingVariance = isStep ? READING_VARIANCE : doubt * READING_VARIANCE;
+  const scatterVariance = isStep ? SCATTER_VARIANCE : doubt * SCATTER_VARIANCE;
 
-  const levelGain = 1 - readingVariance / total;
+  const levelGain = 1 - scatterVariance / total;
   const slopeGain = covariance / total;
   const levelKg = expectedKg + levelGain * errorKg;
   const noiseChange =
-    (Math.min(surprise, limit) - last.noisiness) / NOISE_MEMORY_WEIGHTS;
+    (Math.min(surprise, limit) - last.noisiness) / NOISE_MEMORY;
   return {
     day,
-    // An old slope mustn't carry the trend away from a reading that denies it.
+    // An old slope mustn't carry the trend away from a weight that denies it.
     kg: isWild
       ? clamp(levelKg, Math.min(last.kg, kg), Math.max(last.kg, kg))
       : levelKg,
     kgPerDay: last.kgPerDay + slopeGain * errorKg,
     isInDoubt: isWild && !isStep && days > LASTING_DAYS && levelGain < 0.5,
-    levelVariance: levelGain * readingVariance,
+    levelVariance: levelGain * scatterVariance,
     slopeVariance: last.slopeVariance + drift - slopeGain * covariance,
-    covariance: slopeGain * readingVariance,
+    covariance: slopeGain * scatterVariance,
     noisiness: Math.max(last.noisiness + noiseChange, LEAST_NOISINESS),
   };
 };
 
-/** One estimate for each reading. */
+/** One estimate for each weight. */
 export const estimatesOf = (weights: DailyWeight[]): Estimate[] => {
   const estimates: Estimate[] = [];
   for (let index = 0; index < weights.length; index++) {
@@ -158,7 +159,7 @@ const areEnough = (weights: DailyWeight[]): boolean =>
   (weights.length >= ENOUGH_WEIGHTS_OVER_A_WEEK &&
     weights[weights.length - 1].day - weights[0].day >= WEEK_DAYS);
 
-/** The estimate at the last reading, or null if too little stands behind it. */
+/** The estimate at the last weight, or null if too little stands behind it. */
 export const latestEstimate = (weights: DailyWeight[]): Estimate | null => {
   const run = sinceFreshStart(weights);
   return areEnough(run) ? estimatesOf(run)[run.length - 1] : null;

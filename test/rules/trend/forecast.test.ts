@@ -24,7 +24,7 @@ test('the forecast starts from the trend weight', () => {
   expect(forecastWeight(diet, 0).kg).toBe(currentTrend(diet).kg);
 });
 
-test("a day already past gets the last reading's forecast", () => {
+test('a day already past is forecast as the day of the last weight', () => {
   expect(forecastWeight(diet, -30)).toEqual(forecastWeight(diet, 0));
 });
 
