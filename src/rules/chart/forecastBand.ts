@@ -1,5 +1,5 @@
 import type {Day} from '../time/days';
-import {forecastWeight} from '../trend/forecast';
+import {forecasterOf} from '../trend/forecast';
 import type {DailyWeight} from '../trend/trend';
 import {seriesOfDailyWeights, type Series} from './series';
 
@@ -11,15 +11,17 @@ export const forecastBand = (
   from: DailyWeight,
   to: Day,
 ): Series => {
+  const forecastAfter = forecasterOf(weights);
+  if (!forecastAfter) {
+    return seriesOfDailyWeights([from]);
+  }
   const top = [from];
   const bottom: DailyWeight[] = [];
   for (let step = 1; step <= STEPS; step++) {
     const daysAhead = ((to - from.day) * step) / STEPS;
-    const forecast = forecastWeight(weights, daysAhead);
-    if (forecast) {
-      top.push({day: from.day + daysAhead, kg: forecast.highKg});
-      bottom.unshift({day: from.day + daysAhead, kg: forecast.lowKg});
-    }
+    const {lowKg, highKg} = forecastAfter(daysAhead);
+    top.push({day: from.day + daysAhead, kg: highKg});
+    bottom.unshift({day: from.day + daysAhead, kg: lowKg});
   }
   return seriesOfDailyWeights([...top, ...bottom]);
 };

@@ -1,5 +1,6 @@
 import {clamp} from '../numbers';
 import {HEAVIEST_KG, LIGHTEST_KG} from '../weights/weights';
+import {recentKgPerDay} from './recentRate';
 import {
   latestEstimate,
   varianceAfter,
@@ -9,6 +10,9 @@ import {
 
 /** The likeliest weight, and a range that holds the truth four times in five. */
 export type Forecast = {kg: number; lowKg: number; highKg: number};
+
+/** `daysAhead` counts from the day of the last weight. */
+type Forecaster = (daysAhead: number) => Forecast;
 
 /** Diets slow and gains level off: a slope fades to about a third in this time. */
 const FADE_DAYS = 90;
@@ -26,26 +30,49 @@ const trustInSlope = (estimate: Estimate): number => {
 const withinLimits = (kg: number): number =>
   clamp(kg, LIGHTEST_KG, HEAVIEST_KG);
 
-/** `daysAhead` counts from the last weight. Null with too few weights to say. */
-export const forecastWeight = (
-  weights: DailyWeight[],
-  daysAhead: number,
-): Forecast | null => {
-  const latest = latestEstimate(weights);
-  if (!latest) {
-    return null;
-  }
-  const days = Math.max(daysAhead, 0);
+const forecastFrom = (
+  latest: Estimate,
+  recentRate: number,
+  days: number,
+): Forecast => {
   const fadedDays = FADE_DAYS * (1 - Math.exp(-days / FADE_DAYS));
   const changeKg = trustInSlope(latest) * latest.kgPerDay * fadedDays;
   const kg = withinLimits(latest.kg + changeKg);
-  const deviation = Math.sqrt(
-    varianceAfter(latest, days, fadedDays) * latest.noisiness,
+
+  const missIfRateHolds = (kgPerDay: number): number =>
+    Math.abs(kgPerDay * days - changeKg);
+  const chanceKg =
+    kg * Math.sqrt(varianceAfter(latest, days, fadedDays) * latest.noisiness);
+  // The slowing is a guess, as doubtful as it is large: some diets carry
+  // straight on, and others turn round.
+  const deviationKg = Math.max(chanceKg, missIfRateHolds(latest.kgPerDay));
+  // A new pace may last or rebound, and the filter is slow to see it at all.
+  const marginKg = Math.max(
+    DEVIATIONS_FOR_80_PERCENT * deviationKg,
+    missIfRateHolds(recentRate),
   );
-  const marginKg = DEVIATIONS_FOR_80_PERCENT * deviation * kg;
   return {
     kg,
     lowKg: withinLimits(kg - marginKg),
     highKg: withinLimits(kg + marginKg),
   };
 };
+
+/**
+ * Does the work on the weights once, for any number of forecasts. Null with too
+ * few weights to say.
+ */
+export const forecasterOf = (weights: DailyWeight[]): Forecaster | null => {
+  const latest = latestEstimate(weights);
+  if (!latest) {
+    return null;
+  }
+  const recentRate = recentKgPerDay(weights);
+  return daysAhead => forecastFrom(latest, recentRate, Math.max(daysAhead, 0));
+};
+
+/** A single forecast. For several, use `forecasterOf`. */
+export const forecastWeight = (
+  weights: DailyWeight[],
+  daysAhead: number,
+): Forecast | null => forecasterOf(weights)?.(daysAhead) ?? null;

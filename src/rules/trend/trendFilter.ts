@@ -146,7 +146,8 @@ export const estimatesOf = (weights: DailyWeight[]): Estimate[] => {
   return estimates;
 };
 
-const sinceFreshStart = (weights: DailyWeight[]): DailyWeight[] => {
+/** The weights since the last break that was long enough to restart the trend. */
+export const sinceFreshStart = (weights: DailyWeight[]): DailyWeight[] => {
   let first = weights.length - 1;
   while (first > 0 && !startsAfresh(weights, first)) {
     first--;

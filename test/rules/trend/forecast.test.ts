@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {forecastWeight} from '../../../src/rules/trend/forecast';
+import {forecasterOf, forecastWeight} from '../../../src/rules/trend/forecast';
+import {recentKgPerDay} from '../../../src/rules/trend/recentRate';
 import {currentTrend} from '../../../src/rules/trend/trend';
 import {HEAVIEST_KG, LIGHTEST_KG} from '../../../src/rules/weights/weights';
 import {aLog, anyLog, weightsEvery} from '../../support/dailyWeights';
@@ -64,6 +65,65 @@ test('the range is in proportion to body weight', () => {
   expect(widthOf(aLog({startKg: 120}), 28)).toBeCloseTo(
     2 * widthOf(aLog({startKg: 60}), 28),
   );
+});
+
+test('a quicker diet gets a wider range', () => {
+  expect(widthOf(aLog({kgPerDay: -0.14}), 84)).toBeGreaterThan(
+    1.5 * widthOf(aLog({kgPerDay: -0.07}), 84),
+  );
+});
+
+test('a gain gets about as wide a range as the same loss', () => {
+  const gainWidth = widthOf(aLog({startKg: 74, kgPerDay: 0.1}), 84);
+  const lossWidth = widthOf(aLog({startKg: 86, kgPerDay: -0.1}), 84);
+
+  expect(gainWidth / lossWidth).toBeCloseTo(1, 1);
+});
+
+describe.each([-1, -0.75, -0.5, -0.25, 0.5])(
+  'a steady %d kg a week',
+  weeklyKg => {
+    const kgPerDay = weeklyKg / 7;
+    const log = aLog({count: 85, startKg: 90, kgPerDay, noiseKg: 0.5});
+
+    test.each([28, 56, 84])('stays inside the range for %i days', days => {
+      const {lowKg, highKg} = forecastWeight(log, days);
+      const steadyKg = 90 + kgPerDay * (84 + days);
+
+      expect(lowKg).toBeLessThan(steadyKg);
+      expect(highKg).toBeGreaterThan(steadyKg);
+    });
+
+    test('has a range under 3 kg wide four weeks ahead', () => {
+      expect(widthOf(log, 28)).toBeLessThan(3);
+    });
+  },
+);
+
+test("a quick diet's whole range is still a loss twelve weeks ahead", () => {
+  expect(forecastWeight(diet, 84).highKg).toBeLessThan(currentTrend(diet).kg);
+});
+
+test('the range reaches where a new diet leads, after a level year', () => {
+  const log = aLog({count: 394}).map(({day, kg}) => ({
+    day,
+    kg: kg - 0.1 * Math.max(day - 365, 0),
+  }));
+
+  expect(forecastWeight(log, 84).lowKg).toBeCloseTo(
+    currentTrend(log).kg + 84 * recentKgPerDay(log),
+  );
+});
+
+test('a forecaster gives each day its forecast without going back to the weights', () => {
+  const weights = [...diet];
+  const forecastAfter = forecasterOf(weights);
+  weights.length = 0;
+
+  expect([84, 28].map(forecastAfter)).toEqual([
+    forecastWeight(diet, 84),
+    forecastWeight(diet, 28),
+  ]);
 });
 
 test('any forecast is a valid weight inside a valid range', () => {
