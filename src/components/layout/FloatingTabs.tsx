@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {Platform, StyleSheet, View} from 'react-native';
+import {memo} from 'react';
+import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
 import {usePalette} from '../../contexts/ThemeContext';
 import {TABS, type Navigation, type Tab} from '../../routes';
 import {CORNER, GUTTER, READABLE_WIDTH, ROUND, SHADOW} from '../../theme/sizes';
@@ -8,7 +9,7 @@ import AppText from '../AppText';
 import Tappable from '../forms/Tappable';
 import Icon from '../Icon';
 
-type FloatingTabsProps = {chosen: Tab};
+type FloatingTabsProps = Pick<ViewProps, 'onLayout'> & {chosen: Tab};
 
 const ICONS = {
   Home: 'home',
@@ -20,7 +21,7 @@ const ICONS = {
 /** VoiceOver has no tab role, and would read one as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-const FloatingTabs = ({chosen}: FloatingTabsProps) => {
+const FloatingTabs = ({chosen, onLayout}: FloatingTabsProps) => {
   const palette = usePalette();
   const navigation = useNavigation<Navigation>();
 
@@ -32,7 +33,7 @@ const FloatingTabs = ({chosen}: FloatingTabsProps) => {
   };
 
   return (
-    <View style={styles.margins}>
+    <View onLayout={onLayout} style={styles.margins}>
       <View role="tablist" style={[styles.bar, {backgroundColor: palette.bar}]}>
         {TABS.map(tab => (
           <Tappable
@@ -83,4 +84,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default FloatingTabs;
+export default memo(FloatingTabs);

@@ -1,12 +1,14 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsInFront} from '../../contexts/InFrontContext';
+import {useMeasuredHeight} from '../../hooks/useMeasuredHeight';
 import {GAP, GUTTER, READABLE_WIDTH} from '../../theme/sizes';
 import ToastView from '../feedback/ToastView';
+import {BarInsetContext} from './useUnderBar';
 
 export type PaneProps = PropsWithChildren<{
   header?: ReactNode;
-  /** Stays in view under the content: the screen's main action. */
+  /** The screen's main action. It stays at the bottom, and on a tab floats with the bar. */
   footer?: ReactNode;
   maxWidth?: number | '100%';
   /** Of two panes on a screen, only one shows the toast. */
@@ -21,14 +23,21 @@ const Pane = ({
   children,
 }: PaneProps) => {
   const isInFront = useIsInFront();
+  const barInset = useContext(BarInsetContext);
+  const hasBar = barInset !== null;
+  const [footerHeight, onFooterLayout] = useMeasuredHeight();
   return (
     <View style={[styles.fill, {maxWidth}]}>
       {header}
       <View style={styles.fill}>
-        {children}
+        <BarInsetContext value={hasBar ? barInset + footerHeight : null}>
+          {children}
+        </BarInsetContext>
         {isInFront && showsToast && <ToastView />}
       </View>
-      <View style={[styles.bottom, Boolean(footer) && styles.withFooter]}>
+      <View
+        onLayout={hasBar ? onFooterLayout : undefined}
+        style={[styles.bottom, Boolean(footer) && styles.withFooter]}>
         {footer}
       </View>
     </View>

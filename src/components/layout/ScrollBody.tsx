@@ -2,6 +2,7 @@ import {useRef, type RefObject} from 'react';
 import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
 import {useFocusedFieldInView} from '../../hooks/useFocusedFieldInView';
 import {GAP, GUTTER} from '../../theme/sizes';
+import {useUnderBar} from './useUnderBar';
 
 type ScrollBodyProps = Pick<ScrollViewProps, 'children'> & {
   ref?: RefObject<ScrollView | null>;
@@ -15,7 +16,7 @@ const ScrollBody = ({ref, children}: ScrollBodyProps) => {
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.grow}
+      {...useUnderBar(styles.grow)}
       {...useFocusedFieldInView(scroller, content)}>
       <View ref={content} style={[styles.grow, styles.content]}>
         {children}
