@@ -13,6 +13,12 @@ const daysOnShow = async page => {
   return {last, length: last - first};
 };
 
+/** Two fingers, each this far from the middle. */
+const apart = pixels => [
+  [-pixels, 0],
+  [pixels, 0],
+];
+
 test.beforeEach(async ({page}) => {
   await loadSampleData(page);
   await tap(page, 'History', 'tab');
@@ -45,16 +51,7 @@ test('spreading two fingers zooms in', async ({page}) => {
   const {length} = await daysOnShow(page);
   const fingers = await fingersOn(chartOn(page));
 
-  await fingers.slide(
-    [
-      [-20, 0],
-      [20, 0],
-    ],
-    [
-      [-110, 0],
-      [110, 0],
-    ],
-  );
+  await fingers.slide(apart(20), apart(110));
 
   await expect
     .poll(async () => (await daysOnShow(page)).length)
@@ -67,6 +64,48 @@ test('touching and holding reads out a weigh-in', async ({page}) => {
   await fingers.press([[0, 0]]);
 
   await expect(visibleText(page, /AM · \d+\.\d kg$/)).toBeVisible();
+});
+
+test('tapping the chart opens a weigh-in', async ({page}) => {
+  await chartOn(page).tap();
+
+  await expect(visibleText(page, 'Edit weigh-in')).toBeVisible();
+});
+
+test('after a pinch, the list follows to the chart’s last days', async ({
+  page,
+}) => {
+  const newestRow = page.getByTestId('weigh-in').first();
+  const before = await newestRow.textContent();
+  const fingers = await fingersOn(chartOn(page));
+
+  await fingers.slide(apart(20), apart(110));
+  await fingers.lift();
+
+  await expect(newestRow).not.toHaveText(before);
+  await expect(visibleText(page, 'Edit weigh-in')).toHaveCount(0);
+});
+
+test('a list shows behind the bar, and its end scrolls clear of it', async ({
+  page,
+}) => {
+  const bar = await page
+    .getByRole('tablist')
+    .filter({visible: true})
+    .boundingBox();
+  const end = page.getByRole('button', {name: 'Show earlier'});
+  await tap(page, 'Weeks', 'radio');
+  const behindBar = ({x, y}) =>
+    document
+      .elementsFromPoint(x + 100, y + 30)
+      .some(({dataset}) => dataset.testid === 'period');
+  await expect.poll(() => page.evaluate(behindBar, bar)).toBe(true);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    const {y, height} = await end.boundingBox();
+    expect(y + height).toBeLessThanOrEqual(bar.y);
+  }).toPass();
 });
 
 test('an upward drag on the chart scrolls the list', async ({page}) => {

@@ -1,12 +1,16 @@
-import type {Unit} from '../weights/weights';
 import type {Notation} from '../weights/weightText';
 import {dateTicks, type DateTick} from './dateAxis';
-import type {Span} from './series';
-import {weightTicks, type WeightTick} from './weightAxis';
+import {countBefore, type Series, type Span} from './series';
+import {
+  valueTicks,
+  weightAxis,
+  type ValueAxis,
+  type ValueTick,
+} from './valueAxis';
 
 export type Size = {width: number; height: number};
 
-/** A chart's axes, and where a time and a weight fall on it. */
+/** A chart's axes, and where a time and a value fall on it. */
 export type Plot = Size & {
   span: Span;
   left: number;
@@ -14,29 +18,29 @@ export type Plot = Size & {
   top: number;
   bottom: number;
   xOf: (time: number) => number;
-  yOf: (kg: number) => number;
-  weightTicks: WeightTick[];
+  yOf: (value: number) => number;
+  valueTicks: ValueTick[];
   dateTicks: DateTick[];
 };
 
 const TOP_MARGIN = 16;
 const RIGHT_MARGIN = 24;
 const DATE_AXIS_HEIGHT = 30;
-const WEIGHT_AXIS_WIDTHS: Record<Unit, number> = {kg: 34, lb: 34, st: 50};
 
-/** The weight axis is fitted to `kgs`. */
-export const plotOf = (
+/** The value axis is fitted to `values`, which mustn't be empty. */
+export const plotOnAxis = (
   size: Size,
   span: Span,
-  kgs: number[],
-  notation: Notation,
+  values: number[],
+  axis: ValueAxis,
 ): Plot => {
-  const left = WEIGHT_AXIS_WIDTHS[notation.unit];
+  const left = axis.labelWidth;
   const right = size.width - RIGHT_MARGIN;
   const bottom = size.height - DATE_AXIS_HEIGHT;
-  const ticks = weightTicks(Math.min(...kgs), Math.max(...kgs), notation);
-  const lowKg = ticks[0].kg;
-  const perKg = (bottom - TOP_MARGIN) / (ticks[ticks.length - 1].kg - lowKg);
+  const ticks = valueTicks(Math.min(...values), Math.max(...values), axis);
+  const low = ticks[0].value;
+  const perValue =
+    (bottom - TOP_MARGIN) / (ticks[ticks.length - 1].value - low);
   const perDay = (right - left) / (span.to - span.from);
   return {
     ...size,
@@ -46,8 +50,37 @@ export const plotOf = (
     top: TOP_MARGIN,
     bottom,
     xOf: time => left + (time - span.from) * perDay,
-    yOf: kg => bottom - (kg - lowKg) * perKg,
-    weightTicks: ticks,
+    yOf: value => bottom - (value - low) * perValue,
+    valueTicks: ticks,
     dateTicks: dateTicks(span, right - left),
   };
+};
+
+/** A plot of weights. */
+export const plotOf = (
+  size: Size,
+  span: Span,
+  weightsKg: number[],
+  notation: Notation,
+): Plot => plotOnAxis(size, span, weightsKg, weightAxis(notation));
+
+/** The index of the drawn point nearest to a touch, of those within `reach` pixels to either side. */
+export const pointNear = (
+  series: Series,
+  {span, xOf, yOf}: Plot,
+  touch: {x: number; y: number},
+  reach: number,
+): number | undefined => {
+  let nearest: number | undefined;
+  let shortest = Infinity;
+  const end = countBefore(series, span.to);
+  for (let index = countBefore(series, span.from); index < end; index++) {
+    const across = Math.abs(xOf(series.times[index]) - touch.x);
+    const distance = Math.hypot(across, yOf(series.kgs[index]) - touch.y);
+    if (across <= reach && distance < shortest) {
+      nearest = index;
+      shortest = distance;
+    }
+  }
+  return nearest;
 };

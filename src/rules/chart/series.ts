@@ -13,7 +13,7 @@ export type Span = {from: number; to: number};
 export type Summary = {
   low: number;
   high: number;
-  meanKg: number;
+  mean: number;
   count: number;
 };
 
@@ -60,7 +60,7 @@ export const summarise = (series: Series, span: Span): Summary | null => {
     }
   }
   const count = end - start;
-  return count > 0 ? {low, high, meanKg: total / count, count} : null;
+  return count > 0 ? {low, high, mean: total / count, count} : null;
 };
 
 export const splitSpan = ({from, to}: Span, parts: number): Span[] => {
@@ -85,12 +85,9 @@ export const nearestIn = (
     .at(0);
 };
 
-/** The weights that an axis must fit. An empty span borrows its neighbours'. */
-export const kgsInView = (
-  series: Series,
-  span: Span,
-  summary: Summary | null,
-): number[] => {
+/** The values that an axis must fit. An empty span borrows its neighbours'. */
+export const valuesInView = (series: Series, span: Span): number[] => {
+  const summary = summarise(series, span);
   if (summary) {
     return [series.kgs[summary.low], series.kgs[summary.high]];
   }

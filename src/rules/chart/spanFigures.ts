@@ -1,35 +1,48 @@
 import {fullDate} from '../time/dateText';
+import {signedChangeText} from '../weighIns/weighInText';
 import {NO_FIGURE, weightText, type Notation} from '../weights/weightText';
 import {counted, spoken} from '../words';
-import type {Series, Span, Summary} from './series';
+import {summarise, type Span} from './series';
+import {changeOver, type WeightSeries} from './weightSeries';
 
-export type SpanFigures = {high: string; low: string; average: string};
+export type ChartFigure = {label: string; value: string};
 
-export const spanFigures = (
-  {kgs}: Series,
-  summary: Summary | null,
+export const weightFigures = (
+  series: WeightSeries,
+  span: Span,
   notation: Notation,
-): SpanFigures =>
-  summary
-    ? {
-        high: weightText(kgs[summary.high], notation),
-        low: weightText(kgs[summary.low], notation),
-        average: weightText(summary.meanKg, notation),
-      }
-    : {high: NO_FIGURE, low: NO_FIGURE, average: NO_FIGURE};
+): ChartFigure[] => {
+  const {kgs} = series.dots;
+  const summary = summarise(series.dots, span);
+  const changeKg = changeOver(series, span, notation.unit);
+  const textOf = (kg: number | null): string =>
+    kg === null ? NO_FIGURE : weightText(kg, notation);
+  return [
+    {label: 'High', value: textOf(summary && kgs[summary.high])},
+    {label: 'Low', value: textOf(summary && kgs[summary.low])},
+    {label: 'Average', value: textOf(summary && summary.mean)},
+    {label: 'Change', value: signedChangeText(changeKg, notation)},
+  ];
+};
 
-/** "4 Jan 2027 to 8 Feb 2027" */
+/** "4 Jan 2027 to 8 Feb 2027", for a span of whole days. */
 export const spanDates = ({from, to}: Span): string =>
-  `${fullDate(Math.floor(from))} to ${fullDate(Math.ceil(to) - 1)}`;
+  `${fullDate(from)} to ${fullDate(to - 1)}`;
 
-/** The chart, for someone who can't see it. */
+/** The chart, for someone who can't see it. `noun` is what each of its `count` points is. */
 export const spokenSpan = (
   span: Span,
-  summary: Summary | null,
-  {high, low, average}: SpanFigures,
+  count: number,
+  noun: string,
+  figures: ChartFigure[],
 ): string => {
-  const contents = summary
-    ? `${counted(summary.count, 'weigh-in')}. High ${high}, low ${low}, average ${average}`
-    : 'no weigh-ins';
+  const [first, ...rest] = figures
+    .filter(({value}) => value !== NO_FIGURE)
+    .map(({label, value}) => `${label} ${value}`);
+  const sentence = [first, ...rest.map(phrase => phrase.toLowerCase())].join(
+    ', ',
+  );
+  const contents =
+    count > 0 ? `${counted(count, noun)}. ${sentence}` : `no ${noun}s`;
   return spoken(`${spanDates(span)}: ${contents}.`);
 };

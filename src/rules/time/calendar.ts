@@ -1,11 +1,6 @@
-import {
-  eachDayOfInterval,
-  endOfMonth,
-  startOfMonth,
-  startOfWeek,
-} from 'date-fns';
+import {eachDayOfInterval, endOfMonth} from 'date-fns';
 import type {WeighIn} from '../records/records';
-import {latestBetween, latestOn} from '../weighIns/weighIns';
+import {firstOfDayBefore, firstOn} from '../weighIns/firstOfDay';
 import {shownChangeKg, type Unit} from '../weights/weights';
 import {dateOfDay, dayOfDate, WEEK_DAYS, type Day} from './days';
 
@@ -14,17 +9,24 @@ export type Movement = 'down' | 'up' | 'level';
 const SUNDAY_FIRST_COUNTRIES = ['US', 'CA', 'MX', 'BR', 'JP', 'KR', 'IN', 'IL'];
 
 export const firstOfMonth = (day: Day): Day =>
-  dayOfDate(startOfMonth(dateOfDay(day)));
+  day + 1 - dateOfDay(day).getDate();
 
 export const daysOfMonth = (first: Day): Day[] => {
   const start = dateOfDay(first);
   return eachDayOfInterval({start, end: endOfMonth(start)}).map(dayOfDate);
 };
 
-/** The whole weeks that cover a month, starting as they do in that country. */
-export const weeksOfMonth = (first: Day, country: string): Day[][] => {
+/** Weeks start as they do in that country. */
+export const firstOfWeek = (day: Day, country: string): Day => {
   const weekStartsOn = SUNDAY_FIRST_COUNTRIES.includes(country) ? 0 : 1;
-  const start = dayOfDate(startOfWeek(dateOfDay(first), {weekStartsOn}));
+  return (
+    day - ((dateOfDay(day).getDay() - weekStartsOn + WEEK_DAYS) % WEEK_DAYS)
+  );
+};
+
+/** The whole weeks that cover a month. */
+export const weeksOfMonth = (first: Day, country: string): Day[][] => {
+  const start = firstOfWeek(first, country);
   const days = first - start + daysOfMonth(first).length;
   return Array.from({length: Math.ceil(days / WEEK_DAYS)}, (_, week) =>
     Array.from(
@@ -41,16 +43,16 @@ export const movementOf = (changeKg: number): Movement => {
   return changeKg < 0 ? 'down' : 'up';
 };
 
-/** How a day's last weigh-in compares with the last before that day. Null if not logged. */
+/** How a day's first weigh-in compares with the last logged day's first. Null if not logged. */
 export const movementOn = (
   weighIns: WeighIn[],
   day: Day,
   unit: Unit,
 ): Movement | null => {
-  const latest = latestOn(weighIns, day);
-  if (!latest) {
+  const first = firstOn(weighIns, day);
+  if (!first) {
     return null;
   }
-  const previous = latestBetween(weighIns, -Infinity, day - 1) ?? latest;
-  return movementOf(shownChangeKg(previous.weightKg, latest.weightKg, unit));
+  const previous = firstOfDayBefore(weighIns, day) ?? first;
+  return movementOf(shownChangeKg(previous.weightKg, first.weightKg, unit));
 };

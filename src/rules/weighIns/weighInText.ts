@@ -1,7 +1,11 @@
 import type {WeighIn} from '../records/records';
 import {movementOf} from '../time/calendar';
+import {dayOf} from '../time/days';
 import {shownChangeKg} from '../weights/weights';
-import {differenceText, type Notation} from '../weights/weightText';
+import {differenceText, NO_FIGURE, type Notation} from '../weights/weightText';
+import {counted} from '../words';
+import {firstOfDayBefore, firstOn} from './firstOfDay';
+import type {Period} from './periods';
 
 const SOURCE_NAMES: Record<WeighIn['source'], string | null> = {
   manual: null,
@@ -20,15 +24,41 @@ const changeText = (
     : `${differenceText(changeKg, notation)} ${movementOf(changeKg)}`;
 };
 
-/** "0.3 kg down · From Health" */
-export const weighInDetail = (
-  {weightKg, source}: WeighIn,
-  previous: WeighIn | undefined,
+const SIGNS = {down: '−', up: '+', level: ''};
+
+/** "−4.6 kg", from a change that is already rounded as shown. */
+export const signedChangeText = (
+  changeKg: number | null,
   notation: Notation,
 ): string =>
-  [
-    previous && changeText(previous.weightKg, weightKg, notation),
-    SOURCE_NAMES[source],
+  changeKg === null
+    ? NO_FIGURE
+    : SIGNS[movementOf(changeKg)] + differenceText(changeKg, notation);
+
+/** "0.3 kg down · From Health". Only a day's first is up or down, since later ones carry its meals. */
+export const weighInDetail = (
+  weighIn: WeighIn,
+  weighIns: WeighIn[],
+  notation: Notation,
+): string => {
+  const day = dayOf(weighIn);
+  const previous =
+    firstOn(weighIns, day) === weighIn && firstOfDayBefore(weighIns, day);
+  return [
+    previous && changeText(previous.weightKg, weighIn.weightKg, notation),
+    SOURCE_NAMES[weighIn.source],
   ]
     .filter(Boolean)
     .join(' · ');
+};
+
+/** "0.8 kg down · 7 days" */
+export const periodDetail = (
+  {averageKg, previousKg, loggedDays}: Period,
+  notation: Notation,
+): string => {
+  const days = counted(loggedDays, 'day');
+  return previousKg === null
+    ? days
+    : `${changeText(previousKg, averageKg, notation)} · ${days}`;
+};

@@ -1,50 +1,52 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/forms/Button';
-import type {Navigation} from '../../routes';
+import ScrollBody from '../../components/layout/ScrollBody';
 import {longDate} from '../../rules/time/dateText';
-import {weighInsBetween} from '../../rules/weighIns/weighIns';
+import type {Day} from '../../rules/time/days';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighIns} from '../../store/slices/weighIns';
-import {GAP, GUTTER} from '../../theme/sizes';
 import MonthCard from './MonthCard';
+import {useListedWeighIns} from './useListedWeighIns';
 import WeighInRow from './WeighInRow';
 
+type CalendarViewProps = {
+  day: Day;
+  onChooseDay: (day: Day) => void;
+  onLogWeight: () => void;
+};
+
 /** A month's grid, then the chosen day's weigh-ins. */
-const CalendarView = () => {
-  const navigation = useNavigation<Navigation>();
+const CalendarView = ({day, onChooseDay, onLogWeight}: CalendarViewProps) => {
   const today = useAppSelector(selectToday);
-  const [day, setDay] = useState(today);
-  const weighIns = weighInsBetween(useAppSelector(selectWeighIns), day, day);
+  const weighIns = useListedWeighIns(day, day);
 
   return (
-    <ScrollView>
-      <View style={styles.top}>
-        <MonthCard chosenDay={day} onChooseDay={setDay} />
+    <ScrollBody>
+      <MonthCard chosenDay={day} onChooseDay={onChooseDay} />
+      <View>
         <AppText type="heading" role="heading">
           {longDate(day, today)}
         </AppText>
-        {weighIns.length === 0 && (
-          <Button
-            look="secondary"
-            icon="add"
-            label="Log a weight for this day"
-            onPress={() => navigation.navigate('LogWeight', {day})}
+        {weighIns.map((weighIn, index) => (
+          <WeighInRow
+            key={weighIn.id}
+            weighIn={weighIn}
+            isFirst={index === 0}
+            isLast={index === weighIns.length - 1}
           />
-        )}
+        ))}
       </View>
-      {weighIns.map(weighIn => (
-        <WeighInRow key={weighIn.id} weighIn={weighIn} />
-      ))}
-    </ScrollView>
+      {weighIns.length === 0 && (
+        <Button
+          look="secondary"
+          icon="add"
+          label="Log a weight for this day"
+          onPress={onLogWeight}
+        />
+      )}
+    </ScrollBody>
   );
 };
-
-const styles = StyleSheet.create({
-  top: {gap: GAP, paddingHorizontal: GUTTER, paddingVertical: 4},
-});
 
 export default CalendarView;

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import EmptyState from '../../components/feedback/EmptyState';
 import Button from '../../components/forms/Button';
 import IconButton from '../../components/forms/IconButton';
@@ -9,15 +9,41 @@ import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
 import CalendarView from './CalendarView';
 import TimelineView from './TimelineView';
+import {useHistoryPlace} from './useHistoryPlace';
+
+/** On a tablet: room for the chart, yet a row's two ends can be read together. */
+const WIDEST_TIMELINE = 820;
 
 const History = ({navigation}: ScreenProps<'History'>) => {
   const isEmpty = useAppSelector(state => state.weighIns.length === 0);
-  const [showsCalendar, setShowsCalendar] = useState(false);
-  const logWeight = (): void => navigation.navigate('LogWeight');
+  const place = useHistoryPlace();
+  const day = isEmpty ? undefined : place.calendarDay;
+  const showsCalendar = day !== undefined;
+  const logWeight = (): void => navigation.navigate('LogWeight', {day});
 
-  if (isEmpty) {
-    return (
-      <Page tab="History" header={<TabHeader title="History" />}>
+  const header = (
+    <TabHeader title="History">
+      {!isEmpty && (
+        <>
+          <IconButton
+            icon={showsCalendar ? 'analytics-outline' : 'calendar-outline'}
+            label={showsCalendar ? 'Show chart' : 'Show calendar'}
+            onPress={place.toggleCalendar}
+          />
+          <IconButton
+            raised
+            icon="add"
+            label="Log weight"
+            onPress={logWeight}
+          />
+        </>
+      )}
+    </TabHeader>
+  );
+
+  return (
+    <Page tab="History" maxWidth={WIDEST_TIMELINE} header={header}>
+      {isEmpty ? (
         <ScrollBody>
           <EmptyState
             icon="analytics"
@@ -26,31 +52,26 @@ const History = ({navigation}: ScreenProps<'History'>) => {
             <Button label="Log weight" onPress={logWeight} />
           </EmptyState>
         </ScrollBody>
-      </Page>
-    );
-  }
-  return (
-    <Page
-      tab="History"
-      maxWidth={showsCalendar ? undefined : '100%'}
-      header={
-        <TabHeader title="History">
-          <IconButton
-            icon={showsCalendar ? 'analytics-outline' : 'calendar-outline'}
-            label={showsCalendar ? 'Show chart' : 'Show calendar'}
-            onPress={() => setShowsCalendar(!showsCalendar)}
-          />
-          <IconButton
-            raised
-            icon="add"
-            label="Log weight"
-            onPress={logWeight}
-          />
-        </TabHeader>
-      }>
-      {showsCalendar ? <CalendarView /> : <TimelineView />}
+      ) : (
+        // Hidden rather than removed, so that it stays scrolled to where it was.
+        <View style={showsCalendar ? styles.hidden : styles.shown}>
+          <TimelineView place={place} />
+        </View>
+      )}
+      {showsCalendar && (
+        <CalendarView
+          day={day}
+          onChooseDay={place.chooseDay}
+          onLogWeight={logWeight}
+        />
+      )}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  shown: {flex: 1},
+  hidden: {display: 'none'},
+});
 
 export default History;

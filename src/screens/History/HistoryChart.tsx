@@ -1,87 +1,64 @@
-import {StyleSheet, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
-import WeightChart from '../../components/chart/WeightChart';
-import type {Option} from '../../components/forms/Pill';
-import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
-import Card from '../../components/layout/Card';
-import {useBreakpoints} from '../../hooks/useBreakpoints';
-import {useMeasuredWidth} from '../../hooks/useMeasuredWidth';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {WEIGHT_KEY} from '../../components/chart/ChartKey';
+import InteractiveChart from '../../components/chart/InteractiveChart';
+import RangeSwitch from '../../components/chart/RangeSwitch';
+import {useViewport} from '../../components/chart/useViewport';
+import {useDevice} from '../../contexts/DeviceContext';
 import {useNotation} from '../../hooks/useNotation';
-import {plotOf} from '../../rules/chart/plot';
-import {kgsInView, summarise} from '../../rules/chart/series';
-import {spanFigures, spokenSpan} from '../../rules/chart/spanFigures';
-import type {Range} from '../../rules/chart/viewport';
+import type {Navigation} from '../../routes';
+import {weightFigures} from '../../rules/chart/spanFigures';
+import {weightAxis} from '../../rules/chart/valueAxis';
+import {seriesStart, weightSeriesBetween} from '../../rules/chart/weightSeries';
+import {momentName} from '../../rules/time/dateText';
+import {weightText} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
-import {selectWeighInSeries} from '../../store/slices/weighIns';
-import {GAP} from '../../theme/sizes';
-import ChartFigures from './ChartFigures';
-import ChartMarks from './ChartMarks';
-import SpokenChart from './SpokenChart';
-import {useChartGestures} from './useChartGestures';
-import {useViewport} from './useViewport';
+import {selectToday} from '../../store/slices/session';
+import {selectWeighIns} from '../../store/slices/weighIns';
+import type {HistoryPlace} from './useHistoryPlace';
 
-const RANGE_OPTIONS: Option<Range>[] = [
-  {value: '1M', label: '1M', spokenLabel: '1M, one month'},
-  {value: '3M', label: '3M', spokenLabel: '3M, three months'},
-  {value: '1Y', label: '1Y', spokenLabel: '1Y, one year'},
-  {value: 'All', label: 'All'},
-];
+type HistoryChartProps = {place: HistoryPlace};
 
-/** Holds the visible span itself, so that a drag redraws nothing else. */
-const HistoryChart = () => {
+/** Holds the viewport itself, so that a drag redraws nothing else until it ends. */
+const HistoryChart = ({place}: HistoryChartProps) => {
+  const navigation = useNavigation<Navigation>();
   const notation = useNotation();
-  const series = useAppSelector(selectWeighInSeries);
-  const [width, onLayout] = useMeasuredWidth();
-  const height = useBreakpoints().isTablet ? 300 : 210;
-  const viewport = useViewport(series);
+  const {uses24Hours} = useDevice().region;
+  const today = useAppSelector(selectToday);
+  const weighIns = useAppSelector(selectWeighIns);
+  const viewport = useViewport(place.extent, place.view, place.changeView);
+  const start = seriesStart(viewport.drawnSpan, place.extent);
+  const series = useMemo(
+    () => weightSeriesBetween(weighIns, start, today),
+    [weighIns, start, today],
+  );
 
-  const summary = summarise(series, viewport.span);
-  const figures = spanFigures(series, summary, notation);
-  const kgs = kgsInView(series, viewport.span, summary);
-  const plot = plotOf({width, height}, viewport.span, kgs, notation);
-  const {gesture, heldIndex} = useChartGestures(series, plot, viewport);
+  const describe = (index: number): string => {
+    const weighIn = series.weighIns[index];
+    return `${momentName(weighIn, today, uses24Hours)} · ${weightText(weighIn.weightKg, notation)}`;
+  };
+
+  const open = (index: number): void =>
+    navigation.navigate('LogWeight', {weighInId: series.weighIns[index].id});
 
   return (
-    <View style={styles.section}>
-      <SegmentedSwitch
-        label="Range"
-        options={RANGE_OPTIONS}
-        chosen={viewport.range}
-        onChoose={viewport.chooseRange}
+    <>
+      <RangeSwitch viewport={viewport} />
+      <InteractiveChart
+        name="Weight chart"
+        pointNoun="weigh-in"
+        viewport={viewport}
+        dots={series.dots}
+        line={series.trend}
+        axis={weightAxis(notation)}
+        figures={weightFigures(series, viewport.span, notation)}
+        hasLongFigures={notation.unit === 'st'}
+        keyItems={WEIGHT_KEY}
+        describePoint={describe}
+        onPressPoint={open}
       />
-      <Card fill="tintedCard" style={styles.card}>
-        <ChartFigures
-          span={viewport.span}
-          figures={figures}
-          heldIndex={heldIndex}
-        />
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} onLayout={onLayout} style={styles.chart}>
-            <SpokenChart
-              summary={spokenSpan(viewport.span, summary, figures)}
-              onShift={viewport.shift}>
-              <WeightChart plot={plot}>
-                {summary && (
-                  <ChartMarks
-                    plot={plot}
-                    series={series}
-                    summary={summary}
-                    heldIndex={heldIndex}
-                  />
-                )}
-              </WeightChart>
-            </SpokenChart>
-          </View>
-        </GestureDetector>
-      </Card>
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  section: {gap: GAP},
-  card: {gap: 4},
-  chart: {marginRight: -GAP},
-});
 
 export default HistoryChart;

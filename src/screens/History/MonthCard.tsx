@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/forms/IconButton';
 import Card from '../../components/layout/Card';
 import Row from '../../components/layout/Row';
 import {useDevice} from '../../contexts/DeviceContext';
@@ -12,13 +11,14 @@ import {
   weeksOfMonth,
 } from '../../rules/time/calendar';
 import {formatDay} from '../../rules/time/dateText';
-import {monthsAfter, type Day} from '../../rules/time/days';
-import {latestOn} from '../../rules/weighIns/weighIns';
+import type {Day} from '../../rules/time/days';
+import {firstOn} from '../../rules/weighIns/firstOfDay';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 import {selectWeighIns} from '../../store/slices/weighIns';
 import DaySquare from './DaySquare';
 import MonthKey from './MonthKey';
+import MonthStepper from './MonthStepper';
 
 type MonthCardProps = {chosenDay: Day; onChooseDay: (day: Day) => void};
 
@@ -27,27 +27,23 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
   const month = firstOfMonth(chosenDay);
-  const turnBy = (months: number): void =>
-    onChooseDay(Math.min(monthsAfter(chosenDay, months), today));
   const days = daysOfMonth(month);
   const weeks = weeksOfMonth(month, useDevice().region.country);
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label="Previous month"
-          onPress={() => turnBy(-1)}
+      <Row spread style={styles.steppers}>
+        <MonthStepper
+          step="month"
+          day={chosenDay}
+          today={today}
+          onChooseDay={onChooseDay}
         />
-        <AppText type="heading" role="heading" centered style={styles.cell}>
-          {formatDay(month, 'MMMM yyyy')}
-        </AppText>
-        <IconButton
-          icon="chevron-forward"
-          label="Next month"
-          disabled={month >= firstOfMonth(today)}
-          onPress={() => turnBy(1)}
+        <MonthStepper
+          step="year"
+          day={chosenDay}
+          today={today}
+          onChooseDay={onChooseDay}
         />
       </Row>
       <View aria-hidden style={styles.week}>
@@ -71,6 +67,7 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
                   day={day}
                   today={today}
                   movement={movementOn(weighIns, day, unit)}
+                  weightKg={firstOn(weighIns, day)?.weightKg}
                   isChosen={day === chosenDay}
                   onPress={() => onChooseDay(day)}
                 />
@@ -80,7 +77,7 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
         </View>
       ))}
       <MonthKey
-        loggedDays={days.filter(day => latestOn(weighIns, day)).length}
+        loggedDays={days.filter(day => firstOn(weighIns, day)).length}
         days={days.length}
       />
     </Card>
@@ -89,6 +86,7 @@ const MonthCard = ({chosenDay, onChooseDay}: MonthCardProps) => {
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: 8, paddingTop: 4},
+  steppers: {columnGap: 0},
   week: {flexDirection: 'row'},
   cell: {flex: 1},
 });

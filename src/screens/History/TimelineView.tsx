@@ -1,59 +1,86 @@
-import {useMemo} from 'react';
-import {FlatList, StyleSheet, type ListRenderItem} from 'react-native';
-import AppText from '../../components/AppText';
-import type {WeighIn} from '../../rules/records/records';
-import {firstOfMonth} from '../../rules/time/calendar';
-import {monthName} from '../../rules/time/dateText';
-import {dayOf, type Day} from '../../rules/time/days';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, type FlatList, type ViewToken} from 'react-native';
+import ScrollList from '../../components/layout/ScrollList';
+import {viewOfDays} from '../../rules/chart/viewport';
+import {dayOf} from '../../rules/time/days';
+import type {Period} from '../../rules/weighIns/periods';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighIns} from '../../store/slices/weighIns';
 import {GAP, GUTTER} from '../../theme/sizes';
 import HealthBanner from '../Health/HealthBanner';
+import GroupingPills from './GroupingPills';
 import HistoryChart from './HistoryChart';
-import WeighInRow from './WeighInRow';
+import TimelineFooter from './TimelineFooter';
+import TimelineRow from './TimelineRow';
+import type {HistoryPlace} from './useHistoryPlace';
+import {
+  lastDayOf,
+  useTimelineItems,
+  type Grouping,
+  type TimelineItem,
+} from './useTimelineItems';
 
-const monthOf = (weighIn: WeighIn): Day => firstOfMonth(dayOf(weighIn));
+type TimelineViewProps = {place: HistoryPlace};
 
-/** The chart, then every weigh-in under its month. */
-const TimelineView = () => {
-  const today = useAppSelector(selectToday);
-  const weighIns = useAppSelector(selectWeighIns);
-  const newestFirst = useMemo(() => [...weighIns].reverse(), [weighIns]);
+type Viewables = {viewableItems: ViewToken<TimelineItem>[]};
 
-  const row: ListRenderItem<WeighIn> = ({item, index}) => {
-    const month = monthOf(item);
-    const opensMonth = index === 0 || month !== monthOf(newestFirst[index - 1]);
-    return (
-      <>
-        {opensMonth && (
-          <AppText type="heading" role="heading" style={styles.month}>
-            {monthName(month, today)}
-          </AppText>
-        )}
-        <WeighInRow weighIn={item} />
-      </>
-    );
+/** In screens. The default of 21 would go on to draw a hundred rows that nobody has scrolled to. */
+const WINDOW_SIZE = 3;
+
+/** The chart, then the weigh-ins, weeks or months of its range. */
+const TimelineView = ({place}: TimelineViewProps) => {
+  const [grouping, setGrouping] = useState<Grouping>('day');
+  const items = useTimelineItems(place.listed, grouping);
+  const hasChart = useAppSelector(state =>
+    state.weighIns.some(weighIn => dayOf(weighIn) <= selectToday(state)),
+  );
+
+  const list = useRef<FlatList<TimelineItem>>(null);
+  const isScrolled = useRef(false);
+  const [noteTopRow] = useState(() => ({viewableItems: [top]}: Viewables) => {
+    isScrolled.current = Boolean(top?.index);
+    place.noteScrolledDay(top?.index ? lastDayOf(top.item) : undefined);
+  });
+  // A range chosen from far down the list, or from the calendar, is shown from its top.
+  useEffect(() => {
+    if (isScrolled.current) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [place.view]);
+
+  const openPeriod = ({first, last}: Period): void => {
+    setGrouping('day');
+    place.changeView(viewOfDays(first, last, place.extent));
   };
 
   return (
-    <FlatList
-      data={newestFirst}
-      renderItem={row}
+    <ScrollList
+      ref={list}
+      data={items}
+      renderItem={({index}) => (
+        <TimelineRow items={items} index={index} onOpenPeriod={openPeriod} />
+      )}
+      windowSize={WINDOW_SIZE}
+      onViewableItemsChanged={noteTopRow}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
           <HealthBanner />
-          <HistoryChart />
+          {hasChart && <HistoryChart place={place} />}
+          <GroupingPills chosen={grouping} onChoose={setGrouping} />
         </>
       }
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={
+        <TimelineFooter place={place} isListEmpty={items.length === 0} />
+      }
     />
   );
 };
 
 const styles = StyleSheet.create({
-  header: {gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 4},
-  month: {marginHorizontal: GUTTER, marginTop: GAP, marginBottom: 4},
+  content: {paddingHorizontal: GUTTER},
+  header: {gap: GAP, paddingBottom: 6},
 });
 
 export default TimelineView;

@@ -1,33 +1,40 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import WeighInCard from '../../components/WeighInCard';
+import Chip from '../../components/feedback/Chip';
+import GroupedCell, {
+  type GroupPosition,
+} from '../../components/list/GroupedCell';
+import SwipeRow from '../../components/list/SwipeRow';
+import WeighInSummary from '../../components/list/WeighInSummary';
 import {useDeleteWeighIn} from '../../hooks/useDeleteWeighIn';
 import {useNotation} from '../../hooks/useNotation';
 import type {Navigation} from '../../routes';
 import type {WeighIn} from '../../rules/records/records';
-import {weighInBefore} from '../../rules/weighIns/weighIns';
+import {dayOf} from '../../rules/time/days';
 import {weighInDetail} from '../../rules/weighIns/weighInText';
 import {useAppSelector} from '../../store/hooks';
-import SwipeRow from './SwipeRow';
+import {selectToday} from '../../store/slices/session';
 
-type WeighInRowProps = {weighIn: WeighIn};
+type WeighInRowProps = GroupPosition & {weighIn: WeighIn};
 
-const WeighInRow = ({weighIn}: WeighInRowProps) => {
+const WeighInRow = ({weighIn, ...position}: WeighInRowProps) => {
   const notation = useNotation();
-  const previous = useAppSelector(state =>
-    weighInBefore(state.weighIns, weighIn),
+  const today = useAppSelector(selectToday);
+  const detail = useAppSelector(state =>
+    weighInDetail(weighIn, state.weighIns, notation),
   );
   const navigation = useNavigation<Navigation>();
   const deleteWeighIn = useDeleteWeighIn();
   return (
-    <SwipeRow
-      onEdit={() => navigation.navigate('LogWeight', {weighInId: weighIn.id})}
-      onDelete={() => deleteWeighIn(weighIn)}>
-      <WeighInCard
-        weighIn={weighIn}
-        detail={weighInDetail(weighIn, previous, notation)}
-      />
-    </SwipeRow>
+    <GroupedCell {...position}>
+      <SwipeRow
+        onEdit={() => navigation.navigate('LogWeight', {weighInId: weighIn.id})}
+        onDelete={() => deleteWeighIn(weighIn)}>
+        <WeighInSummary weighIn={weighIn} detail={detail}>
+          {dayOf(weighIn) > today && <Chip label="Future" tone="caution" />}
+        </WeighInSummary>
+      </SwipeRow>
+    </GroupedCell>
   );
 };
 

@@ -1,9 +1,16 @@
 import fc from 'fast-check';
 import {DATE_LABEL_WIDTH, dateTicks} from '../../../src/rules/chart/dateAxis';
-import {weightTicks} from '../../../src/rules/chart/weightAxis';
+import {
+  decimalAxis,
+  valueTicks,
+  weightAxis,
+} from '../../../src/rules/chart/valueAxis';
 import {KG, LB, ST, START} from '../../support/builders';
 
 const labelsOf = ticks => ticks.map(({label}) => label);
+
+const weightTicks = (lowKg, highKg, notation) =>
+  valueTicks(lowKg, highKg, weightAxis(notation));
 
 test.each([
   [KG, ['78', '80', '82', '84', '86', '88']],
@@ -17,6 +24,13 @@ test('equal weights still get an axis with some height', () => {
   expect(labelsOf(weightTicks(80, 80, KG))).toEqual(['79.5', '80.0', '80.5']);
 });
 
+test('centimetres can be marked in round inches', () => {
+  const ticks = valueTicks(90, 100, decimalAxis(2.54, '.'));
+
+  expect(labelsOf(ticks)).toEqual(['35', '36', '37', '38', '39', '40']);
+  expect(ticks[0].value).toBeCloseTo(88.9);
+});
+
 test('the weight axis encloses any valid range', () => {
   const weight = fc.double({min: 20, max: 400, noNaN: true});
 
@@ -27,8 +41,8 @@ test('the weight axis encloses any valid range', () => {
       fc.constantFrom(KG, LB, ST),
       (a, b, notation) => {
         const ticks = weightTicks(Math.min(a, b), Math.max(a, b), notation);
-        expect(ticks[0].kg).toBeLessThan(Math.min(a, b));
-        expect(ticks.at(-1).kg).toBeGreaterThan(Math.max(a, b));
+        expect(ticks[0].value).toBeLessThan(Math.min(a, b));
+        expect(ticks.at(-1).value).toBeGreaterThan(Math.max(a, b));
       },
     ),
     {seed: 1},

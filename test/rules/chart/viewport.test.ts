@@ -1,7 +1,11 @@
 import {
   extentOf,
   keptWithin,
+  snapped,
+  spanOfView,
   timeAcross,
+  viewOfDays,
+  viewShowing,
   zoomed,
 } from '../../../src/rules/chart/viewport';
 
@@ -38,5 +42,30 @@ test('a pinch zooms out no further than the data', () => {
 });
 
 test('one weigh-in gets a week around it', () => {
-  expect(extentOf({times: [100.3], kgs: [80]})).toEqual({from: 94, to: 101});
+  expect(extentOf({times: [100.3]})).toEqual({from: 94, to: 101});
+});
+
+test('a view comes to rest on whole days', () => {
+  const view = snapped({length: 7.3, to: 207.6}, EXTENT);
+
+  expect(spanOfView(view, EXTENT)).toEqual({from: 201, to: 208});
+});
+
+test('a zoomed view that reaches the latest weigh-in takes in the next', () => {
+  const view = viewOfDays(390, 420, EXTENT);
+
+  expect(spanOfView(view, {...EXTENT, to: 401})).toEqual({from: 391, to: 401});
+});
+
+test('showing a day that is already in view moves nothing', () => {
+  const view = {length: 30, to: 230};
+
+  expect(viewShowing(view, 200, EXTENT)).toBe(view);
+});
+
+test('showing a day out of view ends the view on it', () => {
+  expect(viewShowing({length: '1M'}, 200, EXTENT)).toEqual({
+    length: '1M',
+    to: 201,
+  });
 });

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 
 type SpokenChartProps = PropsWithChildren<{
+  name: string;
   summary: string;
   onShift: (share: number) => void;
 }>;
@@ -13,14 +14,14 @@ const ACTIONS = [
 ];
 
 /** What a screen reader gets in place of the picture and its gestures. */
-const SpokenChart = ({summary, onShift, children}: SpokenChartProps) => {
+const SpokenChart = ({name, summary, onShift, children}: SpokenChartProps) => {
   const [hasActed, setHasActed] = useState(false);
   useAnnouncement(hasActed ? summary : null);
   return (
     <View
       accessible
       role="img"
-      aria-label={`Weight chart, ${summary}`}
+      aria-label={`${name}, ${summary}`}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({nativeEvent}) => {
         setHasActed(true);

@@ -1,28 +1,32 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
+  useTapGesture,
   type ComposedGesture,
 } from 'react-native-gesture-handler';
-import type {Plot} from '../../rules/chart/plot';
+import {pointNear, type Plot} from '../../rules/chart/plot';
 import {nearestIn, type Series} from '../../rules/chart/series';
 import {timeAcross} from '../../rules/chart/viewport';
 import {clamp} from '../../rules/numbers';
+import {TOUCH_TARGET} from '../../theme/sizes';
 import type {Viewport} from './useViewport';
 
 const HOLD_MS = 300;
 
 /** How far a finger moves before it counts as the chart's drag or the list's scroll. */
-const SLOP: [number, number] = [-10, 10];
+const SLOP = 10;
 
-/** Drag, pinch, and touch and hold. `heldIndex` is the weigh-in under a held finger. */
+/** Drag, pinch, tap, and touch and hold. `heldIndex` is the point under a held finger. */
 export const useChartGestures = (
   series: Series,
-  {left, right, span}: Plot,
+  plot: Plot,
   viewport: Viewport,
+  onPressPoint: (index: number) => void,
 ): {gesture: ComposedGesture; heldIndex: number | undefined} => {
+  const {left, right, span} = plot;
   const [heldIndex, setHeldIndex] = useState<number>();
   const shareOf = (pixels: number): number => pixels / (right - left);
   const shareAt = (x: number): number => clamp(shareOf(x - left), 0, 1);
@@ -31,18 +35,20 @@ export const useChartGestures = (
 
   const drag = usePanGesture({
     disableReanimated: true,
-    activeOffsetX: SLOP,
-    failOffsetY: SLOP,
+    activeOffsetX: [-SLOP, SLOP],
+    failOffsetY: [-SLOP, SLOP],
     maxPointers: 1,
     onBegin: viewport.glide.stop,
     onUpdate: event => viewport.shift(-shareOf(event.changeX)),
     onDeactivate: event =>
       event.canceled || viewport.glide.start(-shareOf(event.velocityX)),
+    onFinalize: event => event.canceled && viewport.settle(),
   });
 
   const pinch = usePinchGesture({
     disableReanimated: true,
     onUpdate: event => viewport.zoom(event.scaleChange, shareAt(event.focalX)),
+    onDeactivate: viewport.settle,
   });
 
   const hold = usePanGesture({
@@ -54,6 +60,22 @@ export const useChartGestures = (
     onFinalize: () => setHeldIndex(undefined),
   });
 
-  const oneFinger = useCompetingGestures(drag, hold);
+  // A tap that stops a glide isn't aimed at whatever was passing under it.
+  const isAimed = useRef(true);
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: SLOP,
+    onBegin: () => {
+      isAimed.current = !viewport.isMoving;
+    },
+    onActivate: touch => {
+      const index = pointNear(series, plot, touch, TOUCH_TARGET / 2);
+      if (isAimed.current && index !== undefined) {
+        onPressPoint(index);
+      }
+    },
+  });
+
+  const oneFinger = useCompetingGestures(drag, hold, tap);
   return {gesture: useSimultaneousGestures(oneFinger, pinch), heldIndex};
 };

@@ -3,11 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import AppText from '../../components/AppText';
-import Tappable from '../../components/forms/Tappable';
 import {usePalette} from '../../contexts/ThemeContext';
-import {CORNER, GAP, GUTTER} from '../../theme/sizes';
 import {PINNED_GROWTH} from '../../theme/typography';
+import AppText from '../AppText';
+import Tappable from '../forms/Tappable';
 
 type SwipeRowProps = PropsWithChildren<{
   onEdit: () => void;
@@ -19,10 +18,12 @@ const ACTIONS = [
   {name: 'delete', label: 'Delete'},
 ];
 
+const BUTTON_WIDTH = 80;
+
 /** Only one row is open at a time, in whichever list. */
 let openRow: RefObject<SwipeableMethods | null> | undefined;
 
-/** Tap to edit; swipe for Edit and Delete. A screen reader gets both as actions. */
+/** For a `GroupedCell`. Tap to edit; swipe for Edit and Delete. A screen reader gets both as actions. */
 const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
   const palette = usePalette();
   const row = useRef<SwipeableMethods>(null);
@@ -38,7 +39,6 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
 
   const button = (label: string, backgroundColor: string, act: () => void) => (
     <Tappable
-      focusable={false}
       onPress={() => {
         row.current?.close();
         act();
@@ -53,10 +53,11 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
     </Tappable>
   );
 
+  // Their room is kept for Swipeable to measure, but few rows ever need them drawn.
   const buttons = () => (
-    <View aria-hidden={!isSwiped} style={styles.buttons}>
-      {button('Edit', palette.primary, onEdit)}
-      {button('Delete', palette.bad, onDelete)}
+    <View style={styles.buttons}>
+      {isSwiped && button('Edit', palette.primary, onEdit)}
+      {isSwiped && button('Delete', palette.bad, onDelete)}
     </View>
   );
 
@@ -67,7 +68,7 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
       renderRightActions={buttons}
       onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={() => setIsSwiped(false)}
-      childrenContainerStyle={styles.row}>
+      childrenContainerStyle={{backgroundColor: palette.card}}>
       <Tappable
         onPress={isSwiped ? undefined : onEdit}
         accessibilityActions={ACTIONS}
@@ -81,20 +82,8 @@ const SwipeRow = ({onEdit, onDelete, children}: SwipeRowProps) => {
 };
 
 const styles = StyleSheet.create({
-  row: {paddingHorizontal: GUTTER, paddingVertical: GAP / 2},
-  buttons: {
-    flexDirection: 'row',
-    gap: 6,
-    paddingRight: GUTTER,
-    paddingVertical: GAP / 2,
-  },
-  button: {
-    minWidth: 68,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 10,
-    borderRadius: CORNER,
-  },
+  buttons: {flexDirection: 'row', width: 2 * BUTTON_WIDTH},
+  button: {width: BUTTON_WIDTH, alignItems: 'center', justifyContent: 'center'},
 });
 
 export default SwipeRow;

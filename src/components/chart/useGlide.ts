@@ -14,7 +14,10 @@ const SLOWEST_SHARES_PER_SECOND = 0.05;
  * Carries a drag on after the finger lifts. It runs on the JavaScript thread,
  * where the chart is drawn, so that frames can't queue up behind a slow one.
  */
-export const useGlide = (shift: (share: number) => void): Glide => {
+export const useGlide = (
+  shift: (share: number) => void,
+  onRest: () => void,
+): Glide => {
   const isMotionReduced = useReducedMotion();
   const frame = useRef(0);
   const stop = useCallback(() => cancelAnimationFrame(frame.current), []);
@@ -22,6 +25,7 @@ export const useGlide = (shift: (share: number) => void): Glide => {
 
   const glide = (speed: number, lastTime?: number): void => {
     if (Math.abs(speed) < SLOWEST_SHARES_PER_SECOND || isMotionReduced) {
+      onRest();
       return;
     }
     frame.current = requestAnimationFrame(time => {

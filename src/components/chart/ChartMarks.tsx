@@ -3,7 +3,8 @@ import {usePalette} from '../../contexts/ThemeContext';
 import type {Plot} from '../../rules/chart/plot';
 import type {Series, Summary} from '../../rules/chart/series';
 import {clamp} from '../../rules/numbers';
-import {CHART_LABEL_SIZE, FONTS} from '../../theme/typography';
+import {CHART_LABEL_SIZE} from '../../theme/typography';
+import {LABEL_FONT} from './labelFont';
 
 type ChartMarksProps = {
   plot: Plot;
@@ -14,7 +15,7 @@ type ChartMarksProps = {
 
 const HALF_LABEL_WIDTH = 12;
 
-/** Rings the high and the low, and points out the weigh-in under a held finger. */
+/** Rings the high and the low, and marks the point under a held finger. */
 const ChartMarks = ({plot, series, summary, heldIndex}: ChartMarksProps) => {
   const palette = usePalette();
   const xOf = (index: number): number => plot.xOf(series.times[index]);
@@ -43,7 +44,7 @@ const ChartMarks = ({plot, series, summary, heldIndex}: ChartMarksProps) => {
   return (
     <G
       fill={palette.primary}
-      fontFamily={FONTS.medium}
+      fontFamily={LABEL_FONT}
       fontSize={CHART_LABEL_SIZE}>
       {ring(summary.high)}
       {summary.low !== summary.high && (
