@@ -34,6 +34,7 @@ export type Routes = {
   /** `targetDate` is one to propose in place of the goal's own. `keepsGoing` re-plans an ended goal from today. */
   GoalEditor:
     {goalId: string; targetDate?: number | null; keepsGoing?: true} | undefined;
+  Milestones: {goalId: string};
   TakeBreak: {goalId: string};
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */
   LogWeight: {goalId?: string; day?: number; weighInId?: string} | undefined;

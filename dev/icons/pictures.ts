@@ -1,4 +1,4 @@
-import type {ThemeName} from '../../src/theme/palettes';
+import type {PALETTES} from '../../src/theme/palettes';
 
 /** A square PNG. Its path starts at the project's root, and its sizes are in pixels. */
 export type Picture = {
@@ -6,7 +6,7 @@ export type Picture = {
   side: number;
   /** Zero leaves the mark out. */
   markWidth: number;
-  theme: ThemeName;
+  theme: keyof typeof PALETTES;
   /** On the backdrop, on nothing, or as a white shape on nothing. */
   finish: 'backdrop' | 'clear' | 'silhouette';
 };
@@ -25,7 +25,7 @@ const scaled = (scale: number, picture: Picture): Picture => ({
   markWidth: picture.markWidth * scale,
 });
 
-const iosPictures = (theme: ThemeName): Picture[] => [
+const iosPictures = (theme: keyof typeof PALETTES): Picture[] => [
   {
     path: `${IOS_IMAGES}/AppIcon.appiconset/${theme}.png`,
     side: 1024,
@@ -52,7 +52,10 @@ const iosPictures = (theme: ThemeName): Picture[] => [
 ];
 
 /** Android 12's splash takes a 288 dp picture and shows its middle 192 dp circle. */
-const androidLaunchMark = (folder: string, theme: ThemeName): Picture => ({
+const androidLaunchMark = (
+  folder: string,
+  theme: keyof typeof PALETTES,
+): Picture => ({
   path: `${ANDROID_RESOURCES}/${folder}/launch_mark.png`,
   side: 288,
   markWidth: LAUNCH_MARK_WIDTH,

@@ -4,7 +4,7 @@ import {
   useEffect,
   type PropsWithChildren,
 } from 'react';
-import {StatusBar} from 'react-native';
+import {StatusBar, useColorScheme} from 'react-native';
 import {useAppSelector} from '../store/hooks';
 import {PALETTES, type Palette} from '../theme/palettes';
 import {useDevice} from './DeviceContext';
@@ -12,11 +12,13 @@ import {useDevice} from './DeviceContext';
 const ThemeContext = createContext(PALETTES.light);
 
 export const ThemeProvider = ({children}: PropsWithChildren) => {
-  const palette = useAppSelector(state => PALETTES[state.settings.theme]);
+  const theme = useAppSelector(state => state.settings.theme);
+  const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const palette = PALETTES[theme === 'system' ? phoneScheme : theme];
   const {matchSystemViewsTo} = useDevice();
   useEffect(() => {
-    matchSystemViewsTo(palette.isDark ? 'dark' : 'light');
-  }, [matchSystemViewsTo, palette]);
+    matchSystemViewsTo(theme === 'pink' ? 'light' : theme);
+  }, [matchSystemViewsTo, theme]);
 
   return (
     <ThemeContext value={palette}>

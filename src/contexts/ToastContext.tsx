@@ -3,9 +3,12 @@ import {
   useContext,
   useEffect,
   useState,
+  type Dispatch,
   type PropsWithChildren,
+  type SetStateAction,
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
+import type {Milestone} from '../rules/goals/milestones';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectIsAppLocked} from '../store/slices/locks';
 import {problemShown} from '../store/slices/session';
@@ -16,10 +19,15 @@ export type Toast = {
   title: string;
   lines?: string[];
   isProblem?: boolean;
-  onUndo?: () => void;
+  /** Those of a goal that has just earned one. */
+  milestones?: Milestone[];
+  /** Tells whether it worked. If not, it stays on offer. */
+  onUndo?: () => boolean;
 };
 
-type ShowToast = (toast: Toast | null) => void;
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
+
+export const UNDO_FAILED = 'Could not undo';
 
 const SHOWN_MS = 8000;
 const SHOWN_WITH_SCREEN_READER_MS = 15_000;
@@ -35,11 +43,12 @@ const useProblemToasts = (showToast: ShowToast): void => {
   );
   useEffect(() => {
     if (problem) {
-      showToast({
-        title: problem.title,
-        lines: [problem.message],
-        isProblem: true,
-      });
+      const reason = {lines: [problem.message], isProblem: true};
+      showToast(shown =>
+        shown?.title === UNDO_FAILED
+          ? {...shown, ...reason}
+          : {title: problem.title, ...reason},
+      );
       dispatch(problemShown());
     }
   }, [dispatch, problem, showToast]);

@@ -32,8 +32,8 @@ export type Device = {
   log: (text: string) => void;
   /** Opens this app's page in the system's settings. */
   openSettings: () => void;
-  /** Makes the keyboard, pickers and other system views light or dark. */
-  matchSystemViewsTo: (scheme: 'light' | 'dark') => void;
+  /** Makes the keyboard, pickers and other system views light or dark, or leaves them to the phone. */
+  matchSystemViewsTo: (scheme: 'light' | 'dark' | 'system') => void;
   DatePicker: ComponentType<DatePickerProps>;
   Gradient: ComponentType<GradientProps>;
 };

@@ -19,6 +19,7 @@ import Home from '../screens/Home/Home';
 import ChangeLock from '../screens/LockSettings/ChangeLock';
 import LockSettings from '../screens/LockSettings/LockSettings';
 import LogWeight from '../screens/LogWeight/LogWeight';
+import Milestones from '../screens/Milestones';
 import BeforeAfter from '../screens/Photos/BeforeAfter';
 import Photos from '../screens/Photos/Photos';
 import PhotoView from '../screens/Photos/PhotoView';
@@ -77,6 +78,7 @@ const Stack = () => {
           </Group>
         )}
         <Screen name="GoalDetail" component={GoalDetail} />
+        <Screen name="Milestones" component={Milestones} />
         <Screen name="Health" component={Health} />
         <Screen name="Reminders" component={Reminders} />
         <Screen name="LockSettings" component={LockSettings} />

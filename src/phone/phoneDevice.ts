@@ -34,7 +34,8 @@ export const phoneDevice: Device = {
   hapticTick,
   log,
   openSettings: openAppSettings,
-  matchSystemViewsTo: scheme => Appearance.setColorScheme(scheme),
+  matchSystemViewsTo: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   DatePicker,
   Gradient,
 };

@@ -35,3 +35,7 @@ export const ageText = (days: number): string => {
     ? `${Math.round(days / MONTH_DAYS)} months ago`
     : `${Math.round(days / YEAR_DAYS)} years ago`;
 };
+
+/** What goes before a change: "−", "+" or nothing. */
+export const signOf = (change: number): string =>
+  ['−', '', '+'][Math.sign(change) + 1];

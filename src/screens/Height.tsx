@@ -77,7 +77,7 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
             unit={entry.unit}
             isOneOfTwo={entry.unit === 'ft'}
             value={entry.main}
-            onChangeText={main => setEntry({...entry, main})}
+            onChangeText={main => setEntry({...entry, main, exactCm: null})}
           />
           {entry.unit === 'ft' && (
             <MeasureInput
@@ -85,7 +85,9 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
               unit="in"
               isOneOfTwo
               value={entry.inches}
-              onChangeText={inches => setEntry({...entry, inches})}
+              onChangeText={inches =>
+                setEntry({...entry, inches, exactCm: null})
+              }
             />
           )}
         </Field>

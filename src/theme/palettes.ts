@@ -1,4 +1,5 @@
-export const THEME_NAMES = ['light', 'dark', 'pink'] as const;
+/** "system" is light or dark, as the phone is. */
+export const THEME_NAMES = ['light', 'dark', 'pink', 'system'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
 const light = {
@@ -65,7 +66,7 @@ const pink: Palette = {
   primary: '#9C1458',
 };
 
-export const PALETTES: Record<ThemeName, Palette> = {
+export const PALETTES: Record<Exclude<ThemeName, 'system'>, Palette> = {
   light: {...light, isDark: false},
   dark,
   pink,

@@ -14,7 +14,9 @@ const showGoal = async (goal, day, kgByDay = {}) => {
   const phone = await launch(
     aPhone({day, goals: [goal], weighIns: weighInsOf(kgByDay)}),
   );
-  await choose(goal.archived ? 'Archived' : 'Active');
+  if (goal.archived) {
+    await choose('Archived');
+  }
   await openGoal();
   return phone;
 };
@@ -23,20 +25,20 @@ test('the tiles give the weight to lose, both paces and the days left', async ()
   await showGoal(aGoal(), 35, {28: 86.1, 35: 85});
 
   expect(screen.root).toHaveTextContent(
-    /5.0 kgto lose.−1.1 kg\/wkneed −1.0 kg\/wk.35 daysleft/,
+    /5.0 kgto 80.0 kg.−1.1 kg\/wkneed −1.0 kg\/wk.35 daysto 15 Mar/,
   );
 });
 
 test('a gain goal speaks of gaining', async () => {
-  await showGoal(aGoal({startWeightKg: 78}), 0);
+  await showGoal(aGoal({startWeightKg: 78}), 7, {7: 78.5});
 
-  expect(screen.getByText('to gain')).toBeOnTheScreen();
+  expect(screen.getByText('0.5 kg gained')).toBeOnTheScreen();
 });
 
 test('past the target, the figure says so', async () => {
   await showGoal(aGoal(), 49, {49: 78});
 
-  expect(screen.root).toHaveTextContent(/2.0 kgpast target/);
+  expect(screen.root).toHaveTextContent(/2.0 kgpast 80.0 kg/);
 });
 
 test('with no weigh-in, the ring’s weight is labelled as the start weight', async () => {
@@ -116,4 +118,14 @@ test('deleting a goal takes its checkpoints and leaves the weigh-ins', async () 
     checkpoints: [],
     weighIns: [{weightKg: 89}],
   });
+});
+
+test('the list of milestones gives each one’s date', async () => {
+  await showGoal(aGoal(), 14, {9: 88});
+
+  await tap(/1 of 5 milestones/);
+
+  expect(screen.root).toHaveTextContent(
+    /2 kg lostWed 13 Jan.4 kg lost2.0 kg to go/,
+  );
 });

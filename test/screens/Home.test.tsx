@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {button, choose, launch, leaveFor, tap} from '../support/app';
-import {aGoal, weighInsOf} from '../support/builders';
+import {aGoal, steadyLog, weighInsOf} from '../support/builders';
 import {aPhone} from '../support/phone';
 import {resizeWindow} from '../support/window';
 
@@ -10,7 +10,7 @@ test('a goal’s card gives its standing, progress, weight, next target and weig
   );
 
   expect(button(/Spring target/)).toHaveTextContent(
-    /On track52%Current84.8 kgNext, 15 Feb84.0 kgTo go4.8 kg/,
+    /On track5.2 kg lost52%Current84.8 kgNext, 15 Feb84.0 kgTo go4.8 kg/,
   );
 });
 
@@ -41,4 +41,26 @@ test('a tablet shows the chosen goal beside the list', async () => {
 
   expect(screen.getByRole('heading', {name: 'Ski week'})).toBeVisible();
   expect(screen.getByRole('heading', {name: 'Your goals'})).toBeVisible();
+});
+
+test('with weights and no goal, Home leads with the trend and its changes', async () => {
+  await launch(aPhone({day: 60, weighIns: steadyLog(60, -0.7)}));
+
+  expect(screen.root).toHaveTextContent(
+    /Trend84.0 kg Today · 84.0 kg7 days−0.7 kg30 days−3.0 kg90 days—Create your first goal/,
+  );
+});
+
+test('the weight card opens History', async () => {
+  await launch(aPhone({weighIns: weighInsOf({0: 84})}));
+
+  await tap(/Latest/);
+
+  expect(screen.getByRole('heading', {name: 'History'})).toBeOnTheScreen();
+});
+
+test('with nothing archived, there is no Archived switch', async () => {
+  await launch(aPhone({goals: [aGoal()]}));
+
+  expect(screen.queryByText('Archived')).not.toBeOnTheScreen();
 });

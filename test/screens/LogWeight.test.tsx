@@ -172,3 +172,23 @@ describe('on a full disk', () => {
     expect(await storedWeighIns(phone)).toMatchObject([{weightKg: 88.9}]);
   });
 });
+
+test('an Undo that a full disk refuses can be tried again', async () => {
+  const phone = await launch();
+  await logWeight('88.9');
+  phone.disk.isFull = true;
+  await tap('Undo');
+  phone.disk.isFull = false;
+
+  await tap('Undo');
+
+  expect(await storedWeighIns(phone)).toEqual([]);
+});
+
+test('the toast names a milestone as it is earned', async () => {
+  await launch(aPhone({day: 10, goals: [aGoal()]}));
+
+  await logWeight('88');
+
+  expect(screen.getByText('Milestone: 2 kg lost!')).toBeOnTheScreen();
+});

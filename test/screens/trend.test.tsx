@@ -15,7 +15,7 @@ test('a goal gives its trend weight, likely range and arrival', async () => {
   await showGoalLosing(1);
 
   expect(screen.root).toHaveTextContent(
-    /Trend 85.\d kgLikely [\d.]+ to [\d.]+ kg on 15 Mar.*you reach your target around \d+ Mar/,
+    /last four weeks, you reach 80.0 kg around \d+ Mar.*Trend 85.\d kg. Likely [\d.]+ to [\d.]+ kg on 15 Mar/,
   );
 });
 

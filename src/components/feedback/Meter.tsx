@@ -4,12 +4,18 @@ import {ROUND} from '../../theme/sizes';
 import AppText from '../AppText';
 import Row from '../layout/Row';
 
-type MeterProps = {percent: number};
+type MeterProps = {label?: string; percent: number};
 
-const Meter = ({percent}: MeterProps) => {
+const Meter = ({label = '', percent}: MeterProps) => {
   const palette = usePalette();
   return (
-    <Row>
+    <View style={styles.meter}>
+      <Row spread>
+        <AppText type="figure" color="primary">
+          {label}
+        </AppText>
+        <AppText type="figure" color="primary">{`${percent}%`}</AppText>
+      </Row>
       <View style={[styles.track, {backgroundColor: palette.track}]}>
         <View
           style={[
@@ -18,13 +24,13 @@ const Meter = ({percent}: MeterProps) => {
           ]}
         />
       </View>
-      <AppText type="figure" color="primary">{`${percent}%`}</AppText>
-    </Row>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  track: {flex: 1, borderRadius: ROUND, overflow: 'hidden'},
+  meter: {flexGrow: 1, flexShrink: 1, gap: 4},
+  track: {borderRadius: ROUND, overflow: 'hidden'},
   done: {height: 10, borderRadius: ROUND},
 });
 

@@ -1,14 +1,21 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInDown} from 'react-native-reanimated';
-import {useShowToast, useToast} from '../../contexts/ToastContext';
+import Animated, {
+  BounceIn,
+  FadeInDown,
+  ReduceMotion,
+} from 'react-native-reanimated';
+import {UNDO_FAILED, useShowToast, useToast} from '../../contexts/ToastContext';
 import {GAP, GUTTER, READABLE_WIDTH} from '../../theme/sizes';
 import {PINNED_GROWTH} from '../../theme/typography';
 import AppText from '../AppText';
 import Tappable from '../forms/Tappable';
 import Icon from '../Icon';
 import Card from '../layout/Card';
+import Stones from '../progress/Stones';
 
 const ON_TOAST = {color: 'card', maxFontSizeMultiplier: PINNED_GROWTH} as const;
+
+const STONES_LAND = BounceIn.delay(200).reduceMotion(ReduceMotion.System);
 
 /** Floats over the bottom of its parent. */
 const ToastView = () => {
@@ -20,8 +27,10 @@ const ToastView = () => {
   }
 
   const undo = (): void => {
-    showToast(null);
-    toast.onUndo?.();
+    const {onUndo} = toast;
+    showToast(
+      onUndo?.() ? null : {title: UNDO_FAILED, isProblem: true, onUndo},
+    );
   };
 
   return (
@@ -31,10 +40,18 @@ const ToastView = () => {
           accessibilityHint="Dismisses this message"
           onPress={() => showToast(null)}
           style={styles.message}>
-          <Icon
-            name={toast.isProblem ? 'alert-circle' : 'checkmark-circle'}
-            color="card"
-          />
+          {toast.milestones ? (
+            <Animated.View entering={STONES_LAND}>
+              <Card style={styles.stones}>
+                <Stones milestones={toast.milestones} size={32} />
+              </Card>
+            </Animated.View>
+          ) : (
+            <Icon
+              name={toast.isProblem ? 'alert-circle' : 'checkmark-circle'}
+              color="card"
+            />
+          )}
           <View style={styles.lines}>
             <AppText type="figure" {...ON_TOAST}>
               {toast.title}
@@ -69,6 +86,7 @@ const styles = StyleSheet.create({
   },
   card: {flexDirection: 'row', gap: GAP, paddingVertical: 8},
   message: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP},
+  stones: {paddingHorizontal: 6, paddingVertical: 6},
   lines: {flex: 1},
   undo: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -34,6 +34,7 @@ const Button = ({
   const {fill, ink} = LOOKS[look];
   return (
     <Tappable
+      purpose={label}
       style={[
         styles.button,
         fill && [styles.filled, {backgroundColor: palette[fill]}],

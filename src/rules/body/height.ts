@@ -4,7 +4,13 @@ import {oneDecimal, type Notation} from '../weights/weightText';
 export type HeightUnit = 'cm' | 'ft';
 
 /** A height as it is being typed. `main` is centimetres or whole feet. */
-export type HeightEntry = {unit: HeightUnit; main: string; inches: string};
+export type HeightEntry = {
+  unit: HeightUnit;
+  main: string;
+  inches: string;
+  /** The unrounded height that filled the text in, until the user types over it. */
+  exactCm: number | null;
+};
 
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
@@ -28,13 +34,14 @@ export const heightEntryOf = (
   unit: HeightUnit,
   decimalMark: string,
 ): HeightEntry => {
-  const text = (tenths: number): string =>
-    String(tenths / 10).replace('.', decimalMark);
+  const text = (value: number): string =>
+    String(value).replace('.', decimalMark);
   if (cm === null || unit === 'cm') {
     return {
       unit,
-      main: cm === null ? '' : text(Math.round(cm * 10)),
+      main: cm === null ? '' : text(Math.round(cm * 100) / 100),
       inches: '',
+      exactCm: cm,
     };
   }
   const tenths = Math.round((cm / CM_PER_INCH) * 10);
@@ -42,7 +49,8 @@ export const heightEntryOf = (
   return {
     unit,
     main: String(Math.floor(tenths / tenthsPerFoot)),
-    inches: text(tenths % tenthsPerFoot),
+    inches: text((tenths % tenthsPerFoot) / 10),
+    exactCm: cm,
   };
 };
 
@@ -56,12 +64,13 @@ export const parseHeight = ({
   unit,
   main,
   inches,
+  exactCm,
 }: HeightEntry): number | null => {
   const cm =
     unit === 'cm'
-      ? typedNumber(main)
-      : cmOfFeet(typedNumber(main), typedNumber(inches.trim() || '0'));
-  return isValidHeight(cm) ? cm : null;
+      ? typedNumber(main, 2)
+      : cmOfFeet(typedNumber(main), typedNumber(inches.trim() || '0', 2));
+  return exactCm ?? (isValidHeight(cm) ? cm : null);
 };
 
 export const heightText = (cm: number, notation: Notation): string => {

@@ -3,6 +3,7 @@ import {WEEK_DAYS, type Day} from '../time/days';
 import {checkpointsOfGoal} from './checkpoints';
 import {goalFigures, type GoalFigures} from './goalFigures';
 import {goalStateOf, type GoalState} from './goalState';
+import {milestonesOf, type Milestone} from './milestones';
 import {isQuickPace} from './pace';
 import {standingOf, type Standing} from './standing';
 
@@ -10,6 +11,7 @@ import {standingOf, type Standing} from './standing';
 export type GoalReport = GoalState & {
   checkpoints: Checkpoint[];
   figures: GoalFigures;
+  milestones: Milestone[];
   standing: Standing;
 };
 
@@ -26,6 +28,7 @@ export const goalReport = (
     ...state,
     checkpoints,
     figures,
+    milestones: milestonesOf(state, figures.reachedOn),
     standing: standingOf(state, figures, checkpoints),
   };
 };

@@ -1,13 +1,9 @@
 import {dayName, shortDate} from '../time/dateText';
-import {dayOf, WEEK_DAYS, type Day} from '../time/days';
-import {
-  differenceText,
-  weightPairText,
-  type Notation,
-} from '../weights/weightText';
+import type {Day} from '../time/days';
+import {differenceText, type Notation} from '../weights/weightText';
 import {counted} from '../words';
 import type {GoalReport} from './goalReport';
-import {isLoss, towardsGoal} from './plan';
+import {isLoss} from './plan';
 import type {Standing} from './standing';
 
 const NAMES = {
@@ -76,29 +72,4 @@ export const standingReason = (
     case 'ended':
       return 'The target date has passed';
   }
-};
-
-/** "You lost 8.7 kg". A goal that went the other way gets no verdict. */
-export const achievementText = (
-  {goal, figures}: GoalReport,
-  notation: Notation,
-): string =>
-  towardsGoal(goal, figures.changeKg) > 0
-    ? `You ${isLoss(goal) ? 'lost' : 'gained'} ${differenceText(figures.changeKg, notation)}`
-    : 'This goal has ended';
-
-/** "90.0 to 81.3 kg in 20 weeks" */
-export const journeyText = (
-  {goal, figures: {latest}}: GoalReport,
-  notation: Notation,
-): string => {
-  if (!latest) {
-    return 'It had no weigh-ins';
-  }
-  const days = Math.max(1, dayOf(latest) - goal.startDate);
-  const time =
-    days < 2 * WEEK_DAYS
-      ? counted(days, 'day')
-      : counted(Math.round(days / WEEK_DAYS), 'week');
-  return `${weightPairText(goal.startWeightKg, 'to', latest.weightKg, notation)} in ${time}`;
 };

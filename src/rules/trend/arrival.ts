@@ -1,33 +1,57 @@
+import type {GoalReport} from '../goals/goalReport';
 import {meetsTarget, towardsGoal} from '../goals/plan';
 import {latestTargetDate, roundUpToCheckpoint} from '../goals/schedule';
 import type {Plan} from '../records/records';
-import type {Day} from '../time/days';
+import {WEEK_DAYS, type Day} from '../time/days';
+import {recentKgPerDay} from './recentRate';
 import type {DailyWeight} from './trend';
 
-/** The day that the target is reached if the trend holds, or why there is none. */
-export type Arrival = Day | 'there' | 'too-soon' | 'wrong-way' | 'too-far';
+/** The day that the target is reached if the recent rate holds, or why there is none. */
+export type Arrival =
+  Day | 'there' | 'too-soon' | 'wrong-way' | 'level' | 'too-far';
 
 const FARTHEST_DAYS = 730;
+/** The trend line wanders about this much by chance. */
+const LEVEL_KG = 0.4;
 
-/** `kgPerDay` is null while the rate is unsettled. */
+const whyStalled = (
+  {goal, figures}: GoalReport,
+  weights: DailyWeight[],
+): 'wrong-way' | 'level' | null => {
+  const progressKgOver = (weeks: number): number =>
+    towardsGoal(goal, recentKgPerDay(weights, weeks * WEEK_DAYS)) *
+    weeks *
+    WEEK_DAYS;
+  const twoWeeksKg = progressKgOver(2);
+  // Down and then up again can end level, but is no plateau.
+  if (
+    Math.abs(progressKgOver(3)) < LEVEL_KG &&
+    Math.abs(twoWeeksKg) < LEVEL_KG
+  ) {
+    return 'level';
+  }
+  return twoWeeksKg < 0 || towardsGoal(goal, figures.weeklyKg ?? 0) < 0
+    ? 'wrong-way'
+    : null;
+};
+
 export const arrivalOf = (
-  plan: Plan,
+  report: GoalReport,
+  weights: DailyWeight[],
   trend: DailyWeight,
-  kgPerDay: number | null,
-  today: Day,
 ): Arrival => {
-  if (meetsTarget(plan, trend.kg, plan.targetWeightKg)) {
+  const {goal, asOf} = report;
+  if (meetsTarget(goal, trend.kg, goal.targetWeightKg)) {
     return 'there';
   }
-  if (kgPerDay === null) {
-    return 'too-soon';
-  }
-  if (towardsGoal(plan, kgPerDay) <= 0) {
-    return 'wrong-way';
-  }
-  const day =
-    trend.day + Math.ceil((plan.targetWeightKg - trend.kg) / kgPerDay);
-  return day > today + FARTHEST_DAYS ? 'too-far' : Math.max(day, today);
+  const days = Math.round(
+    (goal.targetWeightKg - trend.kg) / recentKgPerDay(weights),
+  );
+  const isInSight = days >= 0 && days <= FARTHEST_DAYS;
+  return (
+    whyStalled(report, weights) ??
+    (isInSight ? Math.max(trend.day + days, asOf) : 'too-far')
+  );
 };
 
 /** A later checkpoint day that the trend would meet. */

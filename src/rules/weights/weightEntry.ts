@@ -37,11 +37,13 @@ export const withTyped = (
   text: string,
 ): WeightEntry => ({...entry, [field]: text, exactKg: null});
 
-/** Takes either decimal mark and one decimal place at most. NaN for anything else. */
-export const typedNumber = (text: string): number =>
-  /^(\d+[.,]?|\d*[.,]\d)$/.test(text.trim())
-    ? Number(text.replace(',', '.'))
-    : NaN;
+/** Takes either decimal mark, and that many decimal places at most. NaN for anything else. */
+export const typedNumber = (text: string, places = 1): number => {
+  const match = /^\d*(?:[.,](\d*))?$/.exec(text.trim());
+  const fits =
+    match !== null && /\d/.test(text) && (match[1] ?? '').length <= places;
+  return fits ? Number(text.replace(',', '.')) : NaN;
+};
 
 const invalid = (problem: string, mayBeUnfinished = false): ParsedEntry => ({
   kg: null,

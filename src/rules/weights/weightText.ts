@@ -1,3 +1,4 @@
+import {signOf} from '../words';
 import {
   HEAVIEST_KG,
   LIGHTEST_KG,
@@ -85,3 +86,7 @@ export const roundWeightText = (kg: number, notation: Notation): string =>
     .map(({digits, unit}) => `${digits.replace(/[.,]0$/, '')} ${unit}`)
     .filter(part => !part.startsWith('0 '))
     .join(' ');
+
+/** "−0.6 kg" or "+1 st 2.0 lb" */
+export const signedChangeText = (kg: number, notation: Notation): string =>
+  signOf(kg) + differenceText(kg, notation);

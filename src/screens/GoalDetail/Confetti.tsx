@@ -12,6 +12,9 @@ import {usePalette} from '../../contexts/ThemeContext';
 const PIECES = 30;
 const BURST_MS = 2200;
 
+/** It spreads sideways and stays within the ring's height, since the list would clip it above. */
+const SIDE_ROOM = 60;
+
 /** One burst from the ring. With reduced motion, the animation skips to its invisible end. */
 const Confetti = () => {
   const {topStone, primary, good} = usePalette();
@@ -25,10 +28,7 @@ const Confetti = () => {
   }, [progress]);
   const burst = useAnimatedStyle(() => ({
     opacity: 1 - progress.get() ** 6,
-    transform: [
-      {scale: 0.9 + progress.get() * 0.7},
-      {rotate: `${progress.get() * 25}deg`},
-    ],
+    transform: [{scale: 0.4 + progress.get() * 0.6}],
   }));
 
   const piece = (_: unknown, index: number) => {
@@ -37,9 +37,9 @@ const Confetti = () => {
     return (
       <Circle
         key={index}
-        cx={reach * Math.cos(angle)}
-        cy={reach * Math.sin(angle)}
-        r={1.5}
+        cx={`${50 + reach * Math.cos(angle)}%`}
+        cy={`${50 + reach * Math.sin(angle)}%`}
+        r={4}
         fill={colors[index % colors.length]}
       />
     );
@@ -48,8 +48,8 @@ const Confetti = () => {
   return (
     <Animated.View
       aria-hidden
-      style={[StyleSheet.absoluteFill, styles.untouchable, burst]}>
-      <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
+      style={[StyleSheet.absoluteFill, styles.area, burst]}>
+      <Svg width="100%" height="100%">
         {Array.from({length: PIECES}, piece)}
       </Svg>
     </Animated.View>
@@ -57,7 +57,7 @@ const Confetti = () => {
 };
 
 const styles = StyleSheet.create({
-  untouchable: {pointerEvents: 'none'},
+  area: {left: -SIDE_ROOM, right: -SIDE_ROOM, pointerEvents: 'none'},
 });
 
 export default Confetti;

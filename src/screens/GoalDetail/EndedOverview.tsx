@@ -4,13 +4,13 @@ import CheckpointChip from '../../components/feedback/CheckpointChip';
 import Chip from '../../components/feedback/Chip';
 import Card from '../../components/layout/Card';
 import Row from '../../components/layout/Row';
-import StonesMark from '../../components/StonesMark';
+import Stones from '../../components/progress/Stones';
 import TitledText from '../../components/TitledText';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useNotation} from '../../hooks/useNotation';
 import {wasSkipped} from '../../rules/goals/checkpoints';
 import type {GoalReport} from '../../rules/goals/goalReport';
-import {achievementText, journeyText} from '../../rules/goals/standingText';
+import {achievementText, journeyText} from '../../rules/goals/progressText';
 import {lastOf} from '../../rules/lists';
 import {shortDate} from '../../rules/time/dateText';
 import {weightText} from '../../rules/weights/weightText';
@@ -19,6 +19,7 @@ import {selectToday} from '../../store/slices/session';
 import {GAP} from '../../theme/sizes';
 import ArchivedNotice from './ArchivedNotice';
 import GoalChartCard from './GoalChartCard';
+import MilestonesLink from './MilestonesLink';
 
 type EndedOverviewProps = {report: GoalReport};
 
@@ -33,7 +34,7 @@ const EndedOverview = ({report}: EndedOverviewProps) => {
   return (
     <>
       <View style={styles.achievement}>
-        <StonesMark />
+        <Stones milestones={report.milestones} size={132} />
         <AppText type="title" role="heading" centered>
           {achievementText(report, notation)}
         </AppText>
@@ -61,6 +62,7 @@ const EndedOverview = ({report}: EndedOverviewProps) => {
       </Card>
       {goal.archived && <ArchivedNotice goal={goal} />}
       <GoalChartCard report={report} outlook={null} />
+      <MilestonesLink report={report} />
     </>
   );
 };

@@ -1,10 +1,12 @@
 import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
 import Card from '../../components/layout/Card';
-import TitledText from '../../components/TitledText';
+import {useDevice} from '../../contexts/DeviceContext';
 import {useNotation} from '../../hooks/useNotation';
 import type {GoalReport} from '../../rules/goals/goalReport';
+import {momentName} from '../../rules/time/dateText';
 import type {Outlook} from '../../rules/trend/outlook';
-import {outlookText} from '../../rules/trend/outlookText';
+import {outlookDetail, outlookSentence} from '../../rules/trend/outlookText';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 import GoalChart from './GoalChart';
@@ -13,13 +15,26 @@ import GoalChart from './GoalChart';
 type GoalChartCardProps = {report: GoalReport; outlook: Outlook | null};
 
 const GoalChartCard = ({report, outlook}: GoalChartCardProps) => {
-  const {goal} = report;
-  const notation = useNotation(goal.unit);
+  const {latest} = report.figures;
+  const notation = useNotation(report.goal.unit);
   const today = useAppSelector(selectToday);
-  const text = outlook && outlookText(outlook, report, today, notation);
+  const {uses24Hours} = useDevice().region;
+  const detail = [
+    latest && `Latest weigh-in: ${momentName(latest, today, uses24Hours)}`,
+    outlook && outlookDetail(outlook, today, notation),
+  ]
+    .filter(Boolean)
+    .join('\n');
   return (
     <Card fill="tintedCard" style={styles.card}>
-      {text && <TitledText title={text.title} captions={text.lines} />}
+      {outlook && (
+        <AppText>{outlookSentence(outlook, report, notation)}</AppText>
+      )}
+      {detail !== '' && (
+        <AppText type="caption" color="muted">
+          {detail}
+        </AppText>
+      )}
       <GoalChart
         report={report}
         band={outlook?.kind === 'known' ? outlook.likely?.band : undefined}
@@ -29,7 +44,7 @@ const GoalChartCard = ({report, outlook}: GoalChartCardProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: 8},
+  card: {gap: 4},
 });
 
 export default GoalChartCard;

@@ -1,54 +1,52 @@
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
-import AppText from '../../components/AppText';
 import StandingChip from '../../components/feedback/StandingChip';
-import Row from '../../components/layout/Row';
+import StatusLine from '../../components/feedback/StatusLine';
+import WeightRing from '../../components/progress/WeightRing';
 import {useNotation} from '../../hooks/useNotation';
 import type {GoalReport} from '../../rules/goals/goalReport';
+import {progressText} from '../../rules/goals/progressText';
 import {standingReason} from '../../rules/goals/standingText';
 import {outlookOf} from '../../rules/trend/outlook';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 import {selectWeighIns} from '../../store/slices/weighIns';
+import Confetti from './Confetti';
 import GoalChartCard from './GoalChartCard';
 import GoalPrompt from './GoalPrompt';
-import GoalRing from './GoalRing';
 import GoalTiles from './GoalTiles';
+import MilestonesLink from './MilestonesLink';
 
 type GoalOverviewProps = {report: GoalReport};
 
 const GoalOverview = ({report}: GoalOverviewProps) => {
-  const {goal, standing} = report;
+  const {goal, figures, standing} = report;
   const notation = useNotation(goal.unit);
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
-  const isUnderWay =
-    !goal.archived &&
-    standing.kind !== 'waiting' &&
-    standing.kind !== 'on-break';
   const outlook = useMemo(
-    () => (isUnderWay ? outlookOf(goal, weighIns, today) : null),
-    [isUnderWay, goal, weighIns, today],
+    () => outlookOf(report, weighIns),
+    [report, weighIns],
   );
 
   return (
     <>
-      <GoalRing report={report} />
-      <Row spread style={styles.standing}>
+      <WeightRing
+        percent={figures.percent}
+        title={`${figures.percent}%`}
+        kg={figures.currentKg}
+        notation={notation}
+        caption={progressText(report, notation)}>
+        {figures.reachedOn === today && <Confetti />}
+      </WeightRing>
+      <StatusLine reason={standingReason(report, today, notation)}>
         <StandingChip standing={standing} />
-        <AppText type="caption" color="muted" centered>
-          {standingReason(report, today, notation)}
-        </AppText>
-      </Row>
+      </StatusLine>
       <GoalTiles report={report} />
       <GoalPrompt report={report} outlook={outlook} />
       <GoalChartCard report={report} outlook={outlook} />
+      <MilestonesLink report={report} />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  standing: {justifyContent: 'center', columnGap: 8},
-});
 
 export default GoalOverview;

@@ -4,21 +4,28 @@ import {trendIcon} from '../../components/trendIcon';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useNotation} from '../../hooks/useNotation';
 import type {GoalReport} from '../../rules/goals/goalReport';
-import {isLoss} from '../../rules/goals/plan';
-import {differenceText, paceText} from '../../rules/weights/weightText';
+import {shortDate} from '../../rules/time/dateText';
+import {
+  differenceText,
+  paceText,
+  weightText,
+} from '../../rules/weights/weightText';
 import {counted} from '../../rules/words';
+import {useAppSelector} from '../../store/hooks';
+import {selectToday} from '../../store/slices/session';
 
 type GoalTilesProps = {report: GoalReport};
 
 const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
   const notation = useNotation(goal.unit);
-  const stillTo = isLoss(goal) ? 'to lose' : 'to gain';
+  const today = useAppSelector(selectToday);
+  const target = weightText(goal.targetWeightKg, notation);
   return (
     <Columns stacked={useBreakpoints().hasLargeText}>
       <Tile
         icon="flag"
         value={differenceText(figures.toGoKg, notation)}
-        caption={figures.toGoKg < 0 ? 'past target' : stillTo}
+        caption={`${figures.toGoKg < 0 ? 'past' : 'to'} ${target}`}
       />
       <Tile
         icon={trendIcon(
@@ -34,7 +41,7 @@ const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
       <Tile
         icon="calendar"
         value={counted(figures.daysLeft, 'day')}
-        caption="left"
+        caption={`to ${shortDate(goal.targetDate, today)}`}
       />
     </Columns>
   );

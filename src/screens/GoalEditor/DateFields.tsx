@@ -13,8 +13,8 @@ import {paceLabel, pacesIn} from '../../rules/editor/paces';
 import {dayName} from '../../rules/time/dateText';
 import {smallUnit} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInsToDate} from '../../store/progressSelectors';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighInsToDate} from '../../store/weighInResults';
 import type {DraftProps} from './draftProps';
 
 type DateFieldsProps = DraftProps & {problems: DraftProblems};

@@ -14,9 +14,9 @@ import {
 } from '../../rules/editor/goalDraft';
 import {DEFAULT_PACE} from '../../rules/editor/paces';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInsToDate} from '../../store/progressSelectors';
 import {selectGoalReport} from '../../store/slices/goals';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighInsToDate} from '../../store/weighInResults';
 import CheckpointFields from './CheckpointFields';
 import DateFields from './DateFields';
 import NameField from './NameField';

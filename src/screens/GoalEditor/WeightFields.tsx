@@ -10,8 +10,8 @@ import {shortDate} from '../../rules/time/dateText';
 import {dayOf} from '../../rules/time/days';
 import {ageText} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInsToDate} from '../../store/progressSelectors';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighInsToDate} from '../../store/weighInResults';
 import type {DraftProps} from './draftProps';
 import HealthHistoryLink from './HealthHistoryLink';
 

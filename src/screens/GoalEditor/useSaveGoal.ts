@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDevice} from '../../contexts/DeviceContext';
+import {useShowToast} from '../../contexts/ToastContext';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {Navigation} from '../../routes';
@@ -18,12 +19,15 @@ type GoalSaver = {
 export const useSaveGoal = (hasChanges: boolean): GoalSaver => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
+  const showToast = useShowToast();
   const {random} = useDevice();
   const guard = useDiscardGuard(hasChanges);
   const {isTablet} = useBreakpoints();
 
   const saveOnce = (task: Task<boolean>, leave: () => void): void => {
     if (!guard.isSaved() && dispatch(task)) {
+      // An Undo that is still on offer would take this edit back too.
+      showToast(null);
       guard.markSaved();
       leave();
     }

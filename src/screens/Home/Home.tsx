@@ -10,6 +10,7 @@ import {useBreakpoints} from '../../hooks/useBreakpoints';
 import type {ScreenProps} from '../../routes';
 import {longDate} from '../../rules/time/dateText';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeightSummary} from '../../store/progressSelectors';
 import {selectGoalReports} from '../../store/slices/goals';
 import {selectToday} from '../../store/slices/session';
 import HealthBanner from '../Health/HealthBanner';
@@ -17,6 +18,7 @@ import BackupNudge from './BackupNudge';
 import GoalCard from './GoalCard';
 import GoalPane from './GoalPane';
 import NoGoals from './NoGoals';
+import WeightCard from './WeightCard';
 
 const LIST_WIDTH_BESIDE_GOAL = 400;
 
@@ -29,7 +31,10 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
   const {isTablet} = useBreakpoints();
   const today = useAppSelector(selectToday);
   const reports = useAppSelector(selectGoalReports);
-  const [showsArchived, setShowsArchived] = useState(false);
+  const summary = useAppSelector(selectWeightSummary);
+  const [wantsArchived, setShowsArchived] = useState(false);
+  const hasArchived = reports.some(({goal}) => goal.archived);
+  const showsArchived = wantsArchived && hasArchived;
 
   const hasGoals = reports.length > 0;
   const listed = reports.filter(({goal}) => goal.archived === showsArchived);
@@ -58,7 +63,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
           </TabHeader>
         }
         footer={
-          hasGoals && (
+          (hasGoals || summary) && (
             <Button
               label="Log weight"
               icon="scale-outline"
@@ -67,8 +72,14 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
           )
         }>
         <ScrollBody>
+          {summary && (
+            <WeightCard
+              summary={summary}
+              onPress={() => navigation.navigate('History')}
+            />
+          )}
           <HealthBanner />
-          {hasGoals && (
+          {hasArchived && (
             <SegmentedSwitch
               label="Goals to show"
               options={SHELVES}
@@ -87,7 +98,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
           {listed.length === 0 && (
             <NoGoals
               isFirst={!hasGoals}
-              showsArchived={showsArchived}
+              hasWeighIns={summary !== null}
               onAddGoal={addGoal}
             />
           )}

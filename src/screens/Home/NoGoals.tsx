@@ -5,39 +5,42 @@ import type {Navigation} from '../../routes';
 
 type NoGoalsProps = {
   isFirst: boolean;
-  showsArchived: boolean;
+  hasWeighIns: boolean;
   onAddGoal: () => void;
 };
 
-const NoGoals = ({isFirst, showsArchived, onAddGoal}: NoGoalsProps) => {
+const NoGoals = ({isFirst, hasWeighIns, onAddGoal}: NoGoalsProps) => {
   const navigation = useNavigation<Navigation>();
-  if (showsArchived && !isFirst) {
-    return (
-      <EmptyState
-        icon="archive-outline"
-        title="No archived goals"
-        message="Archive a goal when you are done with it, and it is kept here."
-      />
-    );
-  }
+  const isNewcomer = isFirst && !hasWeighIns;
   return (
     <EmptyState
       title={isFirst ? 'Create your first goal' : 'Ready for the next one?'}
       message="Pick a weight and a date. Weighstone gives you a target for every weigh-in on the way.">
-      <Button label="New goal" onPress={onAddGoal} />
+      <Button
+        label="New goal"
+        look={isNewcomer ? 'primary' : 'secondary'}
+        onPress={onAddGoal}
+      />
+      {isNewcomer && (
+        <Button
+          label="Log weight"
+          look="link"
+          onPress={() => navigation.navigate('LogWeight')}
+        />
+      )}
       {isFirst && (
-        <>
-          <Button
-            label="Log weight"
-            look="link"
-            onPress={() => navigation.navigate('LogWeight')}
-          />
-          <Button
-            label="Restore a backup"
-            look="link"
-            onPress={() => navigation.navigate('Restore')}
-          />
-        </>
+        <Button
+          label="Import weights"
+          look="link"
+          onPress={() => navigation.navigate('ImportWeights')}
+        />
+      )}
+      {isNewcomer && (
+        <Button
+          label="Restore a backup"
+          look="link"
+          onPress={() => navigation.navigate('Restore')}
+        />
       )}
     </EmptyState>
   );

@@ -3,9 +3,9 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {GoalReport} from '../../rules/goals/goalReport';
 import {entryHint, type EntrySoFar} from '../../rules/weighIns/entryHint';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInsToDate} from '../../store/progressSelectors';
 import {selectActiveReports} from '../../store/slices/goals';
 import {selectToday} from '../../store/slices/session';
-import {selectWeighInsToDate} from '../../store/weighInResults';
 
 type EntryHintProps = EntrySoFar & {
   /** The goal that the user came from, if any. */

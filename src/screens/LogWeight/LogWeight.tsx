@@ -6,6 +6,7 @@ import SheetHeader from '../../components/layout/SheetHeader';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useNotation} from '../../hooks/useNotation';
 import type {ScreenProps} from '../../routes';
+import {dayOf, minuteOf} from '../../rules/time/days';
 import {
   EMPTY_ENTRY,
   entryOf,
@@ -90,9 +91,13 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
           aroundKg={edited?.weightKg}
           chosenKg={parsed.kg}
           notation={notation}
-          onChoose={kg => setPad({entry: entryOf(kg, notation), field: 'main'})}
+          onChange={setPad}
         />
-        <MomentFields choice={when} />
+        <MomentFields
+          day={dayOf(when.current())}
+          minute={minuteOf(when.current())}
+          onPick={when.pick}
+        />
         <NoteField note={note} onChange={setNote} />
         {edited && <DeleteLink weighIn={edited} guard={guard} />}
       </ScrollBody>

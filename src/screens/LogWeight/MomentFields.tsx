@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import DateInput from '../../components/forms/DateInput';
 import Card from '../../components/layout/Card';
@@ -5,18 +6,19 @@ import Columns from '../../components/layout/Columns';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {shortDate, timeOfDay} from '../../rules/time/dateText';
-import {dayOf, minuteOf} from '../../rules/time/days';
+import type {Day} from '../../rules/time/days';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
-import type {MomentChoice} from './useMomentChoice';
 
-type MomentFieldsProps = {choice: MomentChoice};
+type MomentFieldsProps = {
+  day: Day;
+  minute: number;
+  onPick: (day: Day, minute: number) => void;
+};
 
-const MomentFields = ({choice}: MomentFieldsProps) => {
+const MomentFields = ({day, minute, onPick}: MomentFieldsProps) => {
   const today = useAppSelector(selectToday);
   const {uses24Hours} = useDevice().region;
-  const day = dayOf(choice.current());
-  const minute = minuteOf(choice.current());
   return (
     <Columns stacked={useBreakpoints().hasLargeText}>
       <Card style={styles.card}>
@@ -27,7 +29,7 @@ const MomentFields = ({choice}: MomentFieldsProps) => {
           value={day}
           valueText={day === today ? 'Today' : shortDate(day, today)}
           latest={today}
-          onChange={picked => choice.pick(picked, minute)}
+          onChange={picked => onPick(picked, minute)}
         />
       </Card>
       <Card style={styles.card}>
@@ -37,7 +39,7 @@ const MomentFields = ({choice}: MomentFieldsProps) => {
           icon="time-outline"
           value={minute}
           valueText={timeOfDay(minute, uses24Hours)}
-          onChange={picked => choice.pick(day, picked)}
+          onChange={picked => onPick(day, picked)}
         />
       </Card>
     </Columns>
@@ -48,4 +50,4 @@ const styles = StyleSheet.create({
   card: {flexGrow: 1, paddingVertical: 1},
 });
 
-export default MomentFields;
+export default memo(MomentFields);

@@ -1,25 +1,21 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import Pill from '../../components/forms/Pill';
-import {useDevice} from '../../contexts/DeviceContext';
 import {weightsAround} from '../../rules/weighIns/nearbyWeights';
-import {
-  amountText,
-  weightText,
-  type Notation,
-} from '../../rules/weights/weightText';
-import {spoken} from '../../rules/words';
+import type {Pad} from '../../rules/weights/weightPad';
+import {shownTenths} from '../../rules/weights/weights';
+import type {Notation} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInsToDate} from '../../store/progressSelectors';
 import type {RootState} from '../../store/rootReducer';
-import {selectWeighInsToDate} from '../../store/weighInResults';
 import {GUTTER} from '../../theme/sizes';
+import NearbyPill from './NearbyPill';
 
 type NearbyStripProps = {
   /** By default, the last weight known. */
   aroundKg: number | undefined;
   chosenKg: number | null;
   notation: Notation;
-  onChoose: (kg: number) => void;
+  onChange: (pad: Pad) => void;
 };
 
 const selectLastKnownKg = (state: RootState): number | undefined =>
@@ -30,9 +26,8 @@ const NearbyStrip = ({
   aroundKg,
   chosenKg,
   notation,
-  onChoose,
+  onChange,
 }: NearbyStripProps) => {
-  const {hapticTick} = useDevice();
   const lastKnownKg = useAppSelector(selectLastKnownKg);
   const strip = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
@@ -45,8 +40,7 @@ const NearbyStrip = ({
   if (middleKg === undefined) {
     return null;
   }
-  const labelOf = (kg: number): string =>
-    (notation.unit === 'st' ? weightText : amountText)(kg, notation);
+  const chosenTenths = chosenKg && shownTenths(chosenKg, notation.unit);
 
   return (
     <ScrollView
@@ -63,18 +57,12 @@ const NearbyStrip = ({
       style={styles.strip}
       contentContainerStyle={styles.pills}>
       {weightsAround(middleKg, notation.unit).map(kg => (
-        <Pill
+        <NearbyPill
           key={kg}
-          option={{
-            value: kg,
-            label: labelOf(kg),
-            spokenLabel: spoken(weightText(kg, notation)),
-          }}
-          isChosen={chosenKg !== null && labelOf(chosenKg) === labelOf(kg)}
-          onPress={() => {
-            hapticTick();
-            onChoose(kg);
-          }}
+          kg={kg}
+          notation={notation}
+          isChosen={shownTenths(kg, notation.unit) === chosenTenths}
+          onChange={onChange}
         />
       ))}
     </ScrollView>

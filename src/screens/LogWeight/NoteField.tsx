@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Input from '../../components/forms/Input';
 import Icon from '../../components/Icon';
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default NoteField;
+export default memo(NoteField);

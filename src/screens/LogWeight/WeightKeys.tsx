@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import KeyPad from '../../components/forms/KeyPad';
 import {useIsKeyboardShown} from '../../hooks/useIsKeyboardShown';
 import {
@@ -31,4 +32,4 @@ const WeightKeys = ({notation, onChange}: WeightKeysProps) => {
   );
 };
 
-export default WeightKeys;
+export default memo(WeightKeys);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useDevice} from '../../contexts/DeviceContext';
 import {momentNow} from '../../device/Clock';
 import {
@@ -9,7 +9,7 @@ import {
   type Moment,
 } from '../../rules/time/days';
 
-export type MomentChoice = {
+type MomentChoice = {
   /** Until the user picks a time, this keeps up with the clock. */
   current: () => Moment;
   pick: (day: Day, minute: number) => void;
@@ -37,14 +37,17 @@ export const useMomentChoice = (
       const {takenAt, utcOffsetMinutes} = picked ?? edited ?? suggested();
       return {takenAt, utcOffsetMinutes};
     },
-    pick: (pickedDay, minute) => {
-      // Correcting the time of a weigh-in taken abroad keeps it abroad.
-      const zone =
-        edited && dayOf(edited) === pickedDay
-          ? () => edited.utcOffsetMinutes
-          : clock.zone;
-      setPicked(momentOn(pickedDay, minute, zone));
-    },
+    pick: useCallback(
+      (pickedDay, minute) => {
+        // Correcting the time of a weigh-in taken abroad keeps it abroad.
+        const zone =
+          edited && dayOf(edited) === pickedDay
+            ? () => edited.utcOffsetMinutes
+            : clock.zone;
+        setPicked(momentOn(pickedDay, minute, zone));
+      },
+      [clock, edited],
+    ),
     isChanged: picked !== undefined,
     isInFuture: picked !== undefined && picked.takenAt > clock.now(),
   };

@@ -7,8 +7,8 @@ import {saveQuestion, type SaveQuestion} from '../../rules/weighIns/typos';
 import {typedNumber, type WeightEntry} from '../../rules/weights/weightEntry';
 import {weightText, type Notation} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
+import {selectWeighInsToDate} from '../../store/progressSelectors';
 import {selectActiveReports} from '../../store/slices/goals';
-import {selectWeighInsToDate} from '../../store/weighInResults';
 import type {WeighInDetails} from '../../tasks/weighIns';
 import type {SaveWeighIn} from './useSaveWeighIn';
 

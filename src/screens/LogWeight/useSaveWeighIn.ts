@@ -5,8 +5,8 @@ import type {DiscardGuard} from '../../hooks/useDiscardGuard';
 import type {WeighIn} from '../../rules/records/records';
 import {weightText, type Notation} from '../../rules/weights/weightText';
 import {useAppDispatch} from '../../store/hooks';
+import {weighInNews} from '../../store/progressSelectors';
 import type {RootState} from '../../store/rootReducer';
-import {selectResultLines} from '../../store/weighInResults';
 import type {Undoable} from '../../tasks/save';
 import {
   editWeighIn,
@@ -51,7 +51,7 @@ export const useSaveWeighIn = ({
     if (isSaved) {
       showToast({
         title: `Saved ${weightText(details.weightKg, notation)}`,
-        lines: selectResultLines(before, store.getState(), details, notation),
+        ...weighInNews(before, store.getState(), details, notation),
         onUndo: () => dispatch(undo),
       });
       guard.markSaved();

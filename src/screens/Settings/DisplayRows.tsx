@@ -16,6 +16,7 @@ const THEME_OPTIONS: Option<ThemeName>[] = [
   {value: 'light', label: 'Light'},
   {value: 'dark', label: 'Dark'},
   {value: 'pink', label: 'Pink'},
+  {value: 'system', label: 'System'},
 ];
 
 const DisplayRows = () => {

@@ -1,4 +1,8 @@
-import {heightText, parseHeight} from '../../../src/rules/body/height';
+import {
+  heightEntryOf,
+  heightText,
+  parseHeight,
+} from '../../../src/rules/body/height';
 import {LB} from '../../support/builders';
 
 test('5 ft 10 in is 177.8 cm', () => {
@@ -15,4 +19,14 @@ test.each([
 
 test('a hair under six feet is 6 ft 0 in, never 5 ft 12 in', () => {
   expect(heightText(182.8, LB)).toBe('6 ft 0 in');
+});
+
+test('a height comes back from feet and inches unchanged', () => {
+  expect(parseHeight(heightEntryOf(180, 'ft', '.'))).toBe(180);
+});
+
+test('a height can have two decimal places', () => {
+  expect(
+    parseHeight({unit: 'cm', main: '175.25', inches: '', exactCm: null}),
+  ).toBe(175.25);
 });

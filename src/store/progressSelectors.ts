@@ -1,6 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {resultLine} from '../rules/goals/resultLine';
+import type {Milestone} from '../rules/goals/milestones';
+import {hasNewMilestone, resultLines} from '../rules/goals/resultLines';
 import {dayOf, type Moment} from '../rules/time/days';
+import {weightSummary} from '../rules/trend/weightSummary';
 import {latestOn, weighInsBetween} from '../rules/weighIns/weighIns';
 import {weightText, type Notation} from '../rules/weights/weightText';
 import type {RootState} from './rootReducer';
@@ -14,28 +16,47 @@ export const selectWeighInsToDate = createSelector(
   (weighIns, today) => weighInsBetween(weighIns, -Infinity, today),
 );
 
+export const selectWeightSummary = createSelector(
+  [
+    selectWeighIns,
+    selectToday,
+    (state: RootState) => state.settings.defaultUnit,
+  ],
+  weightSummary,
+);
+
+/** `milestones` are those of a goal that has just earned one. */
+type WeighInNews = {lines: string[]; milestones?: Milestone[]};
+
 /** What a weigh-in meant, from the states before and after it was saved. */
-export const selectResultLines = (
+export const weighInNews = (
   before: RootState,
   after: RootState,
   moment: Moment,
   notation: Notation,
-): string[] => {
+): WeighInNews => {
   const day = dayOf(moment);
   const counting = latestOn(after.weighIns, day);
+  const earlier = selectActiveReports(before);
   const reports = selectActiveReports(after);
   if (counting && counting.takenAt > moment.takenAt && reports.length > 0) {
-    return [
-      `That day’s later weigh-in, ${weightText(counting.weightKg, notation)}, is the one that counts`,
-    ];
+    return {
+      lines: [
+        `That day’s later weigh-in, ${weightText(counting.weightKg, notation)}, is the one that counts`,
+      ],
+    };
   }
   const saved = {
     day,
     weighIns: after.weighIns,
     decimalMark: notation.decimalMark,
   };
-  const earlier = selectActiveReports(before);
-  return reports.flatMap(
-    (report, index) => resultLine(earlier[index], report, saved) ?? [],
-  );
+  return {
+    lines: reports.flatMap((report, index) =>
+      resultLines(earlier[index], report, saved),
+    ),
+    milestones: reports.find((report, index) =>
+      hasNewMilestone(earlier[index], report),
+    )?.milestones,
+  };
 };

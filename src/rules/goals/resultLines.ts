@@ -6,6 +6,8 @@ import {weightText} from '../weights/weightText';
 import {nextCheckpoint} from './checkpoints';
 import {STATUS_NAMES} from './checkpointText';
 import type {GoalReport} from './goalReport';
+import {countEarned} from './milestones';
+import {milestoneName} from './progressText';
 
 /** A weigh-in that was just saved, with every weigh-in as they now stand. */
 export type Saved = {day: Day; weighIns: WeighIn[]; decimalMark: string};
@@ -41,13 +43,33 @@ const nextTarget = (
   return `next target ${target} on ${shortDate(next.date, asOf)}`;
 };
 
-/** What a weigh-in meant for a goal: its result, or else the next target. */
-export const resultLine = (
+export const hasNewMilestone = (
+  before: GoalReport,
+  after: GoalReport,
+): boolean => countEarned(after.milestones) > countEarned(before.milestones);
+
+const milestoneNews = (
+  before: GoalReport,
+  after: GoalReport,
+  decimalMark: string,
+): string | null => {
+  const {goal, milestones, figures} = after;
+  const newest = milestones[countEarned(milestones) - 1];
+  return hasNewMilestone(before, after) && figures.reachedOn === null
+    ? `Milestone: ${milestoneName(newest, goal, {unit: goal.unit, decimalMark})}!`
+    : null;
+};
+
+/** What a weigh-in meant for a goal: its result or else the next target, and any milestone. */
+export const resultLines = (
   before: GoalReport,
   after: GoalReport,
   saved: Saved,
-): string | null => {
-  const news =
+): string[] => {
+  const result =
     resultOn(before, after, saved) ?? nextTarget(after, saved.decimalMark);
-  return news && `${after.goal.name}: ${news}`;
+  return [
+    result && `${after.goal.name}: ${result}`,
+    milestoneNews(before, after, saved.decimalMark),
+  ].filter(line => line !== null);
 };
