@@ -23,16 +23,14 @@ const whyStalled = (
     weeks *
     WEEK_DAYS;
   const twoWeeksKg = progressKgOver(2);
-  // Down and then up again can end level, but is no plateau.
+  const paceKg = towardsGoal(goal, figures.weeklyKg ?? 0);
+  // Down and then up again can end level over three weeks, but is no plateau.
   if (
-    Math.abs(progressKgOver(3)) < LEVEL_KG &&
-    Math.abs(twoWeeksKg) < LEVEL_KG
+    [progressKgOver(3), twoWeeksKg, paceKg].every(kg => Math.abs(kg) < LEVEL_KG)
   ) {
     return 'level';
   }
-  return twoWeeksKg < 0 || towardsGoal(goal, figures.weeklyKg ?? 0) < 0
-    ? 'wrong-way'
-    : null;
+  return twoWeeksKg < 0 || paceKg < 0 ? 'wrong-way' : null;
 };
 
 export const arrivalOf = (

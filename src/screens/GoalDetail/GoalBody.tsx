@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Row from '../../components/layout/Row';
+import ScrollList from '../../components/layout/ScrollList';
 import {tallyText} from '../../rules/goals/checkpointText';
 import type {GoalReport} from '../../rules/goals/goalReport';
 import {partitionPoint} from '../../rules/lists';
@@ -29,7 +30,7 @@ const GoalBody = ({report}: GoalBodyProps) => {
   const later = checkpoints.length - end;
 
   return (
-    <FlatList
+    <ScrollList
       data={checkpoints.slice(
         showsEarlier ? 0 : earlier,
         showsLater ? undefined : end,
