@@ -4,7 +4,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 export type Routes = {
-  /** `goalId` is the goal shown beside the list on a tablet. */
+  /** Here and below, a `goalId` can be that of a kept weight. This one is shown beside the list on a tablet. */
   Home: {goalId: string} | undefined;
   History: undefined;
   Photos: {isFromGoal: true} | undefined;
@@ -31,9 +31,17 @@ export type Routes = {
   PhotoView: {photoId: string};
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
-  /** `targetDate` is one to propose in place of the goal's own. `keepsGoing` re-plans an ended goal from today. */
   GoalEditor:
-    {goalId: string; targetDate?: number | null; keepsGoing?: true} | undefined;
+    | {
+        goalId?: string;
+        /** A date to propose in place of the goal's own. */
+        targetDate?: number | null;
+        /** Re-plans an ended goal from today. */
+        keepsGoing?: true;
+        /** Fills in a new goal that leads back to this kept weight. */
+        backToId?: string;
+      }
+    | undefined;
   Milestones: {goalId: string};
   TakeBreak: {goalId: string};
   /** Logs in a goal's unit, logs on a past day, or edits a weigh-in. */

@@ -32,3 +32,12 @@ export const partitionPoint = <Item>(
 
 /** The last item of a list that is never empty. */
 export const lastOf = <Item>(items: Item[]): Item => items[items.length - 1];
+
+/** Puts a row in place of the one with its id, or else at the end. */
+export const upsert = <Row extends {id: string}>(
+  rows: Row[],
+  saved: Row,
+): Row[] =>
+  rows.some(({id}) => id === saved.id)
+    ? rows.map(row => (row.id === saved.id ? saved : row))
+    : [...rows, saved];

@@ -39,3 +39,7 @@ export const ageText = (days: number): string => {
 /** What goes before a change: "−", "+" or nothing. */
 export const signOf = (change: number): string =>
   ['−', '', '+'][Math.sign(change) + 1];
+
+/** A number with only the decimals that it has: "0.25", "2". */
+export const numberText = (value: number, decimalMark: string): string =>
+  String(value).replace('.', decimalMark);

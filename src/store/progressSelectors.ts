@@ -1,12 +1,14 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {Milestone} from '../rules/goals/milestones';
 import {hasNewMilestone, resultLines} from '../rules/goals/resultLines';
+import {keepingLine} from '../rules/keeping/keepingText';
 import {dayOf, type Moment} from '../rules/time/days';
 import {weightSummary} from '../rules/trend/weightSummary';
 import {latestOn, weighInsBetween} from '../rules/weighIns/weighIns';
 import {weightText, type Notation} from '../rules/weights/weightText';
 import type {RootState} from './rootReducer';
 import {selectActiveReports} from './slices/goals';
+import {selectKeepingReports} from './slices/keptWeights';
 import {selectToday} from './slices/session';
 import {selectWeighIns} from './slices/weighIns';
 
@@ -39,10 +41,14 @@ export const weighInNews = (
   const counting = latestOn(after.weighIns, day);
   const earlier = selectActiveReports(before);
   const reports = selectActiveReports(after);
+  const keepingLines = selectKeepingReports(after)
+    .filter(({kept}) => !kept.archived)
+    .map(report => keepingLine(report, notation.decimalMark));
   if (counting && counting.takenAt > moment.takenAt && reports.length > 0) {
     return {
       lines: [
         `That day’s later weigh-in, ${weightText(counting.weightKg, notation)}, is the one that counts`,
+        ...keepingLines,
       ],
     };
   }
@@ -52,9 +58,9 @@ export const weighInNews = (
     decimalMark: notation.decimalMark,
   };
   return {
-    lines: reports.flatMap((report, index) =>
-      resultLines(earlier[index], report, saved),
-    ),
+    lines: reports
+      .flatMap((report, index) => resultLines(earlier[index], report, saved))
+      .concat(keepingLines),
     milestones: reports.find((report, index) =>
       hasNewMilestone(earlier[index], report),
     )?.milestones,

@@ -16,6 +16,7 @@ import {
   overruledSamplesReducer,
 } from './slices/healthRecords';
 import {healthStatusReducer} from './slices/healthStatus';
+import {keptWeightsReducer} from './slices/keptWeights';
 import {locksReducer} from './slices/locks';
 import {photosReducer} from './slices/photos';
 import {remindersReducer} from './slices/reminders';
@@ -26,6 +27,7 @@ import {weighInsReducer} from './slices/weighIns';
 const recordReducers: ReducersMapObject<Records> = {
   settings: settingsReducer,
   goals: goalsReducer,
+  keptWeights: keptWeightsReducer,
   checkpoints: checkpointsReducer,
   weighIns: weighInsReducer,
   photos: photosReducer,

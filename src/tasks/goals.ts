@@ -2,9 +2,9 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {momentNow} from '../device/Clock';
 import {createCheckpoints} from '../rules/goals/checkpoints';
 import {newGoal, type GoalChoices} from '../rules/goals/planChanges';
+import {isEditable, withArchived} from '../rules/records/archiving';
 import {hasEntries} from '../rules/records/collections';
 import type {Goal, Records} from '../rules/records/records';
-import {dayOf} from '../rules/time/days';
 import type {Unit} from '../rules/weights/weights';
 import type {Task} from '../store/createAppStore';
 import {goalDeleted, goalSaved} from '../store/slices/goals';
@@ -41,21 +41,18 @@ export const createGoal =
 export const updateGoal =
   (goal: Goal): Task<boolean> =>
   (dispatch, getState, {device}) =>
-    getState().goals.some(({id, archived}) => id === goal.id && !archived) &&
+    isEditable(getState().goals, goal.id) &&
     dispatch(saveWithCheckpoints({...goal, updatedAt: device.clock.now()}));
 
 export const setArchived =
   (goal: Goal, archived: boolean, ...more: UnknownAction[]): Task<boolean> =>
-  (dispatch, _getState, {device}) => {
-    const now = momentNow(device.clock);
-    const archivedOn = archived ? dayOf(now) : null;
-    return dispatch(
+  (dispatch, _getState, {device}) =>
+    dispatch(
       saveWithCheckpoints(
-        {...goal, archived, archivedOn, updatedAt: now.takenAt},
+        withArchived(goal, archived, momentNow(device.clock)),
         ...more,
       ),
     );
-  };
 
 export const deleteGoal =
   (goal: Goal): Undoable =>

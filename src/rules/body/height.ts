@@ -1,5 +1,6 @@
 import {typedNumber} from '../weights/weightEntry';
 import {oneDecimal, type Notation} from '../weights/weightText';
+import {numberText} from '../words';
 
 export type HeightUnit = 'cm' | 'ft';
 
@@ -34,8 +35,7 @@ export const heightEntryOf = (
   unit: HeightUnit,
   decimalMark: string,
 ): HeightEntry => {
-  const text = (value: number): string =>
-    String(value).replace('.', decimalMark);
+  const text = (value: number): string => numberText(value, decimalMark);
   if (cm === null || unit === 'cm') {
     return {
       unit,

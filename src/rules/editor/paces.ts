@@ -8,6 +8,7 @@ import {WEEK_DAYS, type Day} from '../time/days';
 import type {DailyWeight} from '../trend/trendFilter';
 import {shownTenths, type Unit} from '../weights/weights';
 import type {Notation} from '../weights/weightText';
+import {numberText} from '../words';
 
 /** A place among the paces on offer, so that a choice carries over to another unit. */
 export type PaceChoice = number;
@@ -21,7 +22,7 @@ export const pacesIn = (unit: Unit): number[] =>
 export const paceLabel = (
   pace: PaceChoice,
   {unit, decimalMark}: Notation,
-): string => String(pacesIn(unit)[pace]).replace('.', decimalMark);
+): string => numberText(pacesIn(unit)[pace], decimalMark);
 
 /** The checkpoint day by which a pace gets from `origin` to the target. */
 export const dateAtPace = (

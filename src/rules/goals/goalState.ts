@@ -1,3 +1,4 @@
+import {dayFor, weighInsFor} from '../records/archiving';
 import type {Goal, WeighIn} from '../records/records';
 import type {Day} from '../time/days';
 import {weighInsBetween} from '../weighIns/weighIns';
@@ -18,14 +19,12 @@ export const goalStateOf = (
   allWeighIns: WeighIn[],
   today: Day,
 ): GoalState => {
-  const asOf = Math.min(today, goal.archivedOn ?? today);
+  const asOf = dayFor(goal, today);
   const inDates = weighInsBetween(
     allWeighIns,
     goal.startDate,
     Math.min(asOf, goal.targetDate),
   );
-  const weighIns = goal.archived
-    ? inDates.filter(({enteredAt}) => enteredAt <= goal.updatedAt)
-    : inDates;
+  const weighIns = weighInsFor(goal, inDates);
   return {goal, asOf, weighIns, legs: legsOf(goal, weighIns)};
 };

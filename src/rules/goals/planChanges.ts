@@ -1,4 +1,5 @@
 import {sum} from '../numbers';
+import {newArchivable} from '../records/archiving';
 import type {Goal, Plan, PlanChange, Terms} from '../records/records';
 import {dayOf, type Day, type Moment} from '../time/days';
 
@@ -37,13 +38,9 @@ export const newGoal = (
   now: number,
 ): Goal => ({
   ...choices,
-  id,
+  ...newArchivable(id, now),
   changes: [],
   nearbyDaysOffered: choices.countsNearbyDays,
-  archived: false,
-  archivedOn: null,
-  createdAt: now,
-  updatedAt: now,
 });
 
 const withChoices = (goal: Goal, choices: Partial<GoalChoices>): Goal => {

@@ -3,6 +3,7 @@ import {listOfIds, oneRow, rowsOf} from './checks';
 import {
   CHECKPOINT_CHECKS,
   GOAL_CHECKS,
+  KEPT_WEIGHT_CHECKS,
   OVERRULED_SAMPLE_CHECKS,
   PHOTO_CHECKS,
   SETTINGS_CHECKS,
@@ -38,6 +39,12 @@ export const COLLECTIONS: {
     validate: rowsOf('goal', GOAL_CHECKS),
     isBackedUp: true,
     noun: 'goal',
+  },
+  keptWeights: {
+    empty: [],
+    validate: rowsOf('kept weight', KEPT_WEIGHT_CHECKS),
+    isBackedUp: true,
+    noun: 'kept weight',
   },
   checkpoints: {
     empty: [],

@@ -1,7 +1,7 @@
 import {THEME_NAMES} from '../../theme/palettes';
 import {isValidHeight} from '../body/height';
 import {DAY_MINUTES, WEEK_DAYS} from '../time/days';
-import {UNITS} from '../weights/weights';
+import {LIGHTEST_KG, UNITS} from '../weights/weights';
 import {
   isCount,
   isDay,
@@ -25,14 +25,18 @@ import {
   REMINDER_MODES,
   SOURCES,
   STATUSES,
+  type Archivable,
   type Checkpoint,
+  type EarlierRange,
   type Goal,
+  type KeptWeight,
   type OverruledSample,
   type Photo,
   type PlanChange,
   type Settings,
   type Terms,
   type WeighIn,
+  type WeightRange,
 } from './records';
 
 const TERMS_CHECKS: Checks<Terms> = {
@@ -53,18 +57,41 @@ const PLAN_CHANGE_CHECKS: Checks<PlanChange> = {
   madeAt: isInstant,
 };
 
-export const GOAL_CHECKS: Checks<Goal> = {
+const ARCHIVABLE_CHECKS: Checks<Archivable> = {
   id: isId,
+  archived: isFlag,
+  archivedOn: orNull(isDay),
+  createdAt: isInstant,
+  updatedAt: isInstant,
+};
+
+export const GOAL_CHECKS: Checks<Goal> = {
+  ...ARCHIVABLE_CHECKS,
   name: isText,
   startWeightKg: isWeight,
   startDate: isDay,
   ...TERMS_CHECKS,
   changes: listOf(shapeOf(PLAN_CHANGE_CHECKS)),
   nearbyDaysOffered: isFlag,
-  archived: isFlag,
-  archivedOn: orNull(isDay),
-  createdAt: isInstant,
-  updatedAt: isInstant,
+};
+
+const RANGE_CHECKS: Checks<WeightRange> = {
+  weightKg: isWeight,
+  marginKg: value =>
+    typeof value === 'number' && value > 0 && value < LIGHTEST_KG,
+  unit: oneOf(UNITS),
+};
+
+const EARLIER_RANGE_CHECKS: Checks<EarlierRange> = {
+  ...RANGE_CHECKS,
+  through: isDay,
+};
+
+export const KEPT_WEIGHT_CHECKS: Checks<KeptWeight> = {
+  ...ARCHIVABLE_CHECKS,
+  ...RANGE_CHECKS,
+  startDate: isDay,
+  earlierRanges: listOf(shapeOf(EARLIER_RANGE_CHECKS)),
 };
 
 export const CHECKPOINT_CHECKS: Checks<Checkpoint> = {

@@ -36,19 +36,37 @@ export type PlanChange = {
   madeAt: number;
 };
 
-/** Its own terms are those in force now. */
-export type Goal = Plan & {
+/** What a goal and a kept weight have in common. */
+export type Archivable = {
   id: string;
-  name: string;
-  /** Oldest first. */
-  changes: PlanChange[];
-  nearbyDaysOffered: boolean;
   archived: boolean;
   archivedOn: Day | null;
   createdAt: number;
-  /** Nothing edits an archived goal, so there this is the instant that it was archived. */
+  /** Nothing edits what is archived, so there this is the instant that it was archived. */
   updatedAt: number;
 };
+
+/** Its own terms are those in force now. */
+export type Goal = Plan &
+  Archivable & {
+    name: string;
+    /** Oldest first. */
+    changes: PlanChange[];
+    nearbyDaysOffered: boolean;
+  };
+
+/** A weight, and how far either side of it still counts. */
+export type WeightRange = {weightKg: number; marginKg: number; unit: Unit};
+
+export type EarlierRange = WeightRange & {through: Day};
+
+/** A weight to stay at. It has no end, and no Hit or Missed. */
+export type KeptWeight = WeightRange &
+  Archivable & {
+    startDate: Day;
+    /** Oldest first. */
+    earlierRanges: EarlierRange[];
+  };
 
 export const STATUSES = ['upcoming', 'due', 'hit', 'missed'] as const;
 export type CheckpointStatus = (typeof STATUSES)[number];
@@ -124,6 +142,7 @@ export type OverruledSample = {id: string; takenAt: number; weightKg: number};
 /** Everything that the app stores, a collection a key. */
 export type Records = {
   goals: Goal[];
+  keptWeights: KeptWeight[];
   /** Each goal's are in date order. */
   checkpoints: Checkpoint[];
   /** Oldest first, in the order of `compareWeighIns`. */

@@ -13,6 +13,7 @@ export type Arrival =
 const FARTHEST_DAYS = 730;
 /** The trend line wanders about this much by chance. */
 const LEVEL_KG = 0.4;
+const LEVEL_KG_A_WEEK = 0.3;
 
 const whyStalled = (
   {goal, figures}: GoalReport,
@@ -26,7 +27,8 @@ const whyStalled = (
   const paceKg = towardsGoal(goal, figures.weeklyKg ?? 0);
   // Down and then up again can end level over three weeks, but is no plateau.
   if (
-    [progressKgOver(3), twoWeeksKg, paceKg].every(kg => Math.abs(kg) < LEVEL_KG)
+    Math.max(Math.abs(progressKgOver(3)), Math.abs(twoWeeksKg)) < LEVEL_KG &&
+    Math.abs(paceKg) < LEVEL_KG_A_WEEK
   ) {
     return 'level';
   }

@@ -165,3 +165,15 @@ export const latestEstimate = (weights: DailyWeight[]): Estimate | null => {
   const run = sinceFreshStart(weights);
   return areEnough(run) ? estimatesOf(run)[run.length - 1] : null;
 };
+
+/** The trend weight as it stood on each day. Null where too little stood behind it. */
+export const dailyTrendKgs = (weights: DailyWeight[]): (number | null)[] => {
+  let first = 0;
+  return estimatesOf(weights).map(({kg}, index) => {
+    first = startsAfresh(weights, index) ? index : first;
+    const isKnown =
+      index - first >= ENOUGH_WEIGHTS ||
+      areEnough(weights.slice(first, index + 1));
+    return isKnown ? kg : null;
+  });
+};

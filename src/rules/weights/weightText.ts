@@ -65,16 +65,18 @@ export const paceText = (
   return `${isLevel ? '' : sign}${smallWeightText(weeklyKg, notation)}/wk`;
 };
 
+/** "84.8", where the unit goes without saying. Stone always names its units. */
+export const compactWeightText = (kg: number, notation: Notation): string =>
+  (notation.unit === 'st' ? weightText : amountText)(kg, notation);
+
 /** "90.0 to 80.0 kg". Stone names its units on both sides. */
 export const weightPairText = (
   firstKg: number,
   joiner: 'to' | 'and',
   secondKg: number,
   notation: Notation,
-): string => {
-  const firstText = notation.unit === 'st' ? weightText : amountText;
-  return `${firstText(firstKg, notation)} ${joiner} ${weightText(secondKg, notation)}`;
-};
+): string =>
+  `${compactWeightText(firstKg, notation)} ${joiner} ${weightText(secondKg, notation)}`;
 
 /** "between 44.1 and 881.8 lb" */
 export const validRangeText = (notation: Notation): string =>

@@ -1,8 +1,8 @@
 import Notice from '../../components/feedback/Notice';
-import type {Goal} from '../../rules/records/records';
+import type {Goal, KeptWeight} from '../../rules/records/records';
 import {useArchiveChoice} from './useArchiveChoice';
 
-type ArchivedNoticeProps = {goal: Goal};
+type ArchivedNoticeProps = {goal: Goal | KeptWeight};
 
 const ArchivedNotice = ({goal}: ArchivedNoticeProps) => (
   <Notice

@@ -1,25 +1,47 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/forms/Button';
+import Row from '../../components/layout/Row';
 import type {Navigation} from '../../routes';
-import type {Goal} from '../../rules/records/records';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import {GAP} from '../../theme/sizes';
 import {useArchiveChoice} from './useArchiveChoice';
+import {useKeepChoice} from './useKeepChoice';
 
-type EndedActionsProps = {goal: Goal};
+type EndedActionsProps = {report: GoalReport};
 
-const EndedActions = ({goal}: EndedActionsProps) => {
+const EndedActions = ({report}: EndedActionsProps) => {
   const navigation = useNavigation<Navigation>();
-  const {label, onPress} = useArchiveChoice(goal);
   return (
     <>
-      <Button look="secondary" label={label} onPress={onPress} />
+      <Row spread style={styles.row}>
+        <Button
+          look="secondary"
+          style={styles.button}
+          {...useKeepChoice(report)}
+        />
+        <Button
+          look="secondary"
+          style={styles.button}
+          {...useArchiveChoice(report.goal)}
+        />
+      </Row>
       <Button
         label="Keep going"
         onPress={() =>
-          navigation.navigate('GoalEditor', {goalId: goal.id, keepsGoing: true})
+          navigation.navigate('GoalEditor', {
+            goalId: report.goal.id,
+            keepsGoing: true,
+          })
         }
       />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {rowGap: GAP},
+  button: {flexGrow: 1},
+});
 
 export default EndedActions;

@@ -3,51 +3,55 @@ import IconButton from '../../components/forms/IconButton';
 import {useAsk, type Choice} from '../../contexts/DialogContext';
 import {useShowToast} from '../../contexts/ToastContext';
 import type {Navigation} from '../../routes';
-import type {Goal} from '../../rules/records/records';
+import type {Goal, KeptWeight} from '../../rules/records/records';
 import {useAppDispatch} from '../../store/hooks';
-import {deleteGoal} from '../../tasks/goals';
+import type {Undoable} from '../../tasks/save';
 import {useArchiveChoice} from './useArchiveChoice';
-import {useBreakChoice} from './useBreakChoice';
+import {useIsBesideList} from './useIsBesideList';
 
-type GoalActionsProps = {goal: Goal; onDeleted?: () => void};
+export type GoalActionsProps = {
+  goal: Goal | KeptWeight;
+  name: string;
+  /** What else the menu offers, unless it is archived. */
+  choices: Choice[];
+  deletion: Undoable;
+};
 
-const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
+const GoalActions = ({goal, name, choices, deletion}: GoalActionsProps) => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const ask = useAsk();
   const showToast = useShowToast();
-  const breakChoice = useBreakChoice(goal);
   const archive = useArchiveChoice(goal);
+  const isBeside = useIsBesideList();
 
   const deleteNow = (): void => {
-    const {isSaved, undo} = dispatch(deleteGoal(goal));
+    const {isSaved, undo} = dispatch(deletion);
     if (isSaved) {
       showToast({title: 'Goal deleted', onUndo: () => dispatch(undo)});
-      onDeleted?.();
+    }
+    if (isSaved && !isBeside) {
+      navigation.goBack();
     }
   };
 
   const confirmDelete = (): void =>
     ask({
-      title: `Delete “${goal.name}”?`,
-      message: 'Its checkpoints go with it. Your weigh-ins and photos stay.',
+      title: `Delete “${name}”?`,
+      message: 'Its results go with it. Your weigh-ins and photos stay.',
       choices: [
-        {
-          label: 'Delete goal',
-          isDestructive: true,
-          onPress: deleteNow,
-        },
+        {label: 'Delete goal', isDestructive: true, onPress: deleteNow},
       ],
     });
 
-  const edit: Choice = {
+  const edit = {
     label: 'Edit',
     onPress: () => navigation.navigate('GoalEditor', {goalId: goal.id}),
   };
   const remove = {label: 'Delete', isDestructive: true, onPress: confirmDelete};
-  const choices = goal.archived
+  const menu = goal.archived
     ? [archive, remove]
-    : [edit, ...breakChoice, archive, remove];
+    : [edit, ...choices, archive, remove];
 
   return (
     <>
@@ -59,7 +63,7 @@ const GoalActions = ({goal, onDeleted}: GoalActionsProps) => {
       <IconButton
         icon="ellipsis-horizontal"
         label="Goal actions"
-        onPress={() => ask({title: goal.name, choices})}
+        onPress={() => ask({title: name, choices: menu})}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import FoldButton from '../../components/forms/FoldButton';
 import Row from '../../components/layout/Row';
 import ScrollList from '../../components/layout/ScrollList';
 import {tallyText} from '../../rules/goals/checkpointText';
@@ -10,7 +11,6 @@ import {counted} from '../../rules/words';
 import {GAP, GUTTER} from '../../theme/sizes';
 import CheckpointRow from './CheckpointRow';
 import EndedOverview from './EndedOverview';
-import FoldButton from './FoldButton';
 import GoalOverview from './GoalOverview';
 
 type GoalBodyProps = {report: GoalReport};

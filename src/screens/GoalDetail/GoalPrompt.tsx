@@ -7,6 +7,7 @@ import ReminderOffer from '../Reminders/ReminderOffer';
 import ArchivedNotice from './ArchivedNotice';
 import NearbyDaysOffer from './NearbyDaysOffer';
 import {useBreakChoice} from './useBreakChoice';
+import {useKeepChoice} from './useKeepChoice';
 import WaysOut from './WaysOut';
 
 type GoalPromptProps = {report: GoalReport; outlook: Outlook | null};
@@ -14,10 +15,21 @@ type GoalPromptProps = {report: GoalReport; outlook: Outlook | null};
 /** The one prompt that matters most now. */
 const GoalPrompt = ({report, outlook}: GoalPromptProps) => {
   const {goal, standing, checkpoints, legs, weighIns} = report;
+  const keepChoice = useKeepChoice(report);
   const breakChoice = useBreakChoice(goal);
 
   if (goal.archived) {
     return <ArchivedNotice goal={goal} />;
+  }
+  if (standing.kind === 'reached') {
+    return (
+      <Notice
+        icon="trophy-outline"
+        title="You made it. Well done!"
+        message="Weighstone can now help you stay there."
+        choices={[keepChoice]}
+      />
+    );
   }
   if (standing.kind === 'on-break') {
     return (

@@ -1,18 +1,23 @@
 import type {Choice} from '../../contexts/DialogContext';
 import {useShowToast} from '../../contexts/ToastContext';
-import type {Goal} from '../../rules/records/records';
+import type {Goal, KeptWeight} from '../../rules/records/records';
 import {useAppDispatch} from '../../store/hooks';
 import {setArchived} from '../../tasks/goals';
+import {setKeptWeightArchived} from '../../tasks/keptWeights';
 
-/** "Archive" or "Unarchive", whichever applies to the goal. */
-export const useArchiveChoice = (goal: Goal): Choice => {
+/** "Archive" or "Unarchive", whichever applies. */
+export const useArchiveChoice = (row: Goal | KeptWeight): Choice => {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const task =
+    'targetDate' in row
+      ? setArchived(row, !row.archived)
+      : setKeptWeightArchived(row, !row.archived);
   return {
-    label: goal.archived ? 'Unarchive' : 'Archive',
+    label: row.archived ? 'Unarchive' : 'Archive',
     onPress: () => {
-      if (dispatch(setArchived(goal, !goal.archived))) {
-        showToast({title: `Moved to ${goal.archived ? 'Active' : 'Archived'}`});
+      if (dispatch(task)) {
+        showToast({title: `Moved to ${row.archived ? 'Active' : 'Archived'}`});
       }
     },
   };

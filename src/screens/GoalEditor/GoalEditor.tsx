@@ -1,9 +1,5 @@
-import {useRef, useState} from 'react';
-import {ScrollView} from 'react-native';
-import Button from '../../components/forms/Button';
-import Page from '../../components/layout/Page';
-import ScrollBody from '../../components/layout/ScrollBody';
-import SheetHeader from '../../components/layout/SheetHeader';
+import {useState} from 'react';
+import SegmentedSwitch from '../../components/forms/SegmentedSwitch';
 import {useNotation} from '../../hooks/useNotation';
 import type {ScreenProps} from '../../routes';
 import {
@@ -12,71 +8,76 @@ import {
   restartOf,
   type GoalDraft,
 } from '../../rules/editor/goalDraft';
+import {keepingDraftOf, newKeepingDraft} from '../../rules/editor/keepingDraft';
 import {DEFAULT_PACE} from '../../rules/editor/paces';
+import {EMPTY_ENTRY, entryOf} from '../../rules/weights/weightEntry';
 import {useAppSelector} from '../../store/hooks';
 import {selectWeighInsToDate} from '../../store/progressSelectors';
 import {selectGoalReport} from '../../store/slices/goals';
+import {selectKeepingReport} from '../../store/slices/keptWeights';
 import {selectToday} from '../../store/slices/session';
-import CheckpointFields from './CheckpointFields';
-import DateFields from './DateFields';
-import NameField from './NameField';
-import PlanPreview from './PlanPreview';
-import {useGoalSubmit} from './useGoalSubmit';
-import WeightFields from './WeightFields';
+import GoalForm from './GoalForm';
+import KeepingForm from './KeepingForm';
+import {useDraft} from './useDraft';
 
-const GoalEditor = ({navigation, route}: ScreenProps<'GoalEditor'>) => {
-  const {goalId, targetDate, keepsGoing = false} = route.params ?? {};
-  const notation = useNotation();
+const KINDS = [
+  {value: false, label: 'Reach a weight'},
+  {value: true, label: 'Keep a weight'},
+];
+
+/** Holds both drafts, so that switching between the two kinds loses nothing. */
+const GoalEditor = ({route}: ScreenProps<'GoalEditor'>) => {
+  const {goalId, backToId, targetDate, keepsGoing = false} = route.params ?? {};
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighInsToDate);
-  const edited = useAppSelector(state => selectGoalReport(state, goalId));
+  const report = useAppSelector(state => selectGoalReport(state, goalId));
+  const kept = useAppSelector(
+    state => selectKeepingReport(state, goalId)?.kept,
+  );
+  const backTo = useAppSelector(
+    state => selectKeepingReport(state, backToId)?.kept,
+  );
+  const notation = useNotation(backTo?.unit);
+  const [isKeeping, setIsKeeping] = useState(kept !== undefined);
 
-  const [firstDraft] = useState<GoalDraft>(() => {
-    if (!edited) {
-      return newDraft(notation, today, weighIns);
+  const reaching = useDraft<GoalDraft>(() => {
+    if (!report) {
+      const targetWeight = backTo
+        ? entryOf(backTo.weightKg, notation)
+        : EMPTY_ENTRY;
+      return {...newDraft(notation, today, weighIns), targetWeight};
     }
-    const stored = draftOf(edited.goal, notation.decimalMark);
     const end = keepsGoing
       ? {pace: DEFAULT_PACE}
-      : {date: targetDate ?? edited.goal.targetDate};
-    return {...stored, end, restart: restartOf(edited, weighIns)};
+      : {date: targetDate ?? report.goal.targetDate};
+    return {
+      ...draftOf(report.goal, notation.decimalMark),
+      end,
+      restart: restartOf(report, weighIns),
+    };
   });
-  const [draft, setDraft] = useState(firstDraft);
-  const form = useRef<ScrollView>(null);
-  const {problems, submit} = useGoalSubmit({
-    draft,
-    edited,
-    keepsGoing,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(firstDraft),
-    onRefused: () => form.current?.scrollTo({y: 0}),
-  });
+  const keeping = useDraft(() =>
+    kept
+      ? keepingDraftOf(kept, notation.decimalMark)
+      : newKeepingDraft(notation, today, weighIns),
+  );
 
-  const change = (changes: Partial<GoalDraft>): void =>
-    setDraft(old => ({...old, ...changes}));
-  const editTitle = keepsGoing ? 'Keep going' : 'Edit goal';
-
-  return (
-    <Page
-      header={
-        <SheetHeader
-          title={edited ? editTitle : 'New goal'}
-          onClose={navigation.goBack}
-        />
-      }
-      footer={<Button label="Save" onPress={submit} />}>
-      <ScrollBody ref={form}>
-        <WeightFields
-          draft={draft}
-          problems={problems}
-          isNew={!edited}
-          onChange={change}
-        />
-        <DateFields draft={draft} problems={problems} onChange={change} />
-        <PlanPreview draft={draft} edited={edited} />
-        <CheckpointFields draft={draft} onChange={change} />
-        <NameField draft={draft} onChange={change} />
-      </ScrollBody>
-    </Page>
+  const kindSwitch = !goalId && !backToId && (
+    <SegmentedSwitch
+      label="Kind of goal"
+      options={KINDS}
+      chosen={isKeeping}
+      onChoose={setIsKeeping}
+    />
+  );
+  return isKeeping ? (
+    <KeepingForm {...keeping} edited={kept}>
+      {kindSwitch}
+    </KeepingForm>
+  ) : (
+    <GoalForm {...reaching} edited={report} keepsGoing={keepsGoing}>
+      {kindSwitch}
+    </GoalForm>
   );
 };
 

@@ -23,7 +23,8 @@ import {
 import {counted} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import {selectWeighIns} from '../../store/slices/weighIns';
-import {useSaveGoal} from './useSaveGoal';
+import {createGoal, updateGoal} from '../../tasks/goals';
+import {useSaveAndLeave} from './useSaveAndLeave';
 
 type Form = {
   draft: GoalDraft;
@@ -63,7 +64,7 @@ export const useGoalSubmit = ({
   const ask = useAsk();
   const {clock} = useDevice();
   const weighIns = useAppSelector(selectWeighIns);
-  const {create, update} = useSaveGoal(hasChanges);
+  const {saveNew, saveEdit} = useSaveAndLeave(hasChanges);
   // Typed fields keep quiet until a try at saving is refused.
   const [refused, setRefused] = useState<'form' | 'replan'>();
   const problems = {
@@ -84,10 +85,13 @@ export const useGoalSubmit = ({
   const submitEdit = (report: GoalReport, choices: GoalChoices): void => {
     const fromStart = changeFromStart(report.goal, choices);
     const fromToday = changeFromToday(report.goal, choices, momentNow(clock));
-    const rewrite = {label: 'From the start', onPress: () => update(fromStart)};
+    const rewrite = {
+      label: 'From the start',
+      onPress: () => saveEdit(updateGoal(fromStart)),
+    };
     const replan = {
       label: 'From today',
-      onPress: () => passes('replan') && update(fromToday),
+      onPress: () => passes('replan') && saveEdit(updateGoal(fromToday)),
     };
     const lost = pastChanges(report, fromStart, weighIns);
     if (keepsGoing) {
@@ -121,7 +125,7 @@ export const useGoalSubmit = ({
       if (choices && edited) {
         submitEdit(edited, choices);
       } else if (choices) {
-        create(choices);
+        saveNew(id => createGoal(id, choices));
       }
     },
   };

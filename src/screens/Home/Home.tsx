@@ -8,16 +8,20 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import TabHeader from '../../components/layout/TabHeader';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import type {ScreenProps} from '../../routes';
+import type {Archivable} from '../../rules/records/records';
 import {longDate} from '../../rules/time/dateText';
 import {useAppSelector} from '../../store/hooks';
 import {selectWeightSummary} from '../../store/progressSelectors';
 import {selectGoalReports} from '../../store/slices/goals';
+import {selectKeepingReports} from '../../store/slices/keptWeights';
 import {selectToday} from '../../store/slices/session';
+import DetailView from '../GoalDetail/DetailView';
 import HealthBanner from '../Health/HealthBanner';
 import BackupNudge from './BackupNudge';
 import GoalCard from './GoalCard';
-import GoalPane from './GoalPane';
+import KeepingCard from './KeepingCard';
 import NoGoals from './NoGoals';
+import type {CardChoice} from './SummaryCard';
 import WeightCard from './WeightCard';
 
 const LIST_WIDTH_BESIDE_GOAL = 400;
@@ -31,23 +35,33 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
   const {isTablet} = useBreakpoints();
   const today = useAppSelector(selectToday);
   const reports = useAppSelector(selectGoalReports);
+  const keepingReports = useAppSelector(selectKeepingReports);
   const summary = useAppSelector(selectWeightSummary);
-  const [wantsArchived, setShowsArchived] = useState(false);
-  const hasArchived = reports.some(({goal}) => goal.archived);
-  const showsArchived = wantsArchived && hasArchived;
+  const [wantsArchived, setWantsArchived] = useState(false);
 
-  const hasGoals = reports.length > 0;
-  const listed = reports.filter(({goal}) => goal.archived === showsArchived);
-  const chosen = listed.find(({goal}) => goal.id === route.params?.goalId);
+  const all: Archivable[] = [
+    ...reports.map(({goal}) => goal),
+    ...keepingReports.map(({kept}) => kept),
+  ];
+  const hasGoals = all.length > 0;
+  const hasArchived = all.some(({archived}) => archived);
+  const showsArchived = wantsArchived && hasArchived;
+  const isListed = ({archived}: Archivable): boolean =>
+    archived === showsArchived;
+  const listed = all.filter(isListed);
+  const chosen = listed.find(({id}) => id === route.params?.goalId);
   const beside = isTablet ? (chosen ?? listed.at(0)) : undefined;
 
-  const openGoal = (goalId: string): void =>
-    isTablet
-      ? navigation.setParams({goalId})
-      : navigation.navigate('GoalDetail', {goalId});
+  const choiceOf = ({id: goalId}: Archivable): CardChoice => ({
+    isChosen: goalId === beside?.id,
+    onPress: () =>
+      isTablet
+        ? navigation.setParams({goalId})
+        : navigation.navigate('GoalDetail', {goalId}),
+  });
 
   const addGoal = (): void => {
-    setShowsArchived(false);
+    setWantsArchived(false);
     navigation.navigate('GoalEditor');
   };
 
@@ -84,17 +98,27 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
               label="Goals to show"
               options={SHELVES}
               chosen={showsArchived}
-              onChoose={setShowsArchived}
+              onChoose={setWantsArchived}
             />
           )}
-          {listed.map(report => (
-            <GoalCard
-              key={report.goal.id}
-              report={report}
-              isChosen={report === beside}
-              onPress={() => openGoal(report.goal.id)}
-            />
-          ))}
+          {reports
+            .filter(({goal}) => isListed(goal))
+            .map(report => (
+              <GoalCard
+                key={report.goal.id}
+                report={report}
+                {...choiceOf(report.goal)}
+              />
+            ))}
+          {keepingReports
+            .filter(({kept}) => isListed(kept))
+            .map(report => (
+              <KeepingCard
+                key={report.kept.id}
+                report={report}
+                {...choiceOf(report.kept)}
+              />
+            ))}
           {listed.length === 0 && (
             <NoGoals
               isFirst={!hasGoals}
@@ -105,7 +129,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
           <BackupNudge />
         </ScrollBody>
       </Pane>
-      {beside && <GoalPane key={beside.goal.id} report={beside} />}
+      {beside && <DetailView goalId={beside.id} />}
     </ScreenLayout>
   );
 };

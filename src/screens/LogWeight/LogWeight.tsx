@@ -15,6 +15,7 @@ import {
 import type {Pad} from '../../rules/weights/weightPad';
 import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport} from '../../store/slices/goals';
+import {selectKeepingReport} from '../../store/slices/keptWeights';
 import {selectWeighIn} from '../../store/slices/weighIns';
 import DeleteLink from './DeleteLink';
 import EntryHint from './EntryHint';
@@ -31,7 +32,10 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   const {goalId, day, weighInId} = route.params ?? {};
   const edited = useAppSelector(state => selectWeighIn(state, weighInId));
   const report = useAppSelector(state => selectGoalReport(state, goalId));
-  const notation = useNotation(report?.goal.unit);
+  const keptUnit = useAppSelector(
+    state => selectKeepingReport(state, goalId)?.kept.unit,
+  );
+  const notation = useNotation(report?.goal.unit ?? keptUnit);
 
   const firstEntry = edited ? entryOf(edited.weightKg, notation) : EMPTY_ENTRY;
   const firstNote = edited?.note ?? '';

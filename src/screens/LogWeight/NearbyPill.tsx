@@ -4,7 +4,7 @@ import {useDevice} from '../../contexts/DeviceContext';
 import {entryOf} from '../../rules/weights/weightEntry';
 import type {Pad} from '../../rules/weights/weightPad';
 import {
-  amountText,
+  compactWeightText,
   weightText,
   type Notation,
 } from '../../rules/weights/weightText';
@@ -19,10 +19,7 @@ type NearbyPillProps = {
 
 const NearbyPill = ({kg, notation, isChosen, onChange}: NearbyPillProps) => {
   const {hapticTick} = useDevice();
-  const label = (notation.unit === 'st' ? weightText : amountText)(
-    kg,
-    notation,
-  );
+  const label = compactWeightText(kg, notation);
   return (
     <Pill
       option={{value: kg, label, spokenLabel: spoken(weightText(kg, notation))}}

@@ -11,5 +11,6 @@ const migrateSettings = (settings: unknown): unknown =>
 export const toVersion6 = (data: Unchecked): Unchecked => ({
   ...data,
   ...goalsToVersion6(data),
+  keptWeights: [],
   settings: migrateSettings(data.settings),
 });

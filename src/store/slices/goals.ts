@@ -1,5 +1,6 @@
 import {createAction, createSelector, type Reducer} from '@reduxjs/toolkit';
 import {goalReport, type GoalReport} from '../../rules/goals/goalReport';
+import {upsert} from '../../rules/lists';
 import type {Checkpoint, Goal} from '../../rules/records/records';
 import type {RootState} from '../rootReducer';
 import {selectToday} from './session';
@@ -12,10 +13,7 @@ export const goalDeleted = createAction<string>('goals/deleted');
 
 export const goalsReducer: Reducer<Goal[]> = (goals = [], action) => {
   if (goalSaved.match(action)) {
-    const saved = action.payload.goal;
-    return goals.some(({id}) => id === saved.id)
-      ? goals.map(goal => (goal.id === saved.id ? saved : goal))
-      : [...goals, saved];
+    return upsert(goals, action.payload.goal);
   }
   if (goalDeleted.match(action)) {
     return goals.filter(({id}) => id !== action.payload);

@@ -12,6 +12,7 @@ import {
   aWeighIn,
   someRecords,
 } from '../../support/builders';
+import {aKeptWeight} from '../../support/keeping';
 import {aPhone, openStore, storedOn} from '../../support/phone';
 
 const weighIn = aWeighIn();
@@ -20,6 +21,7 @@ const weighIn = aWeighIn();
 const FULL = someRecords({
   settings: {theme: 'pink', lastBackupAt: aMoment(0, 12).takenAt},
   goals: [aGoal()],
+  keptWeights: [aKeptWeight()],
   weighIns: [weighIn],
   photos: [aPhoto({weighInId: weighIn.id})],
   overruledSamples: [{id: 'sample', takenAt: 0, weightKg: 70}],

@@ -4,19 +4,16 @@ import {useShowToast} from '../../contexts/ToastContext';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {Navigation} from '../../routes';
-import type {GoalChoices} from '../../rules/goals/planChanges';
-import type {Goal} from '../../rules/records/records';
 import type {Task} from '../../store/createAppStore';
 import {useAppDispatch} from '../../store/hooks';
-import {createGoal, updateGoal} from '../../tasks/goals';
 
-type GoalSaver = {
-  create: (choices: GoalChoices) => void;
-  update: (goal: Goal) => void;
+type Saver = {
+  saveNew: (create: (id: string) => Task<boolean>) => void;
+  saveEdit: (task: Task<boolean>) => void;
 };
 
-/** Saves the editor's goal and leaves for its detail. */
-export const useSaveGoal = (hasChanges: boolean): GoalSaver => {
+/** Runs the editor's save, once, and leaves for the detail of what was saved. */
+export const useSaveAndLeave = (hasChanges: boolean): Saver => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -34,14 +31,14 @@ export const useSaveGoal = (hasChanges: boolean): GoalSaver => {
   };
 
   return {
-    create: choices => {
+    saveNew: create => {
       const goalId = random.uuid();
-      saveOnce(createGoal(goalId, choices), () =>
+      saveOnce(create(goalId), () =>
         isTablet
           ? navigation.popTo('Home', {goalId})
           : navigation.replace('GoalDetail', {goalId}),
       );
     },
-    update: goal => saveOnce(updateGoal(goal), navigation.goBack),
+    saveEdit: task => saveOnce(task, navigation.goBack),
   };
 };

@@ -1,4 +1,4 @@
-import Button from '../../components/forms/Button';
+import Button from './Button';
 
 type FoldButtonProps = {
   /** What is folded, such as "3 later checkpoints". */

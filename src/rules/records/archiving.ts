@@ -1,0 +1,37 @@
+import {dayOf, type Day, type Moment} from '../time/days';
+import type {Archivable, WeighIn} from './records';
+
+export const newArchivable = (id: string, now: number): Archivable => ({
+  id,
+  archived: false,
+  archivedOn: null,
+  createdAt: now,
+  updatedAt: now,
+});
+
+export const withArchived = <Row extends Archivable>(
+  row: Row,
+  archived: boolean,
+  now: Moment,
+): Row => ({
+  ...row,
+  archived,
+  archivedOn: archived ? dayOf(now) : null,
+  updatedAt: now.takenAt,
+});
+
+export const isEditable = (rows: Archivable[], id: string): boolean =>
+  rows.some(row => row.id === id && !row.archived);
+
+/** Time stands still for what is archived. */
+export const dayFor = ({archivedOn}: Archivable, today: Day): Day =>
+  Math.min(today, archivedOn ?? today);
+
+/** What is archived ignores the weigh-ins entered since. */
+export const weighInsFor = (
+  {archived, updatedAt}: Archivable,
+  weighIns: WeighIn[],
+): WeighIn[] =>
+  archived
+    ? weighIns.filter(({enteredAt}) => enteredAt <= updatedAt)
+    : weighIns;
