@@ -10,6 +10,8 @@ export type Routes = {
   Photos: {isFromGoal: true} | undefined;
   Settings: undefined;
   UnreadableData: undefined;
+  Measurements: undefined;
+  MeasurementEditor: {setId: string} | undefined;
   Height: undefined;
   Health: undefined;
   Reminders: undefined;

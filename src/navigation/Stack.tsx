@@ -19,6 +19,8 @@ import Home from '../screens/Home/Home';
 import ChangeLock from '../screens/LockSettings/ChangeLock';
 import LockSettings from '../screens/LockSettings/LockSettings';
 import LogWeight from '../screens/LogWeight/LogWeight';
+import MeasurementEditor from '../screens/Measurements/MeasurementEditor';
+import Measurements from '../screens/Measurements/Measurements';
 import Milestones from '../screens/Milestones';
 import BeforeAfter from '../screens/Photos/BeforeAfter';
 import Photos from '../screens/Photos/Photos';
@@ -79,6 +81,7 @@ const Stack = () => {
         )}
         <Screen name="GoalDetail" component={GoalDetail} />
         <Screen name="Milestones" component={Milestones} />
+        <Screen name="Measurements" component={Measurements} />
         <Screen name="Health" component={Health} />
         <Screen name="Reminders" component={Reminders} />
         <Screen name="LockSettings" component={LockSettings} />
@@ -95,6 +98,7 @@ const Stack = () => {
           <Screen name="ChangeLock" component={ChangeLock} />
           <Screen name="GoalEditor" component={GoalEditor} />
           <Screen name="TakeBreak" component={TakeBreak} />
+          <Screen name="MeasurementEditor" component={MeasurementEditor} />
           <Screen name="Height" component={Height} />
           <Screen name="LogWeight" component={LogWeight} />
         </Group>

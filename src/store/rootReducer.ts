@@ -18,6 +18,7 @@ import {
 import {healthStatusReducer} from './slices/healthStatus';
 import {keptWeightsReducer} from './slices/keptWeights';
 import {locksReducer} from './slices/locks';
+import {measurementsReducer} from './slices/measurements';
 import {photosReducer} from './slices/photos';
 import {remindersReducer} from './slices/reminders';
 import {recordsLoaded, recordsSaved, sessionReducer} from './slices/session';
@@ -30,6 +31,7 @@ const recordReducers: ReducersMapObject<Records> = {
   keptWeights: keptWeightsReducer,
   checkpoints: checkpointsReducer,
   weighIns: weighInsReducer,
+  measurements: measurementsReducer,
   photos: photosReducer,
   overruledSamples: overruledSamplesReducer,
   healthQueue: healthQueueReducer,

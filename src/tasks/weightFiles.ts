@@ -9,12 +9,10 @@ import {
 } from '../rules/csv/readRows';
 import {splitRepeats} from '../rules/csv/repeats';
 import type {Table} from '../rules/csv/table';
-import {isoDate} from '../rules/time/dateText';
-import {bytesOfText} from '../rules/utf8';
 import type {Task} from '../store/createAppStore';
-import {selectToday} from '../store/slices/session';
 import {weighInsAdded, weighInsDeleted} from '../store/slices/weighIns';
-import {exportFile, type Destination} from './exportFile';
+import {exportCsv} from './exportCsv';
+import type {Destination} from './exportFile';
 import {throwIfAborted, type Job} from './Job';
 import {readDocument} from './pickDocument';
 import {save, type Undoable} from './save';
@@ -66,14 +64,11 @@ export const importWeighIns =
 export const exportWeights =
   (destination: Destination, job: Job): Task<Promise<boolean>> =>
   (dispatch, getState) => {
-    const state = getState();
-    const bytes = bytesOfText(
-      exportText(state.weighIns, state.settings.defaultUnit),
-    );
-    const name = `weighstone-weights-${isoDate(selectToday(state))}.csv`;
+    const {weighIns, settings} = getState();
     return dispatch(
-      exportFile(
-        {name, mimeType: 'text/csv', write: append => append(bytes)},
+      exportCsv(
+        'weights',
+        exportText(weighIns, settings.defaultUnit),
         destination,
         job,
       ),

@@ -1,6 +1,7 @@
 import {typedNumber} from '../weights/weightEntry';
 import {oneDecimal, type Notation} from '../weights/weightText';
 import {numberText} from '../words';
+import {CM_PER_INCH} from './lengths';
 
 export type HeightUnit = 'cm' | 'ft';
 
@@ -13,7 +14,6 @@ export type HeightEntry = {
   exactCm: number | null;
 };
 
-const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 const SHORTEST_CM = 90;
 const TALLEST_CM = 250;

@@ -4,6 +4,7 @@ import {
   CHECKPOINT_CHECKS,
   GOAL_CHECKS,
   KEPT_WEIGHT_CHECKS,
+  MEASUREMENT_CHECKS,
   OVERRULED_SAMPLE_CHECKS,
   PHOTO_CHECKS,
   SETTINGS_CHECKS,
@@ -57,6 +58,12 @@ export const COLLECTIONS: {
     validate: rowsOf('weigh-in', WEIGH_IN_CHECKS),
     isBackedUp: true,
     noun: 'weigh-in',
+  },
+  measurements: {
+    empty: [],
+    validate: rowsOf('measurement', MEASUREMENT_CHECKS),
+    isBackedUp: true,
+    noun: 'measurement',
   },
   photos: {
     empty: [],

@@ -1,5 +1,6 @@
 import {THEME_NAMES} from '../../theme/palettes';
 import {isValidHeight} from '../body/height';
+import {isValidGirth} from '../body/lengths';
 import {DAY_MINUTES, WEEK_DAYS} from '../time/days';
 import {LIGHTEST_KG, UNITS} from '../weights/weights';
 import {
@@ -30,6 +31,7 @@ import {
   type EarlierRange,
   type Goal,
   type KeptWeight,
+  type MeasurementSet,
   type OverruledSample,
   type Photo,
   type PlanChange,
@@ -114,6 +116,19 @@ export const WEIGH_IN_CHECKS: Checks<WeighIn> = {
   healthSampleId: orNull(isText),
   note: isText,
   writtenToHealth: isFlag,
+  enteredAt: isInstant,
+};
+
+const isGirth = orNull(
+  value => typeof value === 'number' && isValidGirth(value),
+);
+
+export const MEASUREMENT_CHECKS: Checks<MeasurementSet> = {
+  id: isId,
+  date: isDay,
+  waistCm: isGirth,
+  hipsCm: isGirth,
+  chestCm: isGirth,
   enteredAt: isInstant,
 };
 

@@ -107,6 +107,16 @@ export type Photo = Moment & {
   enteredAt: number;
 };
 
+export const BODY_SITES = ['waistCm', 'hipsCm', 'chestCm'] as const;
+export type BodySite = (typeof BODY_SITES)[number];
+
+/** A day's measurements, unrounded. Each is optional. */
+export type MeasurementSet = Record<BodySite, number | null> & {
+  id: string;
+  date: Day;
+  enteredAt: number;
+};
+
 export const LOCK_MODES = ['off', 'pin', 'password'] as const;
 export type LockMode = (typeof LOCK_MODES)[number];
 
@@ -148,6 +158,8 @@ export type Records = {
   /** Oldest first, in the order of `compareWeighIns`. */
   weighIns: WeighIn[];
   photos: Photo[];
+  /** One set a day. */
+  measurements: MeasurementSet[];
   settings: Settings;
   overruledSamples: OverruledSample[];
   /** Ids of weigh-ins whose save, edit or deletion has yet to reach the health store. */

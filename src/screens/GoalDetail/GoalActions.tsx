@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import IconButton from '../../components/forms/IconButton';
 import {useAsk, type Choice} from '../../contexts/DialogContext';
-import {useShowToast} from '../../contexts/ToastContext';
+import {useUndoable} from '../../hooks/useUndoable';
 import type {Navigation} from '../../routes';
 import type {Goal, KeptWeight} from '../../rules/records/records';
-import {useAppDispatch} from '../../store/hooks';
 import type {Undoable} from '../../tasks/save';
 import {useArchiveChoice} from './useArchiveChoice';
 import {useIsBesideList} from './useIsBesideList';
@@ -19,18 +18,13 @@ export type GoalActionsProps = {
 
 const GoalActions = ({goal, name, choices, deletion}: GoalActionsProps) => {
   const navigation = useNavigation<Navigation>();
-  const dispatch = useAppDispatch();
   const ask = useAsk();
-  const showToast = useShowToast();
+  const run = useUndoable();
   const archive = useArchiveChoice(goal);
   const isBeside = useIsBesideList();
 
   const deleteNow = (): void => {
-    const {isSaved, undo} = dispatch(deletion);
-    if (isSaved) {
-      showToast({title: 'Goal deleted', onUndo: () => dispatch(undo)});
-    }
-    if (isSaved && !isBeside) {
+    if (run(deletion, {title: 'Goal deleted'}) && !isBeside) {
       navigation.goBack();
     }
   };

@@ -23,6 +23,11 @@ const History = ({navigation}: ScreenProps<'History'>) => {
 
   const header = (
     <TabHeader title="History">
+      <IconButton
+        icon="body-outline"
+        label="Measurements"
+        onPress={() => navigation.navigate('Measurements')}
+      />
       {!isEmpty && (
         <>
           <IconButton

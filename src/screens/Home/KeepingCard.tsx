@@ -35,7 +35,7 @@ const KeepingCard = ({
           label={judgedWeightName(current)}
           value={current ? weightText(current.kg, notation) : NO_FIGURE}
         />
-        <Figure label="Weeks in range" value={weeksInRangeText(weeks)} />
+        <Figure label="In range" value={weeksInRangeText(weeks)} />
       </Row>
     </SummaryCard>
   );

@@ -12,5 +12,6 @@ export const toVersion6 = (data: Unchecked): Unchecked => ({
   ...data,
   ...goalsToVersion6(data),
   keptWeights: [],
+  measurements: [],
   settings: migrateSettings(data.settings),
 });

@@ -13,6 +13,7 @@ import {
   someRecords,
 } from '../../support/builders';
 import {aKeptWeight} from '../../support/keeping';
+import {aMeasurementSet} from '../../support/measurements';
 import {aPhone, openStore, storedOn} from '../../support/phone';
 
 const weighIn = aWeighIn();
@@ -21,6 +22,7 @@ const weighIn = aWeighIn();
 const FULL = someRecords({
   settings: {theme: 'pink', lastBackupAt: aMoment(0, 12).takenAt},
   goals: [aGoal()],
+  measurements: [aMeasurementSet()],
   keptWeights: [aKeptWeight()],
   weighIns: [weighIn],
   photos: [aPhoto({weighInId: weighIn.id})],
