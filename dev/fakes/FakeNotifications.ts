@@ -22,8 +22,10 @@ export class FakeNotifications implements Notifications {
     return !this.isDenied;
   }
 
-  async schedule(notifications: PlannedNotification[]): Promise<void> {
-    this.scheduled = notifications;
+  async schedule(ahead: PlannedNotification[], late: number[]): Promise<void> {
+    this.scheduled = this.scheduled
+      .filter(({at}) => late.includes(at))
+      .concat(ahead);
   }
 
   async dismissShown(): Promise<void> {

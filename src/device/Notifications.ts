@@ -8,8 +8,11 @@ export type Notifications = {
   askPermission: () => Promise<boolean>;
   /** Never prompts. */
   isAllowed: () => Promise<boolean>;
-  /** Replaces everything that is scheduled. Calls must not overlap. */
-  schedule: (notifications: PlannedNotification[]) => Promise<void>;
+  /**
+   * Replaces everything that is scheduled, but for any that were due at the
+   * `late` instants and have yet to show. Calls must not overlap.
+   */
+  schedule: (ahead: PlannedNotification[], late: number[]) => Promise<void>;
   /** Clears those on show, and leaves the schedule alone. */
   dismissShown: () => Promise<void>;
   /** Reports each tap once, including the one that launched the app. */

@@ -16,11 +16,8 @@ const scheduleIfChanged =
   async (dispatch, getState, {device: {clock, notifications}}) => {
     const state = getState();
     const {data} = state.session;
-    const outstanding = nextReminders(
-      state,
-      clock.now() - LATENESS_MS,
-      clock.zone,
-    );
+    const now = clock.now();
+    const outstanding = nextReminders(state, now - LATENESS_MS, clock.zone);
     const isUnchanged =
       outstanding.join() === state.reminders.outstanding?.join();
     if (isUnchanged || data === 'loading' || data === 'unreadable') {
@@ -28,8 +25,10 @@ const scheduleIfChanged =
     }
     // If this fails part way, the next refresh starts over.
     dispatch(remindersChanged({outstanding: null}));
-    const ahead = nextReminders(state, clock.now(), clock.zone);
-    await notifications.schedule(ahead.map(at => ({at, ...REMINDER_TEXT})));
+    await notifications.schedule(
+      outstanding.filter(at => at > now).map(at => ({at, ...REMINDER_TEXT})),
+      outstanding.filter(at => at <= now),
+    );
     dispatch(remindersChanged({outstanding}));
   };
 
@@ -38,30 +37,28 @@ export const refreshReminders =
   (dispatch, _getState, {queues}) =>
     bestEffort(queues.reminders(() => dispatch(scheduleIfChanged())));
 
-const applyMode =
-  (reminderMode: ReminderMode): Task =>
+export const dismissReminder =
+  (): Task<Promise<unknown>> =>
+  (_dispatch, _getState, {device}) =>
+    bestEffort(device.notifications.dismissShown());
+
+const notePermission =
+  (isAllowed: boolean): Task =>
   (dispatch, getState) => {
-    const remindersOffered =
-      reminderMode !== 'off' || getState().settings.remindersOffered;
-    // The system may have dropped what it was given while it had no permission.
-    dispatch(remindersChanged({refusedMode: null, outstanding: null}));
-    dispatch(saveSettings({reminderMode, remindersOffered}));
-    dispatch(refreshReminders());
+    if (isAllowed && getState().reminders.isRefused) {
+      // The system may have dropped what it was given while it had no permission.
+      dispatch(remindersChanged({outstanding: null}));
+      dispatch(refreshReminders());
+    }
+    dispatch(remindersChanged({isRefused: !isAllowed}));
   };
 
 /** Permission can be given or taken away in the system's settings. */
 const checkPermission =
   (): Task<Promise<void>> =>
   async (dispatch, getState, {device: {notifications}}) => {
-    const {refusedMode} = getState().reminders;
-    const wanted = refusedMode ?? getState().settings.reminderMode;
-    if (wanted === 'off') {
-      return;
-    }
-    if (!(await notifications.isAllowed())) {
-      dispatch(remindersChanged({refusedMode: wanted}));
-    } else if (refusedMode) {
-      dispatch(applyMode(refusedMode));
+    if (getState().settings.reminderMode !== 'off') {
+      dispatch(notePermission(await notifications.isAllowed()));
     }
   };
 
@@ -83,12 +80,15 @@ export const watchReminders =
     );
   };
 
+/** The choice is kept even if the system refuses, and takes effect once it allows. */
 export const setReminderMode =
-  (mode: ReminderMode): Task<Promise<void>> =>
-  async (dispatch, _getState, {device: {notifications}}) => {
+  (reminderMode: ReminderMode): Task<Promise<void>> =>
+  async (dispatch, getState, {device: {notifications}}) => {
+    const isOn = reminderMode !== 'off';
     const isAllowed =
-      mode === 'off' || (await bestEffort(notifications.askPermission()));
-    dispatch(
-      isAllowed ? applyMode(mode) : remindersChanged({refusedMode: mode}),
-    );
+      !isOn || (await notifications.askPermission().catch(() => false));
+    const remindersOffered = isOn || getState().settings.remindersOffered;
+    if (dispatch(saveSettings({reminderMode, remindersOffered}))) {
+      dispatch(notePermission(isAllowed));
+    }
   };

@@ -24,9 +24,12 @@ const allows = async (settings: NotificationSettings): Promise<boolean> =>
   settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
   !(await notifee.isChannelBlocked(CHANNEL.id));
 
+const idOf = (at: number): string => `reminder-${at}`;
+
 const scheduleOne = ({at, title, body}: PlannedNotification): Promise<string> =>
   notifee.createTriggerNotification(
     {
+      id: idOf(at),
       title,
       body,
       android: {
@@ -45,12 +48,24 @@ const scheduleOne = ({at, title, body}: PlannedNotification): Promise<string> =>
     },
   );
 
-const schedule = async (planned: PlannedNotification[]): Promise<void> => {
-  await notifee.cancelTriggerNotifications();
-  if (planned.length > 0) {
+const cancelAllBut = async (instants: number[]): Promise<void> => {
+  const keptIds = instants.map(idOf);
+  const ids = await notifee.getTriggerNotificationIds();
+  const unwanted = ids.filter(id => !keptIds.includes(id));
+  if (unwanted.length > 0) {
+    await notifee.cancelTriggerNotifications(unwanted);
+  }
+};
+
+const schedule = async (
+  ahead: PlannedNotification[],
+  late: number[],
+): Promise<void> => {
+  await cancelAllBut(late);
+  if (ahead.length > 0) {
     await notifee.createChannel(CHANNEL);
   }
-  for (const notification of planned) {
+  for (const notification of ahead) {
     // The library throws on a time that has passed, which would lose the rest.
     if (notification.at > Date.now()) {
       await scheduleOne(notification);

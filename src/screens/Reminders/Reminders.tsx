@@ -26,9 +26,7 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
   const dispatch = useAppDispatch();
   const {openSettings, region} = useDevice();
   const {reminderMode, reminderMinute} = useAppSelector(selectSettings);
-  const isRefused = useAppSelector(
-    state => state.reminders.refusedMode !== null,
-  );
+  const isRefused = useAppSelector(state => state.reminders.isRefused);
   const hasNoneAhead = useAppSelector(
     state => state.reminders.outstanding?.length === 0,
   );
@@ -51,7 +49,7 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
             choices={[{label: 'Open settings', onPress: openSettings}]}
           />
         )}
-        {reminderMode !== 'off' && (
+        {reminderMode !== 'off' && !isRefused && (
           <Field label="Time">
             <DateInput
               mode="time"
@@ -64,7 +62,7 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
             />
           </Field>
         )}
-        {reminderMode === 'checkpoints' && hasNoneAhead && (
+        {reminderMode === 'checkpoints' && hasNoneAhead && !isRefused && (
           <Notice
             icon="flag"
             title="No checkpoints ahead"
@@ -72,7 +70,8 @@ const Reminders = ({navigation}: ScreenProps<'Reminders'>) => {
           />
         )}
         <Footnote>
-          You get one a day at most, and none once you have weighed in. A
+          You get one a day at most, and none once the day’s weight is in
+          Weighstone. A scale’s reading arrives only when you open the app. A
           reminder names no weight and no goal.
         </Footnote>
       </ScrollBody>

@@ -29,6 +29,8 @@ const WeighInRows = () => {
     settings.reminderMinute,
     useDevice().region.uses24Hours,
   );
+  const isRefused = useAppSelector(state => state.reminders.isRefused);
+  const reminderSummary = isRefused ? 'Not allowed' : reminderTime;
   return (
     <RowGroup title="Weigh-ins">
       <LinkRow
@@ -40,7 +42,7 @@ const WeighInRows = () => {
       <LinkRow
         icon="notifications"
         label="Reminders"
-        value={settings.reminderMode === 'off' ? 'Off' : reminderTime}
+        value={settings.reminderMode === 'off' ? 'Off' : reminderSummary}
         onPress={() => navigation.navigate('Reminders')}
       />
     </RowGroup>

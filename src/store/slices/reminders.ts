@@ -1,19 +1,18 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import type {ReminderMode} from '../../rules/records/records';
 import {appWasReset} from './session';
 
 type Reminders = {
   /** The instants that were outstanding when the system was last told. Null when that isn't known. */
   outstanding: number[] | null;
-  /** What the user wants, while the system doesn't allow it. */
-  refusedMode: ReminderMode | null;
+  /** The user wants reminders, and the system doesn't allow them. */
+  isRefused: boolean;
   /** A tap that has yet to open Log Weight. */
   isTapWaiting: boolean;
 };
 
 const initialState: Reminders = {
   outstanding: null,
-  refusedMode: null,
+  isRefused: false,
   isTapWaiting: false,
 };
 

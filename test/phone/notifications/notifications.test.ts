@@ -22,9 +22,14 @@ beforeEach(() => {
   jest.clearAllMocks();
   scheduled = [];
   notifee.isChannelBlocked.mockResolvedValue(false);
-  notifee.cancelTriggerNotifications.mockImplementation(async () => {
-    scheduled = [];
+  notifee.cancelTriggerNotifications.mockImplementation(async ids => {
+    scheduled = scheduled.filter(
+      ({notification}) => !ids.includes(notification.id),
+    );
   });
+  notifee.getTriggerNotificationIds.mockImplementation(async () =>
+    scheduled.map(({notification}) => notification.id),
+  );
   notifee.createTriggerNotification.mockImplementation(
     async (notification, trigger) => scheduled.push({notification, trigger}),
   );
@@ -55,7 +60,7 @@ test('a blocked channel allows no reminders', async () => {
 
 test('nothing but askPermission prompts', async () => {
   await notifications.isAllowed();
-  await notifications.schedule([inHours(1)]);
+  await notifications.schedule([inHours(1)], []);
   await notifications.dismissShown();
 
   expect(notifee.requestPermission).not.toHaveBeenCalled();
@@ -64,7 +69,7 @@ test('nothing but askPermission prompts', async () => {
 test('a reminder is an inexact alarm that fires in Doze', async () => {
   const reminder = inHours(1);
 
-  await notifications.schedule([reminder]);
+  await notifications.schedule([reminder], []);
 
   expect(scheduled[0].trigger).toEqual({
     type: TriggerType.TIMESTAMP,
@@ -74,7 +79,7 @@ test('a reminder is an inexact alarm that fires in Doze', async () => {
 });
 
 test('a reminder has its words, the small icon and a channel that exists', async () => {
-  await notifications.schedule([inHours(1)]);
+  await notifications.schedule([inHours(1)], []);
 
   expect(scheduled[0].notification).toMatchObject({
     title: 'In 1',
@@ -87,19 +92,28 @@ test('a reminder has its words, the small icon and a channel that exists', async
 });
 
 test('an empty schedule makes no channel', async () => {
-  await notifications.schedule([]);
+  await notifications.schedule([], []);
 
   expect(notifee.createChannel).not.toHaveBeenCalled();
 });
 
 test('a time that has just passed is skipped', async () => {
-  await notifications.schedule([inHours(0), inHours(24)]);
+  await notifications.schedule([inHours(0), inHours(24)], []);
 
   expect(titles()).toEqual(['In 24']);
 });
 
+test('a new schedule cancels all but one that is running late', async () => {
+  const late = inHours(1);
+  await notifications.schedule([late, inHours(2)], []);
+
+  await notifications.schedule([inHours(24)], [late.at]);
+
+  expect(titles()).toEqual(['In 1', 'In 24']);
+});
+
 test('dismissing what is shown leaves the schedule alone', async () => {
-  await notifications.schedule([inHours(1)]);
+  await notifications.schedule([inHours(1)], []);
 
   await notifications.dismissShown();
 
