@@ -9,6 +9,16 @@ const HealthControls = ({device: {clock, health}}: ControlsProps) => {
     health.addScaleReading(Number(form.get('kg')), takenAt);
     health.hint();
   };
+  const lastId =
+    health.state.samples.filter(({isOurs}) => !isOurs).at(-1)?.id ?? '';
+  const correctReading = (form: FormData): void => {
+    health.correctScaleReading(lastId, Number(form.get('kg')));
+    health.hint();
+  };
+  const removeReading = (): void => {
+    health.removeScaleReading(lastId);
+    health.hint();
+  };
   return (
     <fieldset>
       <legend>Health store</legend>
@@ -22,6 +32,12 @@ const HealthControls = ({device: {clock, health}}: ControlsProps) => {
           <input name="daysAgo" type="number" min={0} defaultValue={0} />
         </label>
         <button>Add scale reading</button>
+        <button formAction={correctReading} disabled={!lastId}>
+          Correct last scale reading
+        </button>
+        <button type="button" onClick={removeReading} disabled={!lastId}>
+          Remove last scale reading
+        </button>
       </form>
       <Flag label="Revoke reading" of={health.state} name="refusesRead" />
       <Flag label="Revoke writing" of={health.state} name="refusesWrite" />
@@ -36,6 +52,7 @@ const HealthControls = ({device: {clock, health}}: ControlsProps) => {
         of={health.state}
         name="failsAfterWriting"
       />
+      <Flag label="Fail reads" of={health.state} name="failsReads" />
       <Flag label="Reads hang" of={health} name="hangsReads" />
       <ul aria-label="Samples in the health store">
         {health.state.samples.map(({id, takenAt, weightKg, isOurs}) => (

@@ -1,4 +1,8 @@
-import type {HealthAccess, HealthSample} from '../rules/health/types';
+import type {
+  HealthAccess,
+  HealthChanges,
+  HealthSample,
+} from '../rules/health/types';
 import type {Moment} from '../rules/time/days';
 import type {Unsubscribe} from './Unsubscribe';
 
@@ -12,8 +16,10 @@ export type HealthStore = {
   connect: (read: boolean, write: boolean) => Promise<HealthAccess>;
   /** Never prompts. */
   access: () => Promise<HealthAccess>;
-  /** Every sample taken since that instant, or all of them for null. */
-  querySamples: (since: number | null) => Promise<HealthSample[]>;
+  /** Every sample taken at or after that instant. */
+  querySamples: (since: number) => Promise<HealthSample[]>;
+  /** Follows the feed from a marker that it gave earlier. Only a full read need include our own samples. */
+  queryChanges: (marker: string | null) => Promise<HealthChanges>;
   /** Replaces any sample written for that weigh-in, and gives the new one's id. */
   writeWeight: (kg: number, at: Moment, weighInId: string) => Promise<string>;
   /** Deletes the sample written for that weigh-in. Having none is no failure. */

@@ -14,15 +14,24 @@ export const useDeleteWeighIn = (): ((weighIn: WeighIn) => boolean) => {
   const {health} = useDevice();
   const isWriting = useAppSelector(state => state.settings.healthWrite);
 
+  const healthLines = ({source, healthSampleId}: WeighIn): string[] => {
+    if (healthSampleId === null) {
+      return [];
+    }
+    if (source === 'health') {
+      return [`It stays in ${health.name}.`];
+    }
+    return isWriting
+      ? []
+      : [`It stays in ${health.name} until writing is on again.`];
+  };
+
   return weighIn => {
-    const {weightKg, source, healthSampleId} = weighIn;
-    const staysInHealth =
-      source === 'health' || (healthSampleId !== null && !isWriting);
     const {isSaved, undo} = dispatch(deleteWeighIn(weighIn));
     if (isSaved) {
       showToast({
-        title: `Deleted ${weightText(weightKg, notation)}`,
-        lines: staysInHealth ? [`It stays in ${health.name}.`] : [],
+        title: `Deleted ${weightText(weighIn.weightKg, notation)}`,
+        lines: healthLines(weighIn),
         onUndo: () => dispatch(undo),
       });
     }

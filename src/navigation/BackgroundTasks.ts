@@ -1,16 +1,21 @@
 import {useEffect} from 'react';
 import type {Unsubscribe} from '../device/Unsubscribe';
+import {latestOn} from '../rules/weighIns/weighIns';
 import type {Task} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectGoals} from '../store/slices/goals';
 import {selectSettings} from '../store/slices/settings';
 import {selectWeighIns} from '../store/slices/weighIns';
-import {watchHealthAccess} from '../tasks/health/access';
-import {watchHealth} from '../tasks/health/sync';
+import {watchHealthAccess} from '../tasks/health/connection';
+import {syncHealth, watchHealth} from '../tasks/health/sync';
 import {cleanUpAtLaunch} from '../tasks/launch';
 import {watchForAutoLock} from '../tasks/locks/autoLock';
 import {inspectLocks} from '../tasks/locks/secret';
-import {refreshReminders, watchReminders} from '../tasks/reminders';
+import {
+  dismissReminder,
+  refreshReminders,
+  watchReminders,
+} from '../tasks/reminders';
 import {watchToday} from '../tasks/today';
 
 const useWatcher = (watch: () => Task<Unsubscribe>, isWanted = true): void => {
@@ -40,18 +45,34 @@ const useRemindersFollowRecords = (): void => {
   }, [dispatch, goals, weighIns, settings]);
 };
 
+/** A weigh-in for today answers the reminder, whether it was typed or came from a scale. */
+const useWeighInDismissesReminder = (): void => {
+  const dispatch = useAppDispatch();
+  const todaysId = useAppSelector(
+    ({weighIns, session}) => latestOn(weighIns, session.today)?.id,
+  );
+  useEffect(() => {
+    if (todaysId) {
+      dispatch(dismissReminder());
+    }
+  }, [dispatch, todaysId]);
+};
+
 /** The work that goes on whichever screen is showing. */
 const BackgroundTasks = () => {
   const isConnected = useAppSelector(state => state.settings.healthConnected);
+  const isSyncDue = useAppSelector(state => state.healthStatus.isSyncDue);
   const hasLoaded = useAppSelector(state => state.session.data !== 'loading');
   useOnce(inspectLocks);
   useOnce(cleanUpAtLaunch, hasLoaded);
+  useOnce(syncHealth, isConnected && isSyncDue);
   useWatcher(watchForAutoLock);
   useWatcher(watchToday);
-  useWatcher(watchHealthAccess);
+  useWatcher(watchHealthAccess, hasLoaded);
   useWatcher(watchHealth, isConnected);
   useWatcher(watchReminders, hasLoaded);
   useRemindersFollowRecords();
+  useWeighInDismissesReminder();
   return null;
 };
 

@@ -13,9 +13,12 @@ import type {Day} from '../rules/time/days';
 import {checkpointsReducer, goalsReducer} from './slices/goals';
 import {
   healthQueueReducer,
-  overruledSamplesReducer,
+  healthSyncReducer,
+  recoverableWeighInsReducer,
 } from './slices/healthRecords';
 import {healthStatusReducer} from './slices/healthStatus';
+import {heldWeighInsReducer} from './slices/heldWeighIns';
+import {lastImportReducer} from './slices/lastImport';
 import {keptWeightsReducer} from './slices/keptWeights';
 import {locksReducer} from './slices/locks';
 import {measurementsReducer} from './slices/measurements';
@@ -23,6 +26,7 @@ import {photosReducer} from './slices/photos';
 import {remindersReducer} from './slices/reminders';
 import {recordsLoaded, recordsSaved, sessionReducer} from './slices/session';
 import {settingsReducer} from './slices/settings';
+import {tombstonesReducer} from './slices/tombstones';
 import {weighInsReducer} from './slices/weighIns';
 
 const recordReducers: ReducersMapObject<Records> = {
@@ -33,8 +37,12 @@ const recordReducers: ReducersMapObject<Records> = {
   weighIns: weighInsReducer,
   measurements: measurementsReducer,
   photos: photosReducer,
-  overruledSamples: overruledSamplesReducer,
+  heldWeighIns: heldWeighInsReducer,
+  tombstones: tombstonesReducer,
   healthQueue: healthQueueReducer,
+  healthSync: healthSyncReducer,
+  recoverableWeighIns: recoverableWeighInsReducer,
+  lastImport: lastImportReducer,
 };
 
 const recordsReducer = combineReducers(recordReducers);
@@ -62,15 +70,19 @@ const withDerivedFields = (records: Records, today: Day): Records => ({
   photos: linkPhotos(records.photos, records.weighIns),
 });
 
+/** All that `withDerivedFields` reads. */
+const DERIVED_FROM = ['goals', 'checkpoints', 'weighIns', 'photos'] as const;
+
 /** The records as these changes would leave them. The store itself is untouched. */
 export const recordsAfter = (
   state: RootState,
   changes: UnknownAction[],
-): Records =>
-  withDerivedFields(
-    changes.reduce(recordsReducer, pickRecords(state)),
-    state.session.today,
-  );
+): Records => {
+  const records = changes.reduce(recordsReducer, pickRecords(state));
+  return DERIVED_FROM.some(name => records[name] !== state[name])
+    ? withDerivedFields(records, state.session.today)
+    : records;
+};
 
 export const rootReducer: Reducer<RootState> = (before, action) => {
   const state = slicesReducer(before, action);

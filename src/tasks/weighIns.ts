@@ -1,22 +1,20 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Device} from '../device/Device';
-import type {WeighIn} from '../rules/records/records';
+import type {Records, WeighIn} from '../rules/records/records';
 import type {Moment} from '../rules/time/days';
+import {isCorrection, tombstoneOf} from '../rules/weighIns/tombstones';
+import {tieRank} from '../rules/weighIns/weighIns';
 import type {Task} from '../store/createAppStore';
+import {queuedForHealth} from '../store/slices/healthRecords';
+import {tombstonesAdded, tombstonesRemoved} from '../store/slices/tombstones';
 import {
   selectWeighIn,
-  weighInEdited,
+  weighInPlaced,
   weighInsAdded,
   weighInsDeleted,
 } from '../store/slices/weighIns';
-import {bestEffort} from './bestEffort';
-import {
-  enqueueHealthWrite,
-  isSharedWithHealth,
-  tombstoneWeighIn,
-} from './health/syncActions';
-import {writeToHealth} from './health/writing';
-import {save, type Undoable} from './save';
+import {rereadDaysOf, saveAndSync} from './health/sync';
+import type {Undoable} from './save';
 
 /** What the user enters for a weigh-in. */
 export type WeighInDetails = Moment & Pick<WeighIn, 'weightKg' | 'note'>;
@@ -41,31 +39,57 @@ export const newWeighIn = (
   enteredAt: clock.now(),
 });
 
-/** The health store hears of a change only once it is safely stored here. */
-const saveAndShare =
-  (...changes: UnknownAction[]): Task<boolean> =>
-  dispatch => {
-    const isSaved = dispatch(save(...changes));
-    dispatch(writeToHealth());
-    return isSaved;
-  };
+/** False for one logged while writing was off, which is never sent. */
+const isSharedWithHealth = (weighIn: WeighIn, records: Records): boolean =>
+  weighIn.source === 'manual' &&
+  (weighIn.healthSampleId !== null || records.healthQueue.includes(weighIn.id));
 
-const add =
-  (weighIn: WeighIn, isShared: boolean): Task<boolean> =>
+const enqueueIf = (isShared: boolean, {id}: WeighIn): UnknownAction =>
+  queuedForHealth(isShared ? [id] : []);
+
+/** Stores a version of a weigh-in, and queues it if the health store must hear of it. */
+const place = (
+  weighIn: WeighIn,
+  rank: number,
+  isShared: boolean,
+): UnknownAction[] => [
+  weighInPlaced({
+    weighIn: isShared ? {...weighIn, writtenToHealth: false} : weighIn,
+    rank,
+  }),
+  enqueueIf(isShared, weighIn),
+];
+
+/** Goes back to an earlier version. Its link to the health store stays as a sync may have left it since. */
+const putBack =
+  (
+    old: WeighIn,
+    rank: number,
+    isShared: boolean,
+    ...otherChanges: UnknownAction[]
+  ): Task<boolean> =>
   (dispatch, getState) => {
-    const queued = isShared ? enqueueHealthWrite(weighIn, getState()) : [];
-    return dispatch(saveAndShare(weighInsAdded([weighIn]), ...queued));
+    const {healthSampleId, writtenToHealth} =
+      selectWeighIn(getState(), old.id) ?? old;
+    const weighIn = {...old, healthSampleId, writtenToHealth};
+    return dispatch(
+      saveAndSync(...place(weighIn, rank, isShared), ...otherChanges),
+    );
   };
 
 export const logWeighIn =
   (details: WeighInDetails): Undoable =>
-  (dispatch, _getState, {device}) => {
+  (dispatch, getState, {device}) => {
     const weighIn = newWeighIn(details, 'manual', device);
-    const isSaved = dispatch(add(weighIn, true));
-    if (isSaved) {
-      bestEffort(device.notifications.dismissShown());
-    }
-    return {isSaved, undo: () => dispatch(deleteWeighIn(weighIn)).isSaved};
+    const queued = enqueueIf(getState().settings.healthWrite, weighIn);
+    return {
+      isSaved: dispatch(saveAndSync(weighInsAdded([weighIn]), queued)),
+      undo: saveAndSync(
+        weighInsDeleted([weighIn.id]),
+        queued,
+        rereadDaysOf([weighIn]),
+      ),
+    };
   };
 
 export const editWeighIn =
@@ -73,19 +97,25 @@ export const editWeighIn =
   (dispatch, getState) => {
     const state = getState();
     const old = selectWeighIn(state, weighIn.id) ?? weighIn;
-    const edit = weighInEdited({
-      ...old,
-      ...detailsIn(details),
-      writtenToHealth: false,
-    });
-    const queued = isSharedWithHealth(old, state)
-      ? enqueueHealthWrite(old, state)
-      : [];
+    const edited = {...old, ...detailsIn(details)};
+    const rank = tieRank(state.weighIns, old);
+    const isCorrected = isCorrection(old, edited);
+    const isShared = isCorrected && isSharedWithHealth(old, state);
+    const tombstones = isCorrected ? [tombstoneOf(old)] : [];
     return {
       isSaved: dispatch(
-        saveAndShare(edit, ...queued, ...tombstoneWeighIn(old, state)),
+        saveAndSync(
+          ...place(edited, rank, isShared),
+          tombstonesAdded(tombstones),
+        ),
       ),
-      undo: () => dispatch(editWeighIn(old, old)).isSaved,
+      undo: putBack(
+        old,
+        rank,
+        isShared,
+        tombstonesRemoved(tombstones),
+        rereadDaysOf([old, edited]),
+      ),
     };
   };
 
@@ -94,22 +124,47 @@ export const deleteWeighIn =
   (dispatch, getState) => {
     const state = getState();
     const old = selectWeighIn(state, weighIn.id) ?? weighIn;
-    const knockOn = [
-      ...enqueueHealthWrite(old, state),
-      ...tombstoneWeighIn(old, state),
-    ];
+    const isShared = isSharedWithHealth(old, state);
+    const tombstones = [tombstoneOf(old)];
     return {
-      isSaved: dispatch(saveAndShare(weighInsDeleted([old.id]), ...knockOn)),
-      undo: add(
-        {...old, writtenToHealth: false},
-        isSharedWithHealth(old, state),
+      isSaved: dispatch(
+        saveAndSync(
+          weighInsDeleted([old.id]),
+          enqueueIf(isShared, old),
+          tombstonesAdded(tombstones),
+        ),
+      ),
+      undo: putBack(
+        old,
+        tieRank(state.weighIns, old),
+        isShared,
+        tombstonesRemoved(tombstones),
+        rereadDaysOf([old]),
       ),
     };
   };
 
 /** Puts a new weigh-in in place of one that was mistyped, as if that had never been. */
-export const replaceWeighIn = (
-  mistyped: WeighIn,
-  details: WeighInDetails,
-): Undoable =>
-  editWeighIn(mistyped, {...details, note: details.note || mistyped.note});
+export const replaceWeighIn =
+  (mistyped: WeighIn, details: WeighInDetails): Undoable =>
+  (dispatch, getState, {device: {clock}}) => {
+    const state = getState();
+    const old = selectWeighIn(state, mistyped.id) ?? mistyped;
+    // It keeps the id, so that its sample replaces the old one's.
+    const replacement = {
+      ...old,
+      ...detailsIn(details),
+      note: details.note || old.note,
+      enteredAt: clock.now(),
+    };
+    const rank = tieRank(state.weighIns, old);
+    const wasShared = isSharedWithHealth(old, state);
+    const isShared =
+      wasShared || (old.source === 'manual' && state.settings.healthWrite);
+    return {
+      isSaved: dispatch(
+        saveAndSync(...place(replacement, rank, isShared), rereadDaysOf([old])),
+      ),
+      undo: putBack(old, rank, isShared, rereadDaysOf([replacement])),
+    };
+  };

@@ -1,6 +1,12 @@
 import {DAY_MS, momentAt} from '../../src/rules/time/days';
 import {createGoal, deleteGoal} from '../../src/tasks/goals';
-import {deleteWeighIn, editWeighIn, logWeighIn} from '../../src/tasks/weighIns';
+import {importWeighIns} from '../../src/tasks/importWeighIns';
+import {
+  deleteWeighIn,
+  editWeighIn,
+  logWeighIn,
+  replaceWeighIn,
+} from '../../src/tasks/weighIns';
 import {aGoal, UTC} from '../support/builders';
 
 // Each action does what a user could, and notes in `world.expected` whatever
@@ -32,20 +38,29 @@ const attempt = (world, task, name, {adds, removes}) => {
   }
 };
 
+const changeWeight = task => (world, pick) => {
+  const old = oneOf(world.store.getState().weighIns, pick);
+  if (old) {
+    const details = detailsOf(world, pick);
+    attempt(world, task(old, details), 'weighIns', {
+      adds: details.weightKg,
+      removes: old.weightKg,
+    });
+  }
+};
+
 export const USER_ACTIONS = {
   logWeight: (world, pick) => {
     const details = detailsOf(world, pick);
     attempt(world, logWeighIn(details), 'weighIns', {adds: details.weightKg});
   },
-  editWeight: (world, pick) => {
-    const old = oneOf(world.store.getState().weighIns, pick);
-    if (old) {
-      const details = detailsOf(world, pick);
-      attempt(world, editWeighIn(old, details), 'weighIns', {
-        adds: details.weightKg,
-        removes: old.weightKg,
-      });
-    }
+  editWeight: changeWeight(editWeighIn),
+  replaceWeight: changeWeight(replaceWeighIn),
+  importWeight: (world, pick) => {
+    const details = detailsOf(world, pick);
+    attempt(world, importWeighIns([details], 'weights.csv'), 'weighIns', {
+      adds: details.weightKg,
+    });
   },
   deleteWeight: (world, pick) => {
     const old = oneOf(world.store.getState().weighIns, pick);

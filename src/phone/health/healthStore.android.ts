@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 import {
   deleteRecordsByUuids,
+  getChanges,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -15,7 +16,12 @@ import {
 import type {HealthStore} from '../../device/HealthStore';
 import type {Unsubscribe} from '../../device/Unsubscribe';
 import {accessOf} from '../../rules/health/access';
-import type {HealthAccess, HealthSample} from '../../rules/health/types';
+import {
+  ALL_TIME,
+  type HealthAccess,
+  type HealthChanges,
+  type HealthSample,
+} from '../../rules/health/types';
 import type {Moment} from '../../rules/time/days';
 import {clock} from '../clock';
 import {openOtherApp} from '../otherApps';
@@ -87,16 +93,79 @@ const readWeights = async (
   return records;
 };
 
-const sampleOf = (record: WeightRecord): HealthSample => ({
-  // The types make the id optional only because a write has none.
-  id: record.metadata?.id ?? record.time,
-  weightKg: record.weight.inKilograms,
-  takenAt: Date.parse(record.time),
-  utcOffsetMinutes: record.zoneOffset
-    ? Math.round(record.zoneOffset.totalSeconds / 60)
-    : null,
-  isOurs: record.metadata?.dataOrigin === APP_ID,
-});
+const sampleOf = (record: WeightRecord): HealthSample => {
+  const isOurs = record.metadata?.dataOrigin === APP_ID;
+  return {
+    // The types make the id optional only because a write has none.
+    id: record.metadata?.id ?? record.time,
+    weightKg: record.weight.inKilograms,
+    takenAt: Date.parse(record.time),
+    utcOffsetMinutes: record.zoneOffset
+      ? Math.round(record.zoneOffset.totalSeconds / 60)
+      : null,
+    isOurs,
+    weighInId: isOurs ? record.metadata?.clientRecordId : undefined,
+  };
+};
+
+const querySamples = async (since: number): Promise<HealthSample[]> =>
+  (await readWeights(since)).map(sampleOf);
+
+/** A new token starts from now, so it is taken first and nothing falls between the two. */
+const readEverything = async (): Promise<HealthChanges> => {
+  const {nextChangesToken: marker} = await getChanges({
+    recordTypes: ['Weight'],
+  });
+  const samples = await querySamples(ALL_TIME);
+  return {samples, deletedIds: [], marker, isFull: true};
+};
+
+/** Null if the token has expired, as it does after 30 days unused. */
+const readFeed = async (token: string): Promise<HealthChanges | null> => {
+  const samples = new Map<string, HealthSample>();
+  const deletedIds: string[] = [];
+  let marker = token;
+  let hasMore = true;
+  while (hasMore) {
+    const page = await getChanges({changesToken: marker});
+    if (page.changesTokenExpired) {
+      return null;
+    }
+    for (const {record} of page.upsertionChanges) {
+      // The token is for weights alone.
+      const sample = sampleOf(record as WeightRecord);
+      samples.set(sample.id, sample);
+    }
+    deletedIds.push(...page.deletionChanges.map(({recordId}) => recordId));
+    marker = page.nextChangesToken;
+    hasMore = page.hasMore;
+  }
+  return {samples: [...samples.values()], deletedIds, marker, isFull: false};
+};
+
+/** The library loses the order of writes and deletions, so a record with both is looked up. */
+const settleConflicts = async (
+  changes: HealthChanges,
+): Promise<HealthChanges> => {
+  const deleted = new Set(changes.deletedIds);
+  const since = changes.samples
+    .filter(({id}) => deleted.has(id))
+    .reduce((earliest, {takenAt}) => Math.min(earliest, takenAt), Infinity);
+  if (since < Infinity) {
+    (await querySamples(since)).forEach(({id}) => deleted.delete(id));
+  }
+  return {
+    ...changes,
+    samples: changes.samples.filter(({id}) => !deleted.has(id)),
+    deletedIds: [...deleted],
+  };
+};
+
+const queryChanges = async (marker: string | null): Promise<HealthChanges> => {
+  await initialize();
+  const changes = marker === null ? null : await readFeed(marker);
+  return changes ? settleConflicts(changes) : readEverything();
+};
 
 const writeWeight = async (
   kg: number,
@@ -125,7 +194,7 @@ const deleteSample = async (weighInId: string): Promise<void> => {
     await deleteRecordsByUuids('Weight', [], [weighInId]);
   } catch (error) {
     // An unknown id fails just as a broken connection does, so look for it.
-    const ours = await readWeights(0, [APP_ID]);
+    const ours = await readWeights(ALL_TIME, [APP_ID]);
     if (ours.some(record => record.metadata?.clientRecordId === weighInId)) {
       throw error;
     }
@@ -150,7 +219,8 @@ export const healthStore: HealthStore = {
   hidesReadRefusal: false,
   connect,
   access,
-  querySamples: async since => (await readWeights(since ?? 0)).map(sampleOf),
+  querySamples,
+  queryChanges,
   writeWeight,
   deleteSample,
   onNewSample,

@@ -7,6 +7,7 @@ import {
   getRequestStatusForAuthorization,
   isHealthDataAvailable,
   queryQuantitySamples,
+  queryQuantitySamplesWithAnchor,
   requestAuthorization,
   saveQuantitySample,
   subscribeToChanges,
@@ -15,7 +16,12 @@ import {
 import type {HealthStore} from '../../device/HealthStore';
 import type {Unsubscribe} from '../../device/Unsubscribe';
 import {accessOf} from '../../rules/health/access';
-import type {HealthAccess, HealthSample} from '../../rules/health/types';
+import {
+  FEED_START,
+  type HealthAccess,
+  type HealthChanges,
+  type HealthSample,
+} from '../../rules/health/types';
 import type {Moment} from '../../rules/time/days';
 import {offsetIn} from '../namedZones';
 import {openOtherApp} from '../otherApps';
@@ -82,30 +88,69 @@ const sampleOf = (
 ): HealthSample => {
   const takenAt = sample.startDate.getTime();
   const timeZone = sample.metadata.HKTimeZone;
+  const isOurs = sample.sourceRevision.source.bundleIdentifier === appId;
   return {
     id: sample.uuid,
     weightKg: sample.quantity,
     takenAt,
     utcOffsetMinutes: timeZone ? offsetIn(timeZone, takenAt) : null,
-    isOurs: sample.sourceRevision.source.bundleIdentifier === appId,
+    isOurs,
+    weighInId: isOurs ? sample.metadata[SYNC_ID]?.toString() : undefined,
   };
 };
 
-const querySamples = async (since: number | null): Promise<HealthSample[]> => {
+const runQuery = async <Result>(
+  query: () => Promise<Result>,
+): Promise<Result> => {
   // A query that comes before any request can crash the app.
   if (!isHealthDataAvailable() || !(await hasAskedToRead())) {
     throw new Error('Apple Health has not been asked for weights.');
   }
-  const samples = await retryIfLocked(() =>
-    queryQuantitySamples(WEIGHT, {
-      unit: 'kg',
-      limit: NO_LIMIT,
-      ascending: true,
-      filter: since === null ? undefined : {date: {startDate: new Date(since)}},
-    }),
-  );
+  return retryIfLocked(query);
+};
+
+const samplesOf = (
+  samples: readonly QuantitySampleTyped<typeof WEIGHT>[],
+): HealthSample[] => {
   const appId = currentAppSource().bundleIdentifier;
   return samples.map(sample => sampleOf(sample, appId));
+};
+
+const querySamples = async (since: number): Promise<HealthSample[]> =>
+  samplesOf(
+    await runQuery(() =>
+      queryQuantitySamples(WEIGHT, {
+        unit: 'kg',
+        limit: NO_LIMIT,
+        ascending: true,
+        filter: {date: {startDate: new Date(since)}},
+      }),
+    ),
+  );
+
+const queryChanges = async (marker: string | null): Promise<HealthChanges> => {
+  const isFull = marker === null;
+  const anchor = marker ?? FEED_START;
+  const found = await runQuery(() =>
+    queryQuantitySamplesWithAnchor(WEIGHT, {
+      unit: 'kg',
+      limit: NO_LIMIT,
+      anchor,
+      // Our own samples never move the anchor, so they would come every time.
+      filter: isFull ? undefined : {NOT: [{sources: [currentAppSource()]}]},
+    }),
+  );
+  const samples = samplesOf(found.samples);
+  // A refused read shows only our own changes, which all have a sync id, and its anchor would skip the rest.
+  const showsOthers =
+    samples.some(({isOurs}) => !isOurs) ||
+    found.deletedSamples.some(({metadata}) => !metadata?.[SYNC_ID]);
+  return {
+    samples,
+    deletedIds: found.deletedSamples.map(({uuid}) => uuid),
+    marker: showsOthers ? found.newAnchor : anchor,
+    isFull,
+  };
 };
 
 const writeWeight = async (
@@ -154,6 +199,7 @@ export const healthStore: HealthStore = {
   connect,
   access,
   querySamples,
+  queryChanges,
   writeWeight,
   deleteSample,
   onNewSample,

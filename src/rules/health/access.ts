@@ -1,3 +1,4 @@
+import type {HealthDirection} from '../records/records';
 import type {HealthAccess} from './types';
 
 export const accessOf = (reads: boolean, writes: boolean): HealthAccess => {
@@ -7,8 +8,13 @@ export const accessOf = (reads: boolean, writes: boolean): HealthAccess => {
   return writes ? 'write' : 'denied';
 };
 
+export const allows = (
+  access: HealthAccess,
+  direction: HealthDirection,
+): boolean => access === 'read-write' || access === direction;
+
 export const canRead = (access: HealthAccess): boolean =>
-  access === 'read-write' || access === 'read';
+  allows(access, 'read');
 
 export const canWrite = (access: HealthAccess): boolean =>
-  access === 'read-write' || access === 'write';
+  allows(access, 'write');

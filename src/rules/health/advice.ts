@@ -44,25 +44,34 @@ export const accessAdvice = (
   }
 };
 
-/** For the banner: only what stops a direction that the user has switched on. */
-export const syncAdvice = (
+/** Only what stops a direction that the user has switched on. */
+export const syncProblem = (
   {access, writeFailed}: HealthStatus,
   {healthRead, healthWrite}: Settings,
-  store: string,
-): Advice | null => {
+): HealthAccess | 'write-failed' | null => {
   if (
     access &&
     ((healthRead && !canRead(access)) || (healthWrite && !canWrite(access)))
   ) {
-    return accessAdvice(access, store);
+    return access;
   }
-  return healthWrite && writeFailed
+  return healthWrite && writeFailed ? 'write-failed' : null;
+};
+
+/** For the banner. */
+export const syncAdvice = (
+  status: HealthStatus,
+  settings: Settings,
+  store: string,
+): Advice | null => {
+  const problem = syncProblem(status, settings);
+  return problem === 'write-failed'
     ? {
         title: `Not yet in ${store}`,
         message:
           'Your changes are saved here. Weighstone will try again when it next opens.',
       }
-    : null;
+    : problem && accessAdvice(problem, store);
 };
 
 export const readAdvice = (
@@ -84,4 +93,20 @@ export const readAdvice = (
         link: OPEN_SETTINGS,
       };
   }
+};
+
+/** Why "Use health history" has found no weight at all. */
+export const historyAdvice = (
+  status: HealthStatus,
+  store: string,
+): Advice | null => {
+  if (status.access && !canRead(status.access)) {
+    return accessAdvice(status.access, store);
+  }
+  return (
+    readAdvice(status, store) ?? {
+      title: `No weights in ${store}`,
+      message: `If it has older ones, allow Weighstone to read past data in ${store}, then tap Sync now in Settings. Or type your start weight.`,
+    }
+  );
 };

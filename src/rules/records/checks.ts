@@ -81,10 +81,15 @@ export const oneRow =
   row =>
     rowsOf(label, checks)([row]);
 
+export const optionalRow =
+  (label: string, checks: Record<string, Check>): Validator =>
+  row =>
+    rowsOf(label, checks)(row === null ? [] : [row]);
+
 export const listOfIds =
   (label: string): Validator =>
   ids => {
-    if (!Array.isArray(ids) || !ids.every(isId)) {
+    if (!listOf(isId)(ids)) {
       throw new UserFacingError(`Its ${label} is damaged.`);
     }
   };

@@ -1,16 +1,19 @@
 import type {Unit} from '../weights/weights';
-import {listOfIds, oneRow, rowsOf} from './checks';
+import {listOfIds, oneRow, optionalRow, rowsOf} from './checks';
 import {
   CHECKPOINT_CHECKS,
   GOAL_CHECKS,
+  HEALTH_SYNC_CHECKS,
+  HELD_WEIGH_IN_CHECKS,
+  LAST_IMPORT_CHECKS,
   KEPT_WEIGHT_CHECKS,
   MEASUREMENT_CHECKS,
-  OVERRULED_SAMPLE_CHECKS,
   PHOTO_CHECKS,
   SETTINGS_CHECKS,
+  TOMBSTONE_CHECKS,
   WEIGH_IN_CHECKS,
 } from './recordChecks';
-import {DEFAULT_SETTINGS, type Records} from './records';
+import {DEFAULT_SETTINGS, INITIAL_HEALTH_SYNC, type Records} from './records';
 
 export type CollectionName = keyof Records;
 
@@ -71,15 +74,39 @@ export const COLLECTIONS: {
     isBackedUp: true,
     noun: 'photo',
   },
-  overruledSamples: {
+  heldWeighIns: {
     empty: [],
-    validate: rowsOf('health', OVERRULED_SAMPLE_CHECKS),
+    validate: rowsOf('uncounted weigh-in', HELD_WEIGH_IN_CHECKS),
+    isBackedUp: true,
+    noun: null,
+  },
+  tombstones: {
+    empty: [],
+    validate: rowsOf('deleted weigh-in', TOMBSTONE_CHECKS),
     isBackedUp: true,
     noun: null,
   },
   healthQueue: {
     empty: [],
     validate: listOfIds('list of changes for Health'),
+    isBackedUp: false,
+    noun: null,
+  },
+  healthSync: {
+    empty: INITIAL_HEALTH_SYNC,
+    validate: oneRow('health sync', HEALTH_SYNC_CHECKS),
+    isBackedUp: false,
+    noun: null,
+  },
+  recoverableWeighIns: {
+    empty: [],
+    validate: rowsOf('recoverable weigh-in', WEIGH_IN_CHECKS),
+    isBackedUp: false,
+    noun: null,
+  },
+  lastImport: {
+    empty: null,
+    validate: optionalRow('import', LAST_IMPORT_CHECKS),
     isBackedUp: false,
     noun: null,
   },

@@ -21,6 +21,8 @@ import {
 } from './checks';
 import {
   FREQUENCIES,
+  HEALTH_DIRECTIONS,
+  HELD_STATUSES,
   LOCK_MODES,
   PLAN_CHANGE_KINDS,
   REMINDER_MODES,
@@ -30,13 +32,16 @@ import {
   type Checkpoint,
   type EarlierRange,
   type Goal,
+  type HealthSync,
+  type HeldWeighIn,
+  type LastImport,
   type KeptWeight,
   type MeasurementSet,
-  type OverruledSample,
   type Photo,
   type PlanChange,
   type Settings,
   type Terms,
+  type Tombstone,
   type WeighIn,
   type WeightRange,
 } from './records';
@@ -143,10 +148,30 @@ export const PHOTO_CHECKS: Checks<Photo> = {
   enteredAt: isInstant,
 };
 
-export const OVERRULED_SAMPLE_CHECKS: Checks<OverruledSample> = {
-  id: isText,
-  takenAt: isInstant,
+export const HELD_WEIGH_IN_CHECKS: Checks<HeldWeighIn> = {
+  ...WEIGH_IN_CHECKS,
+  status: oneOf(HELD_STATUSES),
+};
+
+export const TOMBSTONE_CHECKS: Checks<Tombstone> = {
+  id: isId,
   weightKg: isWeight,
+  takenAt: isInstant,
+  utcOffsetMinutes: isOffset,
+  source: oneOf(SOURCES),
+  healthSampleId: orNull(isText),
+};
+
+export const HEALTH_SYNC_CHECKS: Checks<HealthSync> = {
+  marker: orNull(isText),
+  rereadFrom: orNull(isInstant),
+  refused: listOf(oneOf(HEALTH_DIRECTIONS)),
+  isRecoveryDeclined: isFlag,
+};
+
+export const LAST_IMPORT_CHECKS: Checks<LastImport> = {
+  fileName: isText,
+  enteredAt: isInstant,
 };
 
 export const SETTINGS_CHECKS: Checks<Settings> = {

@@ -146,8 +146,31 @@ export type Settings = {
   remindersOffered: boolean;
 };
 
-/** A health sample that was edited or deleted here, and must not come back. */
-export type OverruledSample = {id: string; takenAt: number; weightKg: number};
+/** A weigh-in as it was before it was corrected or deleted here. It must not come back. */
+export type Tombstone = Moment &
+  Pick<WeighIn, 'id' | 'weightKg' | 'source' | 'healthSampleId'>;
+
+export const HELD_STATUSES = ['unanswered', 'not-me'] as const;
+
+/** A weigh-in from the health store that may be someone else's, and counts for nothing. */
+export type HeldWeighIn = WeighIn & {status: (typeof HELD_STATUSES)[number]};
+
+export const HEALTH_DIRECTIONS = ['read', 'write'] as const;
+export type HealthDirection = (typeof HEALTH_DIRECTIONS)[number];
+
+/** Where this phone stands with its health store. */
+export type HealthSync = {
+  /** How far the store's feed of changes has been read. Null calls for a full read. */
+  marker: string | null;
+  /** Samples from this instant on are to be read again, once it has come. */
+  rereadFrom: number | null;
+  /** What the user asked for and the system refused. It goes on once it is allowed. */
+  refused: HealthDirection[];
+  isRecoveryDeclined: boolean;
+};
+
+/** Its weigh-ins are the imported ones with this `enteredAt`. */
+export type LastImport = {fileName: string; enteredAt: number};
 
 /** Everything that the app stores, a collection a key. */
 export type Records = {
@@ -155,15 +178,21 @@ export type Records = {
   keptWeights: KeptWeight[];
   /** Each goal's are in date order. */
   checkpoints: Checkpoint[];
-  /** Oldest first, in the order of `compareWeighIns`. */
+  /** Those that count. Oldest first, in the order of `compareWeighIns`. */
   weighIns: WeighIn[];
   photos: Photo[];
   /** One set a day. */
   measurements: MeasurementSet[];
   settings: Settings;
-  overruledSamples: OverruledSample[];
+  /** In the same order as `weighIns`. */
+  heldWeighIns: HeldWeighIn[];
+  tombstones: Tombstone[];
   /** Ids of weigh-ins whose save, edit or deletion has yet to reach the health store. */
   healthQueue: string[];
+  healthSync: HealthSync;
+  /** Weights that this app once wrote to the health store, and no longer has. */
+  recoverableWeighIns: WeighIn[];
+  lastImport: LastImport | null;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -185,4 +214,11 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderMode: 'off',
   reminderMinute: 7 * 60,
   remindersOffered: false,
+};
+
+export const INITIAL_HEALTH_SYNC: HealthSync = {
+  marker: null,
+  rereadFrom: null,
+  refused: [],
+  isRecoveryDeclined: false,
 };

@@ -1,4 +1,4 @@
-import {partitionPoint} from '../lists';
+import {mapIfChanged, partitionPoint} from '../lists';
 import type {WeighIn} from '../records/records';
 import {dayOf, type Day} from '../time/days';
 
@@ -55,12 +55,19 @@ export const weighInBefore = (
     weighIns.indexOf(weighIn, countBefore(weighIns, dayOf(weighIn))) - 1
   ];
 
-/** A new list with `added`, in any order, put in their places. */
-export const mergeWeighIns = (
-  weighIns: WeighIn[],
-  added: WeighIn[],
-): WeighIn[] => {
-  const merged: WeighIn[] = [];
+export const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);
+
+// A change that alters nothing gives back the same list, so that it isn't written again.
+
+/** The list with `added`, in any order, put in their places. */
+export const mergeWeighIns = <Row extends WeighIn>(
+  weighIns: Row[],
+  added: Row[],
+): Row[] => {
+  if (added.length === 0) {
+    return weighIns;
+  }
+  const merged: Row[] = [];
   let copied = 0;
   for (const next of [...added].sort(compareWeighIns)) {
     const place = partitionPoint(
@@ -73,4 +80,50 @@ export const mergeWeighIns = (
     merged.push(next);
   }
   return merged.concat(weighIns.slice(copied));
+};
+
+export const removeWeighIns = <Row extends WeighIn>(
+  weighIns: Row[],
+  ids: string[],
+): Row[] => {
+  const unwanted = new Set(ids);
+  const kept = weighIns.filter(({id}) => !unwanted.has(id));
+  return kept.length === weighIns.length ? weighIns : kept;
+};
+
+/** Updates those that the list has. One whose time is unchanged keeps its place. */
+export const updateWeighIns = <Row extends WeighIn>(
+  weighIns: Row[],
+  updates: WeighIn[],
+): Row[] => {
+  const updatesById = new Map(updates.map(update => [update.id, update]));
+  const updated = mapIfChanged(weighIns, old =>
+    updatesById.has(old.id) ? {...old, ...updatesById.get(old.id)} : old,
+  );
+  const moved = updated.filter(
+    (row, index) =>
+      row !== weighIns[index] && compareWeighIns(row, weighIns[index]) !== 0,
+  );
+  return mergeWeighIns(removeWeighIns(updated, idsOf(moved)), moved);
+};
+
+const firstTie = (weighIns: WeighIn[], weighIn: WeighIn): number =>
+  partitionPoint(weighIns, other => compareWeighIns(other, weighIn) < 0);
+
+/** Its place among those with the same instant and entry time, as one file's rows can be. */
+export const tieRank = (weighIns: WeighIn[], weighIn: WeighIn): number =>
+  Math.max(0, weighIns.indexOf(weighIn) - firstTie(weighIns, weighIn));
+
+/** Puts a weigh-in at that `tieRank`, in place of any with its id. */
+export const placeWeighIn = (
+  weighIns: WeighIn[],
+  weighIn: WeighIn,
+  rank: number,
+): WeighIn[] => {
+  const others = removeWeighIns(weighIns, [weighIn.id]);
+  const place = Math.min(
+    firstTie(others, weighIn) + rank,
+    partitionPoint(others, other => compareWeighIns(other, weighIn) <= 0),
+  );
+  return others.slice(0, place).concat(weighIn, others.slice(place));
 };

@@ -5,16 +5,18 @@ import Row from '../../components/layout/Row';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useAsk} from '../../contexts/DialogContext';
 import type {GoalDraft} from '../../rules/editor/goalDraft';
-import {canRead} from '../../rules/health/access';
-import {accessAdvice, readAdvice} from '../../rules/health/advice';
 import {fullDate} from '../../rules/time/dateText';
 import {dayOf} from '../../rules/time/days';
 import type {WeightEntry} from '../../rules/weights/weightEntry';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/slices/settings';
 import {connectHealth, setHealthRead} from '../../tasks/health/connection';
-import AdviceNotice from '../Health/AdviceNotice';
+import {syncHealth} from '../../tasks/health/sync';
+import NoNearWeight from './NoNearWeight';
 import {useHealthSearch} from './useHealthSearch';
+
+const READING =
+  'Your past weights come in, and fill in the start weight and past checkpoints.';
 
 type HealthHistoryLinkProps = {
   draft: GoalDraft;
@@ -22,36 +24,25 @@ type HealthHistoryLinkProps = {
 };
 
 const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
-  const dispatch = useAppDispatch();
   const ask = useAsk();
   const {name} = useDevice().health;
   const {healthConnected, healthRead} = useAppSelector(selectSettings);
-  const status = useAppSelector(state => state.healthStatus);
-  const [search, find] = useHealthSearch(draft, onFound);
-
-  const connectAndFind = async (): Promise<void> => {
-    await (healthConnected
-      ? dispatch(setHealthRead(true))
-      : dispatch(connectHealth()));
-    await find();
-  };
+  const {search, nearest, start, take} = useHealthSearch(draft, onFound);
 
   const offerToConnect = (): void =>
     ask({
       title: `Sync with ${name}?`,
-      message:
-        'Your past weights come in, and fill in the start weight and past checkpoints.',
-      choices: [{label: 'Connect', onPress: connectAndFind}],
+      message: healthConnected
+        ? READING
+        : `${READING} This also turns writing on, so the weights you log go to ${name}.`,
+      choices: [
+        {
+          label: 'Connect',
+          onPress: () =>
+            start(healthConnected ? setHealthRead(true) : connectHealth()),
+        },
+      ],
     });
-
-  const whyNone =
-    status.access && !canRead(status.access)
-      ? accessAdvice(status.access, name)
-      : readAdvice(status, name);
-  const emptyStore = {
-    title: `No weights in ${name}`,
-    message: `If it has older ones, allow Weighstone to read past data in ${name}. Or type your start weight.`,
-  };
 
   return (
     <>
@@ -59,19 +50,19 @@ const HealthHistoryLink = ({draft, onFound}: HealthHistoryLinkProps) => {
         <Button
           look="link"
           icon="heart"
-          label={search === 'looking' ? 'Looking…' : 'Use health history'}
-          disabled={search === 'looking'}
-          onPress={healthRead ? find : offerToConnect}
+          label={search.step === 'looking' ? 'Looking…' : 'Use health history'}
+          disabled={search.step === 'looking'}
+          onPress={healthRead ? () => start(syncHealth()) : offerToConnect}
         />
-        {typeof search === 'object' &&
-          search.weightKg === draft.startWeight.exactKg && (
+        {search.step === 'done' &&
+          search.used.weightKg === draft.startWeight.exactKg && (
             <AppText type="caption" color="muted">
-              {`From ${fullDate(dayOf(search))}`}
+              {`From ${fullDate(dayOf(search.used))}`}
             </AppText>
           )}
       </Row>
-      {search === 'nothing-found' && (
-        <AdviceNotice advice={whyNone ?? emptyStore} />
+      {search.step === 'open' && (
+        <NoNearWeight nearest={nearest} unit={draft.unit} onUse={take} />
       )}
     </>
   );

@@ -7,9 +7,11 @@ import {useDevice} from '../../contexts/DeviceContext';
 import type {ScreenProps} from '../../routes';
 import {accessAdvice, readAdvice, syncAdvice} from '../../rules/health/advice';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectHasHealthQuestion} from '../../store/slices/healthStatus';
 import {selectSettings} from '../../store/slices/settings';
 import {connectHealth} from '../../tasks/health/connection';
 import AdviceNotice from './AdviceNotice';
+import HealthQuestion from './HealthQuestion';
 import SyncRows from './SyncRows';
 
 const Health = ({navigation}: ScreenProps<'Health'>) => {
@@ -17,17 +19,16 @@ const Health = ({navigation}: ScreenProps<'Health'>) => {
   const {name} = useDevice().health;
   const status = useAppSelector(state => state.healthStatus);
   const settings = useAppSelector(selectSettings);
-  const lackingAccess = status.access && accessAdvice(status.access, name);
+  const hasQuestion = useAppSelector(selectHasHealthQuestion);
+  const advice =
+    syncAdvice(status, settings, name) ??
+    (settings.healthRead ? readAdvice(status, name) : null) ??
+    (status.access && accessAdvice(status.access, name));
 
   return (
     <Page header={<PageHeader title="Health" onBack={navigation.goBack} />}>
       <ScrollBody>
-        <AdviceNotice
-          advice={lackingAccess ?? syncAdvice(status, settings, name)}
-        />
-        {settings.healthRead && (
-          <AdviceNotice advice={readAdvice(status, name)} />
-        )}
+        {hasQuestion ? <HealthQuestion /> : <AdviceNotice advice={advice} />}
         {settings.healthConnected ? (
           <SyncRows />
         ) : (

@@ -14,7 +14,7 @@ import {
   setHealthRead,
   setHealthWrite,
 } from '../../tasks/health/connection';
-import {syncHealth} from '../../tasks/health/sync';
+import {syncAllHealth} from '../../tasks/health/sync';
 
 const SyncRows = () => {
   const dispatch = useAppDispatch();
@@ -57,7 +57,7 @@ const SyncRows = () => {
         icon="sync"
         label={isReading ? 'Syncing…' : 'Sync now'}
         disabled={isReading || !(healthRead || healthWrite)}
-        onPress={() => dispatch(syncHealth('everything'))}
+        onPress={() => dispatch(syncAllHealth())}
       />
       <Button
         look="secondary"

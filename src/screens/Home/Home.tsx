@@ -16,7 +16,7 @@ import {selectGoalReports} from '../../store/slices/goals';
 import {selectKeepingReports} from '../../store/slices/keptWeights';
 import {selectToday} from '../../store/slices/session';
 import DetailView from '../GoalDetail/DetailView';
-import HealthBanner from '../Health/HealthBanner';
+import HealthPrompt from '../Health/HealthPrompt';
 import BackupNudge from './BackupNudge';
 import GoalCard from './GoalCard';
 import KeepingCard from './KeepingCard';
@@ -92,7 +92,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
               onPress={() => navigation.navigate('History')}
             />
           )}
-          <HealthBanner />
+          <HealthPrompt />
           {hasArchived && (
             <SegmentedSwitch
               label="Goals to show"

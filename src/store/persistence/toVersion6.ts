@@ -1,5 +1,6 @@
 import {isObject, type Unchecked} from '../../rules/records/checks';
 import {goalsToVersion6} from './goalsToVersion6';
+import {healthToVersion6} from './healthToVersion6';
 
 const migrateSettings = (settings: unknown): unknown =>
   isObject(settings) && {
@@ -11,6 +12,7 @@ const migrateSettings = (settings: unknown): unknown =>
 export const toVersion6 = (data: Unchecked): Unchecked => ({
   ...data,
   ...goalsToVersion6(data),
+  ...healthToVersion6(data),
   keptWeights: [],
   measurements: [],
   settings: migrateSettings(data.settings),

@@ -1,9 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {syncProblem} from '../../rules/health/advice';
 import type {HealthStatus} from '../../rules/health/types';
-import {appWasReset} from './session';
+import type {RootState} from '../rootReducer';
+import {selectRecoverable} from './healthRecords';
+import {selectScaleQuestion} from './heldWeighIns';
+import {appWasReset, recordsLoaded} from './session';
 
 export const UNKNOWN_HEALTH_STATUS: HealthStatus = {
   access: null,
+  isSyncDue: true,
   isReading: false,
   lastRead: 'fine',
   writeFailed: false,
@@ -21,8 +26,20 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(appWasReset, () => UNKNOWN_HEALTH_STATUS),
+    builder
+      .addCase(appWasReset, () => UNKNOWN_HEALTH_STATUS)
+      .addCase(recordsLoaded, status => {
+        status.isSyncDue = true;
+      }),
 });
 
 export const {healthStatusChanged} = slice.actions;
 export const healthStatusReducer = slice.reducer;
+
+export const selectHasHealthQuestion = (state: RootState): boolean =>
+  selectScaleQuestion(state) !== null || selectRecoverable(state).length > 0;
+
+/** Whether sync has a question or a problem, either of which comes before a screen's other prompts. */
+export const selectHasHealthPrompt = (state: RootState): boolean =>
+  selectHasHealthQuestion(state) ||
+  syncProblem(state.healthStatus, state.settings) !== null;

@@ -25,7 +25,20 @@ export const settingsReducer = slice.reducer;
 
 export const selectSettings = (state: RootState): Settings => state.settings;
 
+/** It walks every weigh-in, so it ignores other settings, such as the time of each health sync. */
 export const selectIsBackupOverdue = createSelector(
-  [selectWeighIns, selectPhotos, selectSettings, selectToday],
-  isBackupOverdue,
+  [
+    selectWeighIns,
+    selectPhotos,
+    (state: RootState) => state.settings.lastBackupAt,
+    (state: RootState) => state.settings.backupNudgeDismissedAt,
+    selectToday,
+  ],
+  (weighIns, photos, lastBackupAt, backupNudgeDismissedAt, today) =>
+    isBackupOverdue(
+      weighIns,
+      photos,
+      {...DEFAULT_SETTINGS, lastBackupAt, backupNudgeDismissedAt},
+      today,
+    ),
 );

@@ -26,7 +26,7 @@ const aRecord = (metadata = {}, zoneOffset = null) => ({
 
 const readSample = async record => {
   sdk.readRecords.mockResolvedValue({records: [record]});
-  return (await healthStore.querySamples(null))[0];
+  return (await healthStore.querySamples(0))[0];
 };
 
 beforeEach(() => {
@@ -86,7 +86,8 @@ test('connecting to write still reports an earlier grant to read', async () => {
 
 test.each([
   ['access', []],
-  ['querySamples', [null]],
+  ['querySamples', [0]],
+  ['queryChanges', [null]],
   ['writeWeight', [74.5, AT, 'w1']],
   ['deleteSample', ['w1']],
 ])('%s starts the client, and rejects if it cannot', async (call, args) => {
@@ -96,7 +97,7 @@ test.each([
 });
 
 test.each([
-  [null, '1970-01-01T00:00:00.000Z'],
+  [0, '1970-01-01T00:00:00.000Z'],
   [AT.takenAt, TIME],
 ])('a read since %s starts at %s', async (since, startTime) => {
   await healthStore.querySamples(since);
@@ -118,7 +119,7 @@ test.each([undefined, null, ''])(
       async (_, {pageToken = 'first'}) => pages[pageToken],
     );
 
-    const samples = await healthStore.querySamples(null);
+    const samples = await healthStore.querySamples(0);
 
     expect(samples.map(sample => sample.id)).toEqual(['A', 'B']);
   },
@@ -129,8 +130,43 @@ test('a page that fails rejects the whole read', async () => {
     .mockResolvedValueOnce({records: [aRecord()], pageToken: 'second'})
     .mockRejectedValueOnce(new Error('Rate limited'));
 
-  await expect(healthStore.querySamples(null)).rejects.toThrow('Rate limited');
+  await expect(healthStore.querySamples(0)).rejects.toThrow('Rate limited');
 });
+
+const aPage = fields => ({
+  upsertionChanges: [],
+  deletionChanges: [],
+  nextChangesToken: 'next',
+  ...fields,
+});
+
+test('a full read takes its token first, so that nothing falls between the two', async () => {
+  sdk.getChanges.mockResolvedValue(aPage());
+
+  await healthStore.queryChanges(null);
+
+  expect(sdk.getChanges.mock.invocationCallOrder[0]).toBeLessThan(
+    sdk.readRecords.mock.invocationCallOrder[0],
+  );
+});
+
+test.each([
+  ['is still there', [aRecord()], {samples: [{id: 'A'}], deletedIds: []}],
+  ['has gone', [], {samples: [], deletedIds: ['A']}],
+])(
+  'a record that was both written and deleted is found to be one that %s',
+  async (_, records, changes) => {
+    sdk.getChanges.mockResolvedValue(
+      aPage({
+        upsertionChanges: [{record: aRecord()}],
+        deletionChanges: [{recordId: 'A'}],
+      }),
+    );
+    sdk.readRecords.mockResolvedValue({records});
+
+    expect(await healthStore.queryChanges('token')).toMatchObject(changes);
+  },
+);
 
 test("a scale's record keeps its id, kilograms and instant", async () => {
   expect(await readSample(aRecord())).toEqual({

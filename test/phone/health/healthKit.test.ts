@@ -16,6 +16,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   getRequestStatusForAuthorization: jest.fn(),
   isHealthDataAvailable: jest.fn(),
   queryQuantitySamples: jest.fn(),
+  queryQuantitySamplesWithAnchor: jest.fn(),
   requestAuthorization: jest.fn(),
   saveQuantitySample: jest.fn(),
   subscribeToChanges: jest.fn(),
@@ -45,7 +46,7 @@ const readSample = async ({app = 'com.scale', metadata = {}} = {}) => {
       sourceRevision: {source: {bundleIdentifier: app}},
     },
   ]);
-  return (await healthStore.querySamples(null))[0];
+  return (await healthStore.querySamples(0))[0];
 };
 
 const kitError = code =>
@@ -95,14 +96,12 @@ test.each([
 test('a read before any request never reaches HealthKit', async () => {
   setStatus('shouldRequest', 'notDetermined');
 
-  await expect(healthStore.querySamples(null)).rejects.toThrow(
-    'not been asked',
-  );
+  await expect(healthStore.querySamples(0)).rejects.toThrow('not been asked');
   expect(kit.queryQuantitySamples).not.toHaveBeenCalled();
 });
 
 test.each([
-  [null, undefined],
+  [0, {date: {startDate: new Date(0)}}],
   [AT.takenAt, {date: {startDate: DATE}}],
 ])('a read since %s is in kilograms, with no limit', async (since, filter) => {
   await healthStore.querySamples(since);
@@ -138,7 +137,7 @@ test('a sample from this app is ours', async () => {
 test("a locked phone's refusal to read is a failure and not a denial", async () => {
   kit.queryQuantitySamples.mockRejectedValue(kitError(6));
 
-  await expect(healthStore.querySamples(null)).rejects.toThrow('Code=6');
+  await expect(healthStore.querySamples(0)).rejects.toThrow('Code=6');
   expect(await healthStore.access()).toBe('read-write');
 });
 
@@ -146,6 +145,34 @@ test('a read just after unlocking is tried again', async () => {
   kit.queryQuantitySamples.mockRejectedValueOnce(kitError(6));
 
   expect((await readSample()).weightKg).toBe(75.25);
+});
+
+const aFeed = deletedSamples => ({
+  samples: [],
+  deletedSamples,
+  newAnchor: 'new',
+});
+
+test('the feed is tried again just after unlocking too', async () => {
+  kit.queryQuantitySamplesWithAnchor
+    .mockRejectedValueOnce(kitError(6))
+    .mockResolvedValue(aFeed([{uuid: 'A'}]));
+
+  expect((await healthStore.queryChanges('old')).deletedIds).toEqual(['A']);
+});
+
+test.each([
+  ['nothing', 'old', []],
+  [
+    'a deletion that may be ours',
+    'old',
+    [{uuid: 'A', metadata: {HKMetadataKeySyncIdentifier: 'w1'}}],
+  ],
+  ['another app’s deletion', 'new', [{uuid: 'A', metadata: {}}]],
+])('a feed with %s gives the %s anchor', async (_, marker, deleted) => {
+  kit.queryQuantitySamplesWithAnchor.mockResolvedValue(aFeed(deleted));
+
+  expect(await healthStore.queryChanges('old')).toMatchObject({marker});
 });
 
 test("a write is in kilograms, under the weigh-in's id", async () => {

@@ -2,6 +2,7 @@ import {
   COLLECTION_NAMES,
   COLLECTIONS,
 } from '../../../src/rules/records/collections';
+import {tombstoneOf} from '../../../src/rules/weighIns/tombstones';
 import {recordsLoaded} from '../../../src/store/slices/session';
 import {save} from '../../../src/tasks/save';
 import {backupOf, restoreOn} from '../../support/backups';
@@ -26,8 +27,17 @@ const FULL = someRecords({
   keptWeights: [aKeptWeight()],
   weighIns: [weighIn],
   photos: [aPhoto({weighInId: weighIn.id})],
-  overruledSamples: [{id: 'sample', takenAt: 0, weightKg: 70}],
+  heldWeighIns: [aWeighIn({weightKg: 62, source: 'health', status: 'not-me'})],
+  tombstones: [tombstoneOf(aWeighIn({weightKg: 70}))],
   healthQueue: [weighIn.id],
+  healthSync: {
+    marker: '7',
+    rereadFrom: 0,
+    refused: ['write'],
+    isRecoveryDeclined: true,
+  },
+  recoverableWeighIns: [aWeighIn({day: -1})],
+  lastImport: {fileName: 'weights.csv', enteredAt: weighIn.enteredAt},
 });
 
 /** A restore gives each photo a new file. */

@@ -20,11 +20,13 @@ describe.each(VERSIONS)('version %d', version => {
 
   const documents = Object.entries(JSON.parse(fixture('stored')));
 
-  const collections = Object.fromEntries(
+  const {overruledSamples, ...unrenamed} = Object.fromEntries(
     Object.entries(JSON.parse(fixture('stored'), withoutReplacedFields))
       .filter(([key]) => key !== 'index')
       .map(([key, rows]) => [key.split('.')[0], rows]),
   );
+
+  const collections = {tombstones: overruledSamples, ...unrenamed};
 
   const anOldPhone = () => {
     const phone = aPhone({day: DAY_WRITTEN});

@@ -12,7 +12,7 @@ import {openStore, settled} from '../../support/phone';
 jest.useFakeTimers();
 
 /** Every weight is used once, so that it names its reading. */
-const nextKg = world => ++world.lastKg;
+const nextKg = world => (world.lastKg += 0.125);
 
 const someWeighIn = ({store}, pick) => {
   const {weighIns} = store.getState();
@@ -55,7 +55,7 @@ const STEPS = {
     phone.health.state[fault] = !phone.health.state[fault];
   },
   foreground: ({store}) => {
-    store.dispatch(syncHealth('recent'));
+    store.dispatch(syncHealth());
   },
   wait: settled,
   restart: async world => {
@@ -64,7 +64,7 @@ const STEPS = {
     await settled();
     world.phone.disk.changesUntilKill = Infinity;
     world.store = await openStore(world.phone);
-    world.store.dispatch(syncHealth('everything'));
+    world.store.dispatch(syncHealth());
   },
 };
 
@@ -92,7 +92,7 @@ test('whatever happens, nothing ends up twice, lost, or back after being deleted
         const world = {
           phone,
           store,
-          lastKg: 50,
+          lastKg: 80,
           inApp: new Set(),
           inHealth: new Set(),
         };

@@ -1,5 +1,9 @@
-import {setHealthWrite} from '../../../src/tasks/health/connection';
-import {watchHealth} from '../../../src/tasks/health/sync';
+import {
+  connectHealth,
+  disconnectHealth,
+  setHealthWrite,
+} from '../../../src/tasks/health/connection';
+import {syncHealth} from '../../../src/tasks/health/sync';
 import {
   deleteWeighIn,
   editWeighIn,
@@ -26,7 +30,7 @@ const log = weightKg => run(logWeighIn(aWeighIn({weightKg})));
 const logged = () => store.getState().weighIns[0];
 const relaunch = async () => {
   store = await openStore(phone);
-  await run(watchHealth());
+  await run(syncHealth());
 };
 
 test('an edit replaces the sample', async () => {
@@ -105,11 +109,111 @@ test('a weigh-in logged while writing was off is never sent, even once edited', 
   expect(kgsInHealth(phone)).toEqual([]);
 });
 
-test('turning writing off drops what was waiting', async () => {
+test('a note sends nothing', async () => {
+  await log(80);
+  const write = jest.spyOn(phone.health, 'writeWeight');
+
+  await run(editWeighIn(logged(), {...logged(), note: 'After a run'}));
+
+  expect(write).not.toHaveBeenCalled();
+  expect(logged().writtenToHealth).toBe(true);
+});
+
+test('undoing a note keeps the mark of a write that went through meanwhile', async () => {
   phone.health.state.failsWrites = true;
   await log(80);
+  phone.health.state.failsWrites = false;
 
+  const {undo} = await run(editWeighIn(logged(), {...logged(), note: 'Late'}));
+  await run(undo);
+
+  expect(logged().writtenToHealth).toBe(true);
+});
+
+test('sixty waiting writes change the weigh-ins once', async () => {
+  phone.health.state.failsWrites = true;
+  for (let kg = 60; kg < 120; kg++) {
+    await log(kg);
+  }
+  phone.health.state.failsWrites = false;
+  const versions = new Set([store.getState().weighIns]);
+  store.subscribe(() => versions.add(store.getState().weighIns));
+
+  await run(syncHealth());
+
+  expect(kgsInHealth(phone)).toHaveLength(60);
+  expect(versions.size).toBe(2);
+});
+
+describe.each([
+  ['Disconnect', disconnectHealth(), connectHealth()],
+  ['turning writing off', setHealthWrite(false), setHealthWrite(true)],
+])('%s', (_, pause, resume) => {
+  test('pauses what was waiting', async () => {
+    phone.health.state.failsWrites = true;
+    await log(80);
+    await run(pause);
+    phone.health.state.failsWrites = false;
+    await relaunch();
+    expect(kgsInHealth(phone)).toEqual([]);
+
+    await run(resume);
+
+    expect(kgsInHealth(phone)).toEqual([80]);
+  });
+
+  test('holds an edit of a weight that was sent', async () => {
+    await log(88);
+    await run(pause);
+    await run(editWeighIn(logged(), aWeighIn({weightKg: 78})));
+    expect(kgsInHealth(phone)).toEqual([88]);
+
+    await run(resume);
+
+    expect(kgsInHealth(phone)).toEqual([78]);
+  });
+
+  test('holds the deletion of a weight that was sent', async () => {
+    await log(88);
+    await run(pause);
+    await run(deleteWeighIn(logged()));
+
+    await run(resume);
+
+    expect(kgsInHealth(phone)).toEqual([]);
+    expect(store.getState().recoverableWeighIns).toEqual([]);
+  });
+});
+
+describe('a deletion that fails', () => {
+  const hasBanner = () => store.getState().healthStatus.writeFailed;
+
+  test('shows no banner if the weight was never sent', async () => {
+    phone.health.state.failsWrites = true;
+    await log(80);
+
+    await run(deleteWeighIn(logged()));
+
+    expect(hasBanner()).toBe(false);
+  });
+
+  test('shows the banner if it was', async () => {
+    await log(80);
+    phone.health.state.failsWrites = true;
+
+    await run(deleteWeighIn(logged()));
+
+    expect(hasBanner()).toBe(true);
+  });
+});
+
+test('deleting a weight logged while writing was off queues nothing', async () => {
   await run(setHealthWrite(false));
+  await log(80);
+  await run(setHealthWrite(true));
+  phone.health.state.failsWrites = true;
+
+  await run(deleteWeighIn(logged()));
 
   expect(store.getState().healthQueue).toEqual([]);
 });
