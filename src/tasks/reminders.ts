@@ -44,21 +44,23 @@ export const dismissReminder =
 
 const notePermission =
   (isAllowed: boolean): Task =>
-  (dispatch, getState) => {
-    if (isAllowed && getState().reminders.isRefused) {
-      // The system may have dropped what it was given while it had no permission.
-      dispatch(remindersChanged({outstanding: null}));
-      dispatch(refreshReminders());
-    }
-    dispatch(remindersChanged({isRefused: !isAllowed}));
+  dispatch => {
+    // The system may have dropped what it was given while it had no permission.
+    dispatch(remindersChanged({isRefused: !isAllowed, outstanding: null}));
+    dispatch(refreshReminders());
   };
 
 /** Permission can be given or taken away in the system's settings. */
 const checkPermission =
   (): Task<Promise<void>> =>
   async (dispatch, getState, {device: {notifications}}) => {
-    if (getState().settings.reminderMode !== 'off') {
-      dispatch(notePermission(await notifications.isAllowed()));
+    if (getState().settings.reminderMode === 'off') {
+      return;
+    }
+    const isAllowed = await notifications.isAllowed();
+    const wasAllowed = !getState().reminders.isRefused;
+    if (isAllowed !== wasAllowed) {
+      dispatch(notePermission(isAllowed));
     }
   };
 

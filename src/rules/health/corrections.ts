@@ -90,10 +90,14 @@ const pairWeighIns = (
     const sample = matcher.takeCurrent(row);
     if (!sample) {
       unpaired.push(row);
-    } else if (heldIds.has(row.id) && isCorrection(row, sample)) {
+    } else if (
+      heldIds.has(row.id) &&
+      !isChanged(row.id) &&
+      isCorrection(row, sample)
+    ) {
       // It was held for a weight that it no longer has, so it arrives afresh.
       result.removed.push(row);
-      result.unmatched.push(sample);
+      result.unmatched.push({...sample, note: row.note});
     } else {
       result.updated.push(...follow(row, sample, isChanged(row.id)));
     }

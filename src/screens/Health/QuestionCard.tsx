@@ -30,7 +30,8 @@ const QuestionCard = ({
   children,
 }: QuestionCardProps) => {
   const {hasLargeText} = useBreakpoints();
-  useAnnouncement(`${title} ${subject ?? message}`);
+  // It can appear behind the lock, so no weight is read out.
+  useAnnouncement(title);
   return (
     <Card style={styles.card}>
       <Row style={styles.question}>

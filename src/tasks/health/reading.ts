@@ -5,10 +5,11 @@ import {earliest, twinSearchStart} from '../../rules/health/rereading';
 import {
   ALL_TIME,
   FEED_START,
+  type HealthChanges,
   type HealthRead,
   type HealthStatus,
 } from '../../rules/health/types';
-import type {Records} from '../../rules/records/records';
+import type {HealthSync, Records} from '../../rules/records/records';
 import type {Task} from '../../store/createAppStore';
 import {healthStatusChanged} from '../../store/slices/healthStatus';
 import {checkAccess} from './access';
@@ -18,15 +19,25 @@ type Outcome = HealthStatus['lastRead'];
 
 const READ_TIMEOUT_MS = 10_000;
 
+/**
+ * Even a full read starts with the feed, which alone tells of deletions. But if
+ * the store no longer takes the marker, Connect and Sync now must get past it.
+ */
+const followFeed = (
+  health: HealthStore,
+  {marker, rereadFrom}: HealthSync,
+): Promise<HealthChanges> =>
+  marker !== null && rereadFrom === ALL_TIME
+    ? health.queryChanges(marker).catch(() => health.queryChanges(null))
+    : health.queryChanges(marker);
+
 /** Follows the feed, and then reads again whichever days call for it. */
 const queryStore = async (
   health: HealthStore,
   records: Records,
   now: number,
 ): Promise<HealthRead> => {
-  const {isFull, ...changes} = await health.queryChanges(
-    records.healthSync.marker,
-  );
+  const {isFull, ...changes} = await followFeed(health, records.healthSync);
   if (isFull) {
     return {...changes, completeFrom: ALL_TIME};
   }

@@ -109,6 +109,18 @@ test('a first sync stores old and recent samples and its marker in one write', a
   expect(write.mock.calls.filter(([key]) => key === 'index')).toHaveLength(1);
 });
 
+test('Sync now gets past a marker that the store rejects', async () => {
+  await app.sync();
+  app.weigh(75);
+  jest
+    .spyOn(health, 'queryChanges')
+    .mockRejectedValueOnce(new Error('Bad token'));
+
+  await app.run(syncAllHealth());
+
+  expect(app.kgs()).toEqual([75]);
+});
+
 describe('a weigh-in from Health', () => {
   const readWithNewIds = () => {
     health.state.samples[0].id = 'on-a-new-phone';
