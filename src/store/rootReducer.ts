@@ -18,8 +18,8 @@ import {
 } from './slices/healthRecords';
 import {healthStatusReducer} from './slices/healthStatus';
 import {heldWeighInsReducer} from './slices/heldWeighIns';
-import {lastImportReducer} from './slices/lastImport';
 import {keptWeightsReducer} from './slices/keptWeights';
+import {lastImportReducer} from './slices/lastImport';
 import {locksReducer} from './slices/locks';
 import {measurementsReducer} from './slices/measurements';
 import {photosReducer} from './slices/photos';
