@@ -16,8 +16,10 @@ const summary = (before: RootState, after: RootState): string => {
     : `Left out ${counted(countNotMe(after) - countNotMe(before), 'reading')}`;
 };
 
-/** Gives a function that answers "Is this you?" or reverses an answer, says how many it covered, and offers Undo. */
-export const useAnswerIsThisYou = (): ((...answers: ScaleAnswer[]) => void) => {
+/** Gives a function that answers "Is this you?" or reverses an answer, says how many it covered, offers Undo, and tells whether it saved. */
+export const useAnswerIsThisYou = (): ((
+  ...answers: ScaleAnswer[]
+) => boolean) => {
   const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
@@ -32,5 +34,6 @@ export const useAnswerIsThisYou = (): ((...answers: ScaleAnswer[]) => void) => {
         onUndo: () => dispatch(undo),
       });
     }
+    return isSaved;
   };
 };

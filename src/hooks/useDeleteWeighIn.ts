@@ -1,15 +1,14 @@
 import {useDevice} from '../contexts/DeviceContext';
-import {useShowToast} from '../contexts/ToastContext';
 import type {WeighIn} from '../rules/records/records';
 import {weightText} from '../rules/weights/weightText';
-import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {useAppSelector} from '../store/hooks';
 import {deleteWeighIn} from '../tasks/weighIns';
 import {useNotation} from './useNotation';
+import {useUndoable} from './useUndoable';
 
 /** Gives a function that deletes a weigh-in, offers Undo, and tells whether it worked. */
 export const useDeleteWeighIn = (): ((weighIn: WeighIn) => boolean) => {
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const run = useUndoable();
   const notation = useNotation();
   const {health} = useDevice();
   const isWriting = useAppSelector(state => state.settings.healthWrite);
@@ -26,15 +25,9 @@ export const useDeleteWeighIn = (): ((weighIn: WeighIn) => boolean) => {
       : [`It stays in ${health.name} until writing is on again.`];
   };
 
-  return weighIn => {
-    const {isSaved, undo} = dispatch(deleteWeighIn(weighIn));
-    if (isSaved) {
-      showToast({
-        title: `Deleted ${weightText(weighIn.weightKg, notation)}`,
-        lines: healthLines(weighIn),
-        onUndo: () => dispatch(undo),
-      });
-    }
-    return isSaved;
-  };
+  return weighIn =>
+    run(deleteWeighIn(weighIn), {
+      title: `Deleted ${weightText(weighIn.weightKg, notation)}`,
+      lines: healthLines(weighIn),
+    });
 };

@@ -4,6 +4,7 @@ import {latestOn} from '../rules/weighIns/weighIns';
 import type {Task} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectGoals} from '../store/slices/goals';
+import {selectKeptWeights} from '../store/slices/keptWeights';
 import {selectSettings} from '../store/slices/settings';
 import {selectWeighIns} from '../store/slices/weighIns';
 import {watchHealthAccess} from '../tasks/health/connection';
@@ -38,11 +39,12 @@ const useOnce = (task: () => Task<unknown>, isDue = true): void => {
 const useRemindersFollowRecords = (): void => {
   const dispatch = useAppDispatch();
   const goals = useAppSelector(selectGoals);
+  const keptWeights = useAppSelector(selectKeptWeights);
   const weighIns = useAppSelector(selectWeighIns);
   const settings = useAppSelector(selectSettings);
   useEffect(() => {
     dispatch(refreshReminders());
-  }, [dispatch, goals, weighIns, settings]);
+  }, [dispatch, goals, keptWeights, weighIns, settings]);
 };
 
 /** A weigh-in for today answers the reminder, whether it was typed or came from a scale. */

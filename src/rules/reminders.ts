@@ -1,5 +1,8 @@
-import type {Records} from './records/records';
-import {dayAt, momentOn, type Day, type Zone} from './time/days';
+import {hasEnded} from './goals/plan';
+import {breakOn} from './goals/planChanges';
+import {weekStartOf} from './keeping/range';
+import type {Archivable, Records} from './records/records';
+import {dayAt, momentOn, WEEK_DAYS, type Day, type Zone} from './time/days';
 import {latestOn} from './weighIns/weighIns';
 
 /** iOS keeps 64 scheduled notifications at most. */
@@ -11,19 +14,40 @@ export const REMINDER_TEXT = {
   body: 'It only takes a moment.',
 };
 
-const checkpointDays = ({goals, checkpoints}: Records, today: Day): Day[] => {
-  const activeIds = new Set(
-    goals.filter(({archived}) => !archived).map(({id}) => id),
-  );
+/** With a few to spare, for days that turn out to be weighed or past. */
+const daysFrom = (first: Day, step: number): Day[] =>
+  Array.from({length: MOST_REMINDERS + 2}, (_, index) => first + index * step);
+
+const isActive = ({archived}: Archivable): boolean => !archived;
+
+/** A kept weight has no checkpoints, so it gets a day a week. */
+const checkpointDays = (
+  {goals, checkpoints, keptWeights}: Records,
+  today: Day,
+): Day[] => {
+  const activeIds = new Set(goals.filter(isActive).map(({id}) => id));
   const days = checkpoints
     .filter(({goalId, date}) => date >= today && activeIds.has(goalId))
     .map(({date}) => date);
-  return [...new Set(days)].sort((a, b) => a - b);
+  const weekly = keptWeights
+    .filter(isActive)
+    .flatMap(kept => daysFrom(weekStartOf(kept, today), WEEK_DAYS));
+  return [...new Set(days.concat(weekly))].sort((a, b) => a - b);
 };
 
-/** With a few to spare, for days that turn out to be weighed or past. */
-const everyDay = (today: Day): Day[] =>
-  Array.from({length: MOST_REMINDERS + 2}, (_, days) => today + days);
+/** Today, unless every goal that is under way is on a break. Then it is the day after the first return. */
+const firstDailyReminder = ({goals, keptWeights}: Records, today: Day): Day => {
+  const firstDays = goals
+    .filter(
+      goal =>
+        isActive(goal) && goal.startDate <= today && !hasEnded(goal, today),
+    )
+    .map(goal => breakOn(goal, today) ?? breakOn(goal, today - 1))
+    .map(pause => (pause ? pause.resumeDay + 1 : today));
+  return firstDays.length === 0 || keptWeights.some(isActive)
+    ? today
+    : Math.min(...firstDays);
+};
 
 /** The instants of the next reminders, soonest first. */
 export const nextReminders = (
@@ -37,7 +61,9 @@ export const nextReminders = (
   }
   const today = dayAt(now, zone);
   const days =
-    reminderMode === 'daily' ? everyDay(today) : checkpointDays(records, today);
+    reminderMode === 'daily'
+      ? daysFrom(firstDailyReminder(records, today), 1)
+      : checkpointDays(records, today);
   const instants: number[] = [];
   for (const day of days) {
     const instant = momentOn(day, reminderMinute, zone).takenAt;

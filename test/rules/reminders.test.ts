@@ -1,6 +1,7 @@
+import {takeBreak} from '../../src/rules/goals/breaks';
 import {nextReminders} from '../../src/rules/reminders';
 import {isoDate, timeOfDay} from '../../src/rules/time/dateText';
-import {dayOf, minuteOf, momentAt} from '../../src/rules/time/days';
+import {dayAt, dayOf, minuteOf, momentAt} from '../../src/rules/time/days';
 import {
   aGoal,
   aMoment,
@@ -9,6 +10,8 @@ import {
   START,
   UTC,
 } from '../support/builders';
+import {noonOn} from '../support/goals';
+import {aKeptWeight} from '../support/keeping';
 import {BERLIN} from '../support/zones';
 
 const remindersAt = (now, reminderMode, records = {}, zone = UTC) =>
@@ -74,4 +77,28 @@ test('07:00 stays 07:00 across a clock change', () => {
       at => `${isoDate(dayOf(at))} ${timeOfDay(minuteOf(at), true)}`,
     ),
   ).toEqual(['2027-03-27 07:00', '2027-03-28 07:00']);
+});
+
+const firstDaysFor = (reminderMode, records) =>
+  nextReminders(
+    someRecords({...records, settings: {reminderMode}}),
+    noonOn(21).takenAt,
+    UTC,
+  )
+    .slice(0, 2)
+    .map(instant => dayAt(instant, UTC) - START);
+
+test.each([
+  ['daily', [36, 37]],
+  ['checkpoints', [42, 49]],
+])('%s reminders wait until after a break', (mode, days) => {
+  expect(
+    firstDaysFor(mode, {goals: [takeBreak(aGoal(), START + 35, noonOn(21))]}),
+  ).toEqual(days);
+});
+
+test('a kept weight gets a reminder a week', () => {
+  expect(firstDaysFor('checkpoints', {keptWeights: [aKeptWeight()]})).toEqual([
+    28, 35,
+  ]);
 });

@@ -1,4 +1,4 @@
-import {PALETTES, THEME_NAMES} from '../../src/theme/palettes';
+import {PALETTES} from '../../src/theme/palettes';
 
 // axe can't judge text over a gradient, so the pairs are checked here.
 const GROUNDS = ['backdropStart', 'backdropEnd', 'card', 'tintedCard'];
@@ -25,7 +25,7 @@ const contrast = (...colors) => {
   return (lighter + 0.05) / (darker + 0.05);
 };
 
-test.each(THEME_NAMES)(
+test.each(Object.keys(PALETTES))(
   'all text in the %s theme has a contrast of 4.5',
   name => {
     const palette = PALETTES[name];

@@ -1,6 +1,10 @@
 import {fullDate} from '../time/dateText';
-import {signedChangeText} from '../weighIns/weighInText';
-import {NO_FIGURE, weightText, type Notation} from '../weights/weightText';
+import {
+  NO_FIGURE,
+  signedChangeText,
+  weightText,
+  type Notation,
+} from '../weights/weightText';
 import {counted, spoken} from '../words';
 import {summarise, type Span} from './series';
 import {changeOver, type WeightSeries} from './weightSeries';

@@ -2,7 +2,7 @@ import type {WeighIn} from '../records/records';
 import {movementOf} from '../time/calendar';
 import {dayOf} from '../time/days';
 import {shownChangeKg} from '../weights/weights';
-import {differenceText, NO_FIGURE, type Notation} from '../weights/weightText';
+import {differenceText, type Notation} from '../weights/weightText';
 import {counted} from '../words';
 import {firstOfDayBefore, firstOn} from './firstOfDay';
 import type {Period} from './periods';
@@ -23,17 +23,6 @@ const changeText = (
     ? 'No change'
     : `${differenceText(changeKg, notation)} ${movementOf(changeKg)}`;
 };
-
-const SIGNS = {down: '−', up: '+', level: ''};
-
-/** "−4.6 kg", from a change that is already rounded as shown. */
-export const signedChangeText = (
-  changeKg: number | null,
-  notation: Notation,
-): string =>
-  changeKg === null
-    ? NO_FIGURE
-    : SIGNS[movementOf(changeKg)] + differenceText(changeKg, notation);
 
 /** "0.3 kg down · From Health". Only a day's first is up or down, since later ones carry its meals. */
 export const weighInDetail = (

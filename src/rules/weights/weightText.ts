@@ -89,6 +89,9 @@ export const roundWeightText = (kg: number, notation: Notation): string =>
     .filter(part => !part.startsWith('0 '))
     .join(' ');
 
-/** "−0.6 kg" or "+1 st 2.0 lb" */
-export const signedChangeText = (kg: number, notation: Notation): string =>
-  signOf(kg) + differenceText(kg, notation);
+/** "−0.6 kg" or "+1 st 2.0 lb", from a change that is already rounded as shown. */
+export const signedChangeText = (
+  kg: number | null,
+  notation: Notation,
+): string =>
+  kg === null ? NO_FIGURE : signOf(kg) + differenceText(kg, notation);

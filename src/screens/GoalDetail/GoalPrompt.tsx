@@ -3,8 +3,8 @@ import {needsQuickPace, type GoalReport} from '../../rules/goals/goalReport';
 import {wouldNearbyDaysHelp} from '../../rules/goals/nearbyDays';
 import {allowsNearbyDays} from '../../rules/goals/schedule';
 import type {Outlook} from '../../rules/trend/outlook';
-import ReminderOffer from '../Reminders/ReminderOffer';
 import ArchivedNotice from './ArchivedNotice';
+import GeneralPrompt from './GeneralPrompt';
 import NearbyDaysOffer from './NearbyDaysOffer';
 import {useBreakChoice} from './useBreakChoice';
 import {useKeepChoice} from './useKeepChoice';
@@ -51,7 +51,7 @@ const GoalPrompt = ({report, outlook}: GoalPromptProps) => {
   ) {
     return <NearbyDaysOffer goal={goal} />;
   }
-  return <ReminderOffer />;
+  return <GeneralPrompt />;
 };
 
 export default GoalPrompt;

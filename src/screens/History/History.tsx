@@ -7,6 +7,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import TabHeader from '../../components/layout/TabHeader';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
+import {selectListedWeighIns} from '../../store/slices/weighIns';
 import CalendarView from './CalendarView';
 import TimelineView from './TimelineView';
 import {useHistoryPlace} from './useHistoryPlace';
@@ -15,7 +16,7 @@ import {useHistoryPlace} from './useHistoryPlace';
 const WIDEST_TIMELINE = 820;
 
 const History = ({navigation}: ScreenProps<'History'>) => {
-  const isEmpty = useAppSelector(state => state.weighIns.length === 0);
+  const isEmpty = useAppSelector(selectListedWeighIns).length === 0;
   const place = useHistoryPlace();
   const day = isEmpty ? undefined : place.calendarDay;
   const showsCalendar = day !== undefined;

@@ -9,13 +9,14 @@ import WeighInSummary from '../../components/list/WeighInSummary';
 import {useDeleteWeighIn} from '../../hooks/useDeleteWeighIn';
 import {useNotation} from '../../hooks/useNotation';
 import type {Navigation} from '../../routes';
-import type {WeighIn} from '../../rules/records/records';
+import type {HeldWeighIn, WeighIn} from '../../rules/records/records';
 import {dayOf} from '../../rules/time/days';
 import {weighInDetail} from '../../rules/weighIns/weighInText';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
+import HeldRow from './HeldRow';
 
-type WeighInRowProps = GroupPosition & {weighIn: WeighIn};
+type WeighInRowProps = GroupPosition & {weighIn: WeighIn | HeldWeighIn};
 
 const WeighInRow = ({weighIn, ...position}: WeighInRowProps) => {
   const notation = useNotation();
@@ -27,13 +28,19 @@ const WeighInRow = ({weighIn, ...position}: WeighInRowProps) => {
   const deleteWeighIn = useDeleteWeighIn();
   return (
     <GroupedCell {...position}>
-      <SwipeRow
-        onEdit={() => navigation.navigate('LogWeight', {weighInId: weighIn.id})}
-        onDelete={() => deleteWeighIn(weighIn)}>
-        <WeighInSummary weighIn={weighIn} detail={detail}>
-          {dayOf(weighIn) > today && <Chip label="Future" tone="caution" />}
-        </WeighInSummary>
-      </SwipeRow>
+      {'status' in weighIn ? (
+        <HeldRow weighIn={weighIn} />
+      ) : (
+        <SwipeRow
+          onEdit={() =>
+            navigation.navigate('LogWeight', {weighInId: weighIn.id})
+          }
+          onDelete={() => deleteWeighIn(weighIn)}>
+          <WeighInSummary weighIn={weighIn} detail={detail}>
+            {dayOf(weighIn) > today && <Chip label="Future" tone="caution" />}
+          </WeighInSummary>
+        </SwipeRow>
+      )}
     </GroupedCell>
   );
 };

@@ -13,6 +13,7 @@ import {longDate} from '../../rules/time/dateText';
 import {useAppSelector} from '../../store/hooks';
 import {selectWeightSummary} from '../../store/progressSelectors';
 import {selectGoalReports} from '../../store/slices/goals';
+import {selectHasHealthPrompt} from '../../store/slices/healthStatus';
 import {selectKeepingReports} from '../../store/slices/keptWeights';
 import {selectToday} from '../../store/slices/session';
 import DetailView from '../GoalDetail/DetailView';
@@ -36,6 +37,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
   const today = useAppSelector(selectToday);
   const reports = useAppSelector(selectGoalReports);
   const keepingReports = useAppSelector(selectKeepingReports);
+  const hasHealthPrompt = useAppSelector(selectHasHealthPrompt);
   const summary = useAppSelector(selectWeightSummary);
   const [wantsArchived, setWantsArchived] = useState(false);
 
@@ -126,7 +128,7 @@ const Home = ({navigation, route}: ScreenProps<'Home'>) => {
               onAddGoal={addGoal}
             />
           )}
-          <BackupNudge />
+          {!hasHealthPrompt && <BackupNudge />}
         </ScrollBody>
       </Pane>
       {beside && <DetailView goalId={beside.id} />}

@@ -35,7 +35,7 @@ const NoGoals = ({isFirst, hasWeighIns, onAddGoal}: NoGoalsProps) => {
           onPress={() => navigation.navigate('ImportWeights')}
         />
       )}
-      {isNewcomer && (
+      {isFirst && (
         <Button
           label="Restore a backup"
           look="link"

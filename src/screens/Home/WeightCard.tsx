@@ -9,11 +9,7 @@ import {useNotation} from '../../hooks/useNotation';
 import {dayName} from '../../rules/time/dateText';
 import {dayOf} from '../../rules/time/days';
 import type {WeightSummary} from '../../rules/trend/weightSummary';
-import {
-  NO_FIGURE,
-  signedChangeText,
-  weightText,
-} from '../../rules/weights/weightText';
+import {signedChangeText, weightText} from '../../rules/weights/weightText';
 import {counted} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
@@ -54,7 +50,7 @@ const WeightCard = ({
             <Figure
               key={days}
               label={counted(days, 'day')}
-              value={kg === null ? NO_FIGURE : signedChangeText(kg, notation)}
+              value={signedChangeText(kg, notation)}
             />
           ))}
         </Row>

@@ -8,7 +8,7 @@ import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
 import {selectActiveReports} from '../../store/slices/goals';
 import ArchivedNotice from '../GoalDetail/ArchivedNotice';
-import ReminderOffer from '../Reminders/ReminderOffer';
+import GeneralPrompt from '../GoalDetail/GeneralPrompt';
 
 type KeepingPromptProps = {report: KeepingReport};
 
@@ -28,7 +28,7 @@ const KeepingPrompt = ({
     return <ArchivedNotice goal={kept} />;
   }
   if (!needsGoalBack || hasGoal) {
-    return <ReminderOffer />;
+    return <GeneralPrompt />;
   }
   return (
     <Notice

@@ -17,12 +17,12 @@ import {useAppSelector} from '../../store/hooks';
 import {selectGoalReport} from '../../store/slices/goals';
 import {selectKeepingReport} from '../../store/slices/keptWeights';
 import {selectWeighIn} from '../../store/slices/weighIns';
-import DeleteLink from './DeleteLink';
 import EntryHint from './EntryHint';
 import MomentFields from './MomentFields';
 import NearbyStrip from './NearbyStrip';
 import NoteField from './NoteField';
 import PadDisplay from './PadDisplay';
+import RemoveLinks from './RemoveLinks';
 import {useMomentChoice} from './useMomentChoice';
 import {useSaveQuestion} from './useSaveQuestion';
 import {useSaveWeighIn} from './useSaveWeighIn';
@@ -103,7 +103,7 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
           onPick={when.pick}
         />
         <NoteField note={note} onChange={setNote} />
-        {edited && <DeleteLink weighIn={edited} guard={guard} />}
+        {edited && <RemoveLinks weighIn={edited} guard={guard} />}
       </ScrollBody>
     </Page>
   );

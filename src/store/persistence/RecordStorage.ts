@@ -99,7 +99,9 @@ export class RecordStorage {
   }
 
   private commit(records: Records): void {
-    const index = {version: FORMAT_VERSION, keys: {...this.index?.keys}};
+    // An older version's index may name collections that no longer exist.
+    const keys = this.index?.version === FORMAT_VERSION ? this.index.keys : {};
+    const index = {version: FORMAT_VERSION, keys: {...keys}};
     try {
       for (const name of this.changedIn(records)) {
         index.keys[name] = `${name}.${this.newId()}`;

@@ -1,5 +1,4 @@
 import {createAction, createSelector, type Reducer} from '@reduxjs/toolkit';
-import {seriesOfWeighIns, trendSeriesOf} from '../../rules/chart/series';
 import type {WeighIn} from '../../rules/records/records';
 import {
   mergeWeighIns,
@@ -43,13 +42,8 @@ export const selectWeighIn = (
 ): WeighIn | undefined =>
   weighInId ? state.weighIns.find(({id}) => id === weighInId) : undefined;
 
-/** Its indexes are those of the weigh-ins. */
-export const selectWeighInSeries = createSelector(
-  [selectWeighIns],
-  seriesOfWeighIns,
-);
-
-export const selectTrendSeries = createSelector(
-  [selectWeighIns],
-  trendSeriesOf,
+/** Those that count and those that are held, in order. Only History shows both. */
+export const selectListedWeighIns = createSelector(
+  [selectWeighIns, (state: RootState) => state.heldWeighIns],
+  mergeWeighIns,
 );

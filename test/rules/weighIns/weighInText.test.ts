@@ -1,8 +1,6 @@
 import {movementOn} from '../../../src/rules/time/calendar';
-import {
-  signedChangeText,
-  weighInDetail,
-} from '../../../src/rules/weighIns/weighInText';
+import {weighInDetail} from '../../../src/rules/weighIns/weighInText';
+import {signedChangeText} from '../../../src/rules/weights/weightText';
 import {aWeighIn, KG, lb, ST, START} from '../../support/builders';
 
 describe('with morning and evening weigh-ins', () => {

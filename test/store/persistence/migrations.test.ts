@@ -51,6 +51,14 @@ describe.each(VERSIONS)('version %d', version => {
     });
   });
 
+  test('a save leaves none of its documents behind', async () => {
+    const phone = anOldPhone();
+
+    (await openStore(phone)).dispatch(saveSettings({theme: 'dark'}));
+
+    expect(phone.storage.keys().join()).not.toContain('overruledSamples');
+  });
+
   test('a backup restores whole', async () => {
     const {goals, checkpoints, weighIns, photos} = JSON.parse(
       fixture('backup'),

@@ -7,6 +7,7 @@ import {
   dataOn,
   restoreOn,
 } from '../../support/backups';
+import {aWeighIn} from '../../support/builders';
 import {aPhone, openStore, settled, storedOn} from '../../support/phone';
 
 let source;
@@ -14,7 +15,7 @@ let bytes;
 
 beforeAll(async () => {
   source = aUsedPhone({
-    overruledSamples: [{id: 'deleted', takenAt: 1, weightKg: 80}],
+    tombstones: [aWeighIn({id: 'deleted'})],
     settings: {theme: 'pink', lockMode: 'pin', healthConnected: true},
   });
   bytes = await backupOf(source);
@@ -101,9 +102,7 @@ test.each([
 test('deleted health samples are still remembered on the new phone', async () => {
   const phone = await restoreOn(aPhone(), bytes);
 
-  expect((await storedOn(phone)).overruledSamples).toMatchObject([
-    {id: 'deleted'},
-  ]);
+  expect((await storedOn(phone)).tombstones).toMatchObject([{id: 'deleted'}]);
 });
 
 test('a file name in the backup is never used', async () => {
