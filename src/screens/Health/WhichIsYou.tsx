@@ -15,7 +15,7 @@ const WhichIsYou = ({weighIns}: WhichIsYouProps) => {
   const answer = useAnswerIsThisYou();
   const notation = useNotation();
   const {name} = useDevice().health;
-  const choose = (mine: WeighIn[]): void =>
+  const choose = (mine: WeighIn[]): boolean =>
     answer(
       ...weighIns.map(weighIn => ({weighIn, isMe: mine.includes(weighIn)})),
     );
