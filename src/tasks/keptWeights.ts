@@ -52,10 +52,17 @@ export const updateKeptWeight =
 
 export const setKeptWeightArchived =
   (kept: KeptWeight, archived: boolean): Task<boolean> =>
-  (dispatch, _getState, {device}) =>
+  (dispatch, getState, {device}) =>
     dispatch(
       save(
-        keptWeightSaved(withArchived(kept, archived, momentNow(device.clock))),
+        keptWeightSaved(
+          withArchived(
+            kept,
+            archived,
+            momentNow(device.clock),
+            getState().weighIns,
+          ),
+        ),
       ),
     );
 
@@ -66,20 +73,24 @@ export const deleteKeptWeight =
     undo: save(keptWeightSaved(kept)),
   });
 
-/** Archives the goal and starts to keep its weight, in one save. */
+/** Archives the goal and starts to keep its weight, in one save. A weight that is kept already takes the new value. */
 export const keepWeightOfGoal =
   (id: string, report: GoalReport): Undoable =>
   (dispatch, getState, {device}) => {
     const today = selectToday(getState());
     const currentKg =
       judgedWeight(getState().weighIns, today)?.kg ?? report.figures.currentKg;
-    const kept = newKeptWeight(
-      id,
-      {...rangeAfterGoal(report, currentKg), startDate: today},
-      device.clock.now(),
-    );
+    const range = rangeAfterGoal(report, currentKg);
+    const old = getState().keptWeights.find(({archived}) => !archived);
+    const kept = old
+      ? editKeptWeight(old, {...old, weightKg: range.weightKg}, today)
+      : newKeptWeight(id, {...range, startDate: today}, device.clock.now());
     return {
       isSaved: dispatch(setArchived(report.goal, true, keptWeightSaved(kept))),
-      undo: setArchived(report.goal, false, keptWeightDeleted(id)),
+      undo: setArchived(
+        report.goal,
+        false,
+        old ? keptWeightSaved(old) : keptWeightDeleted(id),
+      ),
     };
   };

@@ -2,7 +2,16 @@ import fc from 'fast-check';
 import {DAY_MS, dayAt} from '../../src/rules/time/days';
 import {todayChanged} from '../../src/store/slices/session';
 import {aPhone, openStore, settled} from '../support/phone';
-import {USER_ACTIONS, valuesIn} from './actions';
+import {USER_ACTIONS} from './actions';
+import {PLAN_ACTIONS, planValue} from './planActions';
+
+/** The same names as `world.expected`, from the app's own records. */
+const valuesIn = ({weighIns, goals, keptWeights, measurements}) => ({
+  weighIns: weighIns.map(({weightKg}) => weightKg),
+  goals: goals.map(planValue),
+  keptWeights: keptWeights.map(({id}) => id),
+  measurements: measurements.map(({id}) => id),
+});
 
 const sorted = values =>
   Object.entries(values).map(([name, list]) => [name, [...list].sort()]);
@@ -33,7 +42,7 @@ const MISHAPS = {
   restart: restartAndCheck,
 };
 
-const STEPS = {...USER_ACTIONS, ...MISHAPS};
+const STEPS = {...USER_ACTIONS, ...PLAN_ACTIONS, ...MISHAPS};
 
 const aWorld = async () => {
   const phone = aPhone();

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   button,
   choose,
+  fill,
   goalAction,
   launch,
   logWeight,
@@ -94,4 +95,46 @@ describe('“Keep this weight”', () => {
       keptWeights: [],
     });
   });
+});
+
+test('editing the weight leaves past weeks in range', async () => {
+  await keepingOn(15, logOfStretches([16, 80]));
+  await tap(/Keep 80 k/);
+  await goalAction('Edit');
+  fill('Weight to keep', '77');
+
+  await tap('Save');
+
+  expect(screen.getByText('2 of 3 weeks')).toBeOnTheScreen();
+});
+
+test('no goal back is offered while one is under way', async () => {
+  await launch(
+    aPhone({
+      day: 9,
+      goals: [aGoal()],
+      keptWeights: [aKeptWeight()],
+      weighIns: logOfStretches([10, 83]),
+    }),
+  );
+
+  await tap(/Keep 80 k/);
+
+  expect(screen.queryByText(/^Set a goal back/)).not.toBeOnTheScreen();
+});
+
+test('reaching a goal back hands over to the weight that is kept already', async () => {
+  const phone = await launch(
+    aPhone({
+      day: 49,
+      goals: [aGoal()],
+      keptWeights: [aKeptWeight()],
+      weighIns: weighInsOf({49: 80}),
+    }),
+  );
+  await openGoal();
+
+  await tap('Keep this weight');
+
+  expect((await storedOn(phone)).keptWeights).toEqual([aKeptWeight()]);
 });

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {launch, logWeight, pickHour, pressKeys, tap} from '../support/app';
-import {aGoal, weighInsOf} from '../support/builders';
+import {aGoal, aWeighIn, weighInsOf} from '../support/builders';
 import {aPhone, storedOn} from '../support/phone';
 
 const storedKgs = async phone =>
@@ -79,4 +79,17 @@ test('with several goals, the pad names each target', async () => {
   expect(
     screen.getByText('Spring target: 89.0 kg · Ski week: 89.5 kg'),
   ).toBeOnTheScreen();
+});
+
+test('Replace keeps the note of the weight that it replaces', async () => {
+  const phone = await launch(
+    aPhone({weighIns: [aWeighIn({hour: 12, note: 'After a run'})]}),
+  );
+  await logWeight('84');
+
+  await tap('Replace');
+
+  expect((await storedOn(phone)).weighIns).toMatchObject([
+    {weightKg: 84, note: 'After a run'},
+  ]);
 });

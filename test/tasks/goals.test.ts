@@ -1,7 +1,9 @@
+import {changeFromToday} from '../../src/rules/goals/planChanges';
 import {calendarDay} from '../../src/rules/time/days';
 import {createGoal, updateGoal} from '../../src/tasks/goals';
 import {backupOf, restoreOn} from '../support/backups';
-import {aGoal, checkpointsOf} from '../support/builders';
+import {aGoal, checkpointsOf, START} from '../support/builders';
+import {noonOn} from '../support/goals';
 import {aPhone, openStore, storedOn} from '../support/phone';
 
 test('no edit is saved to an archived goal', async () => {
@@ -36,6 +38,17 @@ test('a monthly goal whose date a skipped day shifted restores in another zone',
   });
 
   const phone = await restoreOn(aPhone(), await backupOf(madeInSamoa));
+
+  expect((await storedOn(phone)).goals).toEqual([goal]);
+});
+
+test('a plan that storage couldn’t read back is never saved', async () => {
+  const goal = aGoal({weighInDay: 3});
+  const phone = aPhone({goals: [goal]});
+
+  (await openStore(phone)).dispatch(
+    updateGoal(changeFromToday(goal, {targetDate: START + 8}, noonOn(8))),
+  );
 
   expect((await storedOn(phone)).goals).toEqual([goal]);
 });

@@ -20,8 +20,11 @@ const SeriesChart = ({plot, dots, line, children}: SeriesChartProps) => {
   const marks = markStyles(usePalette());
   const clipId = useId();
   const {left, right, top, bottom, span} = plot;
-  const count = countBefore(dots, span.to) - countBefore(dots, span.from);
-  const dotSize = clamp(2 + (right - left) / count, 3, 7);
+  const first = countBefore(dots, span.from);
+  const count = countBefore(dots, span.to) - first;
+  const spread =
+    plot.xOf(dots.times[first + count - 1]) - plot.xOf(dots.times[first]);
+  const dotSize = count > 1 ? clamp(2 + spread / count, 3, 7) : 7;
 
   return (
     <Svg width={plot.width} height={plot.height}>

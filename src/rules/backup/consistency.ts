@@ -3,6 +3,7 @@ import {checkpointsOfGoal} from '../goals/checkpoints';
 import {checkpointDates} from '../goals/legs';
 import {hasValidPlan} from '../goals/planProblems';
 import {lastOf} from '../lists';
+import {entryLists} from '../records/collections';
 import {
   LONGEST_NAME,
   type Checkpoint,
@@ -56,10 +57,10 @@ const checkPhotoLinks = ({photos, weighIns}: Records): void => {
 /** Checks what the app guarantees of its own data but an edited file might not, and puts rows in order. */
 export const consistentRecords = (records: Records): Records => {
   const checkpoints = [...records.checkpoints].sort((a, b) => a.date - b.date);
-  checkUnique(idsOf(records.goals), 'goals');
+  entryLists(records).forEach(({rows, noun}) =>
+    checkUnique(idsOf(rows), `${noun}s`),
+  );
   checkUnique(idsOf(checkpoints), 'checkpoints');
-  checkUnique(idsOf(records.weighIns), 'weigh-ins');
-  checkUnique(idsOf(records.photos), 'photos');
   checkUnique(
     records.photos.map(({filePath}) => filePath),
     'photos',

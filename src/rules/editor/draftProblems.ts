@@ -1,15 +1,11 @@
-import {isLoss, meetsTarget} from '../goals/plan';
 import type {GoalChoices} from '../goals/planChanges';
 import {
   sameWeightProblem,
   startDateProblem,
   targetDateProblem,
 } from '../goals/planProblems';
-import {LONGEST_NAME, type Plan} from '../records/records';
-import {fullDate} from '../time/dateText';
-import type {DailyWeight} from '../trend/trendFilter';
+import {LONGEST_NAME} from '../records/records';
 import {parseEntry} from '../weights/weightEntry';
-import {weightText, type Notation} from '../weights/weightText';
 import {
   defaultGoalName,
   rhythmOf,
@@ -44,21 +40,6 @@ export const draftProblems = (draft: GoalDraft): DraftProblems => {
       : targetDateProblem({...draft, targetDate: targetDateOf(draft)}),
   };
 };
-
-/** What stops a plan's line from restarting at that point. */
-export const restartProblems = (
-  plan: Plan,
-  restart: DailyWeight,
-  notation: Notation,
-): DraftProblems => ({
-  targetWeight: meetsTarget(plan, restart.kg, plan.targetWeightKg)
-    ? `Pick a target ${isLoss(plan) ? 'below' : 'above'} your latest ${weightText(restart.kg, notation)}`
-    : null,
-  targetDate:
-    plan.targetDate <= restart.day
-      ? `Pick a day after ${fullDate(restart.day)}`
-      : null,
-});
 
 /** Every problem with its field's name, for a screen reader. Empty if there are none. */
 export const problemSummary = (problems: DraftProblems): string =>

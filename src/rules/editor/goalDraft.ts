@@ -34,7 +34,7 @@ export type GoalDraft = Notation & {
   weighInDay: Weekday | null;
   adaptive: boolean;
   countsNearbyDays: boolean;
-  /** Where the line would restart, for a goal with a past to keep. */
+  /** Where a pace counts from, for a goal with a past to keep. */
   restart: DailyWeight | null;
 };
 

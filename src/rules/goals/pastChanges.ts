@@ -2,17 +2,19 @@ import type {Checkpoint, Goal, WeighIn} from '../records/records';
 import {shownTenths} from '../weights/weights';
 import {createCheckpoints, isDecided, judgeCheckpoints} from './checkpoints';
 import type {GoalReport} from './goalReport';
+import {goalStateOf} from './goalState';
+import {dayReached} from './reaching';
 
 export type PastChanges = {
   /** Whether any past date, target or result would differ. */
   isAny: boolean;
-  /** How many Hits and Misses would flip or vanish. */
+  /** How many Hits and Misses would flip or vanish. Being reached by an old weigh-in counts as one. */
   results: number;
 };
 
 /** What a goal's record would lose if it became `edited`. */
 export const pastChanges = (
-  {goal, checkpoints, asOf}: GoalReport,
+  {goal, checkpoints, figures, asOf}: GoalReport,
   edited: Goal,
   weighIns: WeighIn[],
 ): PastChanges => {
@@ -22,9 +24,13 @@ export const pastChanges = (
     isDecided,
   );
   const statusOn = new Map(after.map(({date, status}) => [date, status]));
-  const results = before.filter(
+  const flipped = before.filter(
     ({date, status}) => statusOn.get(date) !== status,
-  ).length;
+  );
+  const isNewlyReached =
+    figures.reachedOn === null &&
+    dayReached(goalStateOf(edited, weighIns, asOf)) !== null;
+  const results = flipped.length + (isNewlyReached ? 1 : 0);
   const targetsOf = (past: Checkpoint[]): string =>
     past.map(({targetKg}) => shownTenths(targetKg, goal.unit)).join();
   return {

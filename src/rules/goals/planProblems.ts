@@ -55,7 +55,8 @@ const areLegsInOrder = (goal: Goal): boolean =>
       targetDate <= latestTargetDate(Math.max(origin.day, goal.targetDate)),
   );
 
+/** Looser than the editor, since ending a break early can leave less than one interval. */
 export const hasValidPlan = (goal: Goal): boolean =>
   !sameWeightProblem(goal.startWeightKg, goal.targetWeightKg, goal.unit) &&
-  !targetDateProblem(goal) &&
+  goal.targetDate <= latestTargetDate(goal.startDate) &&
   areLegsInOrder(goal);

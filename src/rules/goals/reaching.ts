@@ -36,8 +36,9 @@ export const firstDaysMeeting = (
 const targetSetOn = (goal: Goal): Day =>
   goal.changes
     .filter(
-      ({day, before}) =>
-        before.targetWeightKg !== goal.targetWeightKg || hasEnded(before, day),
+      ({kind, day, before}) =>
+        before.targetWeightKg !== goal.targetWeightKg ||
+        (kind === 'replan' && hasEnded(before, day)),
     )
     .at(-1)?.day ?? goal.startDate;
 

@@ -13,11 +13,16 @@ export const withArchived = <Row extends Archivable>(
   row: Row,
   archived: boolean,
   now: Moment,
+  weighIns: WeighIn[],
 ): Row => ({
   ...row,
   archived,
   archivedOn: archived ? dayOf(now) : null,
-  updatedAt: now.takenAt,
+  // Later than every weigh-in so far, even one entered while the clock was ahead.
+  updatedAt: weighIns.reduce(
+    (latest, {enteredAt}) => Math.max(latest, enteredAt),
+    now.takenAt,
+  ),
 });
 
 export const isEditable = (rows: Archivable[], id: string): boolean =>

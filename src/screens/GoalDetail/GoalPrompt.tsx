@@ -25,8 +25,12 @@ const GoalPrompt = ({report, outlook}: GoalPromptProps) => {
     return (
       <Notice
         icon="trophy-outline"
-        title="You made it. Well done!"
-        message="Weighstone can now help you stay there."
+        title={
+          report.figures.toGoKg > 0
+            ? 'Staying there is the harder half'
+            : 'You made it. Well done!'
+        }
+        message="A range around your target shows early if you drift, and offers a way back."
         choices={[keepChoice]}
       />
     );
@@ -36,7 +40,7 @@ const GoalPrompt = ({report, outlook}: GoalPromptProps) => {
       <Notice
         icon="cafe-outline"
         title="No checkpoints until you are back"
-        message="The plan then picks up from your latest weight."
+        message="Weigh in on the day you return, and the plan picks up from there."
         choices={breakChoice}
       />
     );
@@ -51,7 +55,7 @@ const GoalPrompt = ({report, outlook}: GoalPromptProps) => {
   ) {
     return <NearbyDaysOffer goal={goal} />;
   }
-  return <GeneralPrompt />;
+  return <GeneralPrompt reminderOffer="A reminder on checkpoint days?" />;
 };
 
 export default GoalPrompt;

@@ -24,7 +24,7 @@ const GoalForm = ({change, children, ...form}: GoalFormProps) => {
   const {draft, edited, keepsGoing} = form;
   const navigation = useNavigation();
   const scroller = useRef<ScrollView>(null);
-  const {problems, submit} = useGoalSubmit({
+  const {problems, leg, submit} = useGoalSubmit({
     ...form,
     onRefused: () => scroller.current?.scrollTo({y: 0}),
   });
@@ -48,7 +48,7 @@ const GoalForm = ({change, children, ...form}: GoalFormProps) => {
           onChange={change}
         />
         <DateFields draft={draft} problems={problems} onChange={change} />
-        <PlanPreview draft={draft} edited={edited} />
+        {leg && <PlanPreview draft={draft} leg={leg} />}
         <CheckpointFields draft={draft} onChange={change} />
         <NameField draft={draft} onChange={change} />
       </ScrollBody>

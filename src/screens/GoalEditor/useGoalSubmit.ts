@@ -7,19 +7,20 @@ import {
   choicesOf,
   draftProblems,
   problemSummary,
-  restartProblems,
   type DraftProblems,
 } from '../../rules/editor/draftProblems';
 import type {GoalDraft} from '../../rules/editor/goalDraft';
-import type {GoalReport} from '../../rules/goals/goalReport';
-import {pastChanges, type PastChanges} from '../../rules/goals/pastChanges';
 import {
-  changeFromStart,
-  changeFromToday,
-  haveTermsChanged,
-  needsNewLine,
-  type GoalChoices,
-} from '../../rules/goals/planChanges';
+  currentLegOf,
+  planEditOf,
+  type PlanEdit,
+} from '../../rules/editor/planEdit';
+import type {GoalReport} from '../../rules/goals/goalReport';
+import type {Leg} from '../../rules/goals/legs';
+import {pastChanges, type PastChanges} from '../../rules/goals/pastChanges';
+import {haveTermsChanged, newGoal} from '../../rules/goals/planChanges';
+import type {Goal} from '../../rules/records/records';
+import {dayOf} from '../../rules/time/days';
 import {counted} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
 import {selectWeighIns} from '../../store/slices/weighIns';
@@ -37,20 +38,21 @@ type Form = {
 const resultsText = ({results}: PastChanges): string =>
   results > 0 ? counted(results, 'past result') : 'past targets, but no result';
 
-/** What stops an edit from applying from today. A goal that is under way may keep a target it has met. */
-const replanProblems = (
-  draft: GoalDraft,
-  edited: GoalReport | undefined,
-): DraftProblems => {
-  const plan = choicesOf(draft);
-  if (!plan || !edited || !draft.restart || !needsNewLine(edited.goal, plan)) {
-    return {};
-  }
-  const problems = restartProblems(plan, draft.restart, draft);
-  const keepsTarget =
-    plan.targetWeightKg === edited.goal.targetWeightKg &&
-    edited.standing.kind !== 'ended';
-  return keepsTarget ? {...problems, targetWeight: null} : problems;
+type Submission = {
+  problems: DraftProblems;
+  /** The line that saving would give, unless the user then chooses "From the start". */
+  leg: Leg | null;
+  submit: () => void;
+};
+
+const whenMessage = (
+  lostFromToday: PastChanges,
+  lostFromStart: PastChanges,
+): string => {
+  const fromToday = lostFromToday.isAny
+    ? `From today, only the new start reaches back, and changes ${resultsText(lostFromToday)}`
+    : 'From today keeps your past results';
+  return `${fromToday}. From the start is for a mistyped plan, and changes ${resultsText(lostFromStart)}.`;
 };
 
 /** Checks the form and saves it, asking first if that would change the goal's past. */
@@ -60,16 +62,20 @@ export const useGoalSubmit = ({
   keepsGoing,
   hasChanges,
   onRefused,
-}: Form): {problems: DraftProblems; submit: () => void} => {
+}: Form): Submission => {
   const ask = useAsk();
-  const {clock} = useDevice();
+  const now = momentNow(useDevice().clock);
   const weighIns = useAppSelector(selectWeighIns);
   const {saveNew, saveEdit} = useSaveAndLeave(hasChanges);
   // Typed fields keep quiet until a try at saving is refused.
-  const [refused, setRefused] = useState<'form' | 'replan'>();
+  const [refused, setRefused] = useState<'form' | 'replan' | null>(
+    keepsGoing ? 'replan' : null,
+  );
+  const choices = choicesOf(draft);
+  const edit = edited && planEditOf(edited, draft, weighIns, now);
   const problems = {
     form: draftProblems(draft),
-    replan: {...draftProblems(draft), ...replanProblems(draft, edited)},
+    replan: edit?.replanProblems ?? draftProblems(draft),
   };
 
   const passes = (check: 'form' | 'replan'): boolean => {
@@ -82,9 +88,10 @@ export const useGoalSubmit = ({
     return !summary;
   };
 
-  const submitEdit = (report: GoalReport, choices: GoalChoices): void => {
-    const fromStart = changeFromStart(report.goal, choices);
-    const fromToday = changeFromToday(report.goal, choices, momentNow(clock));
+  const submitEdit = (
+    report: GoalReport,
+    {fromStart, fromToday, lost}: PlanEdit,
+  ): void => {
     const rewrite = {
       label: 'From the start',
       onPress: () => saveEdit(updateGoal(fromStart)),
@@ -93,38 +100,45 @@ export const useGoalSubmit = ({
       label: 'From today',
       onPress: () => passes('replan') && saveEdit(updateGoal(fromToday)),
     };
-    const lost = pastChanges(report, fromStart, weighIns);
     if (keepsGoing) {
       replan.onPress();
     } else if (!lost.isAny) {
       rewrite.onPress();
-    } else if (!haveTermsChanged(report.goal, choices)) {
-      ask({
-        title: `This changes ${resultsText(lost)}`,
-        message: 'Your weigh-ins stay as they are.',
-        choices: [rewrite],
-      });
-    } else {
-      const lostAnyway = pastChanges(report, fromToday, weighIns);
-      const today = lostAnyway.isAny
-        ? `From today, only the new start reaches back, and changes ${resultsText(lostAnyway)}`
-        : 'From today keeps your past results';
+    } else if (haveTermsChanged(report.goal, fromStart)) {
+      const message = whenMessage(
+        pastChanges(report, fromToday, weighIns),
+        lost,
+      );
       ask({
         title: 'Change the plan from when?',
-        message: `${today}. From the start is for a mistyped plan, and changes ${resultsText(lost)}.`,
+        message,
         choices: [replan, rewrite],
       });
+    } else {
+      ask({title: `This changes ${resultsText(lost)}`, choices: [rewrite]});
     }
   };
 
+  const goalToPreview = (): Goal | null => {
+    if (!edit) {
+      return choices && newGoal('', choices, now.takenAt);
+    }
+    const isReplan = edit.lost.isAny || keepsGoing;
+    const replanned = problemSummary(edit.replanProblems)
+      ? null
+      : edit.fromToday;
+    return isReplan ? replanned : edit.fromStart;
+  };
+
+  const previewed = goalToPreview();
   const {startDate, targetDate} = problems.form;
   return {
     problems: refused ? problems[refused] : {startDate, targetDate},
+    leg: previewed && currentLegOf(previewed, weighIns, dayOf(now)),
     submit: () => {
-      const choices = passes('form') && choicesOf(draft);
-      if (choices && edited) {
-        submitEdit(edited, choices);
-      } else if (choices) {
+      if (edit) {
+        submitEdit(edited, edit);
+      } else if (passes('form') && choices) {
         saveNew(id => createGoal(id, choices));
       }
     },

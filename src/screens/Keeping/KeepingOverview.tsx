@@ -1,8 +1,10 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
 import OverlayChart from '../../components/chart/OverlayChart';
 import StatusLine from '../../components/feedback/StatusLine';
 import Card from '../../components/layout/Card';
+import Row from '../../components/layout/Row';
 import WeightRing from '../../components/progress/WeightRing';
 import {useNotation} from '../../hooks/useNotation';
 import {weightSeriesBetween} from '../../rules/chart/weightSeries';
@@ -60,6 +62,18 @@ const KeepingOverview = ({report}: KeepingOverviewProps) => {
           notation={notation}
         />
       </Card>
+      {weeks.length > 0 && (
+        <Row spread>
+          <AppText type="heading" role="heading">
+            Weeks in range
+          </AppText>
+          {firstDay > kept.startDate && (
+            <AppText type="caption" color="muted">
+              The ring counts the last year
+            </AppText>
+          )}
+        </Row>
+      )}
     </View>
   );
 };

@@ -28,7 +28,7 @@ const KeepingPrompt = ({
     return <ArchivedNotice goal={kept} />;
   }
   if (!needsGoalBack || hasGoal) {
-    return <GeneralPrompt />;
+    return <GeneralPrompt reminderOffer="A reminder once a week?" />;
   }
   return (
     <Notice

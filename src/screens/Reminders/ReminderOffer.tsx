@@ -5,8 +5,10 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {setReminderMode} from '../../tasks/reminders';
 import {saveSettings} from '../../tasks/save';
 
+type ReminderOfferProps = {title: string};
+
 /** Shows until it is answered, either way. */
-const ReminderOffer = () => {
+const ReminderOffer = ({title}: ReminderOfferProps) => {
   const navigation = useNavigation<Navigation>();
   const dispatch = useAppDispatch();
   const isAnswered = useAppSelector(state => state.settings.remindersOffered);
@@ -23,7 +25,7 @@ const ReminderOffer = () => {
     !isAnswered && (
       <Notice
         icon="notifications-outline"
-        title="A reminder on checkpoint days?"
+        title={title}
         choices={[{label: 'Turn on reminders', onPress: accept}]}
         onDismiss={dismiss}
       />

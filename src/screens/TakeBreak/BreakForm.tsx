@@ -68,7 +68,7 @@ const BreakForm = ({goal}: BreakFormProps) => {
           <Notice
             icon="cafe-outline"
             title={`The goal will end on ${shortDate(paused.targetDate, today)}`}
-            message="There are no checkpoints or reminders until you are back. The plan then picks up from your latest weight."
+            message="There are no checkpoints or reminders until you are back. Weigh in on the day you return, and the plan picks up from there."
           />
         )}
       </ScrollBody>

@@ -1,9 +1,11 @@
 import {
+  canTakeBreak,
   endBreak,
   returnDayProblem,
   takeBreak,
 } from '../../../src/rules/goals/breaks';
 import {checkpointDates} from '../../../src/rules/goals/legs';
+import {hasValidPlan} from '../../../src/rules/goals/planProblems';
 import {aGoal, reportOf, START, weighInsOf} from '../../support/builders';
 import {noonOn, shownTargetOn} from '../../support/goals';
 
@@ -58,4 +60,24 @@ test('a return date must be after today', () => {
   expect(returnDayProblem(aGoal(), START + 21, noonOn(21))).toBe(
     'Pick a day after today',
   );
+});
+
+test('there is no break on the last day, or after it', () => {
+  expect([69, 70, 71].map(day => canTakeBreak(aGoal(), START + day))).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('a goal that ending a break leaves very short still restores', () => {
+  const monthly = takeBreak(
+    aGoal({frequency: 'monthly'}),
+    START + 30,
+    noonOn(2),
+  );
+
+  expect(
+    hasValidPlan(endBreak({...monthly, targetDate: START + 56}, START + 3)),
+  ).toBe(true);
 });

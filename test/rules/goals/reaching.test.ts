@@ -1,7 +1,9 @@
 import {tallyText} from '../../../src/rules/goals/checkpointText';
 import {changeFromToday} from '../../../src/rules/goals/planChanges';
+import {withArchived} from '../../../src/rules/records/archiving';
 import {
   aGoal,
+  aMoment,
   aWeighIn,
   checkpointsOf,
   reportOf,
@@ -64,4 +66,26 @@ describe('archived when it was reached', () => {
 
     expect(reportOf(archived, weighIns, 30).figures.percent).toBe(100);
   });
+});
+
+test('a switch after the end leaves a goal reached', () => {
+  const switched = changeFromToday(goal, {countsNearbyDays: true}, noonOn(75));
+
+  expect(reachedOn(switched, weighInsOf(ON_TIME), 75)).toBe(START + 21);
+});
+
+test('keeping going is not reached by a weigh-in from the time between', () => {
+  const extended = changeFromToday(goal, {targetDate: START + 140}, noonOn(90));
+
+  expect(reachedOn(extended, weighInsOf({75: 86.9, 90: 88}), 90)).toBeNull();
+});
+
+test('archiving keeps a weigh-in that was entered while the clock was ahead', () => {
+  const weighIns = [
+    aWeighIn({day: 21, weightKg: 87, enteredAt: aMoment(51).takenAt}),
+  ];
+
+  expect(
+    reachedOn(withArchived(goal, true, noonOn(21), weighIns), weighIns, 21),
+  ).toBe(START + 21);
 });

@@ -92,3 +92,15 @@ test('Reached stays when the weight drifts back, and gives the distance', () => 
     'Reached: Reached on 22 Feb · now 1.2 kg above',
   );
 });
+
+test('good days before a re-plan don’t excuse its new line', () => {
+  const goal = changeFromToday(
+    aGoal({adaptive: true}),
+    {targetDate: START + 140},
+    noonOn(35),
+  );
+
+  expect(standingOn(37, {33: 82, 34: 82, 35: 81.5, 37: 84}, goal)).toMatch(
+    /^Behind/,
+  );
+});

@@ -1,8 +1,14 @@
 import {keepingReport} from '../../../src/rules/keeping/keepingReport';
 import {weeksInRangeText} from '../../../src/rules/keeping/keepingText';
-import {editKeptWeight} from '../../../src/rules/keeping/range';
+import {editKeptWeight, rangeAfterGoal} from '../../../src/rules/keeping/range';
 import {withArchived} from '../../../src/rules/records/archiving';
-import {aWeighIn, START, weighInsOf} from '../../support/builders';
+import {
+  aGoal,
+  aWeighIn,
+  reportOf,
+  START,
+  weighInsOf,
+} from '../../support/builders';
 import {noonOn} from '../../support/goals';
 import {aKeptWeight, logOfStretches} from '../../support/keeping';
 
@@ -78,9 +84,29 @@ test('the tally is of the last 52 weeks', () => {
 });
 
 test('once archived, it stands as it was', () => {
-  const kept = withArchived(aKeptWeight(), true, noonOn(9));
+  const kept = withArchived(aKeptWeight(), true, noonOn(9), []);
 
   expect(reportOn(60, logOfStretches([10, 80], [50, 85]), kept).status).toBe(
     'in-range',
   );
+});
+
+test('once archived, it ignores a weigh-in entered later that day', () => {
+  const kept = withArchived(aKeptWeight(), true, noonOn(0), []);
+
+  expect(
+    reportOn(0, [aWeighIn({weightKg: 80}), aWeighIn({hour: 20})], kept).status,
+  ).toBe('in-range');
+});
+
+test('a week that ends on one heavy morning is In range', () => {
+  expect(positionsOf(reportOn(6, logOfStretches([6, 80], [1, 81.7])))).toEqual([
+    'in-range',
+  ]);
+});
+
+test('someone well past their target keeps the weight they are', () => {
+  expect(
+    rangeAfterGoal(reportOf(aGoal(), weighInsOf({49: 77}), 49), 77.04).weightKg,
+  ).toBe(77);
 });

@@ -1,7 +1,11 @@
+import {consistentRecords} from '../../../src/rules/backup/consistency';
+import {UserFacingError} from '../../../src/rules/errors';
 import {
   COLLECTION_NAMES,
   COLLECTIONS,
+  entryLists,
 } from '../../../src/rules/records/collections';
+import {validateRecords} from '../../../src/rules/records/validateRecords';
 import {tombstoneOf} from '../../../src/rules/weighIns/tombstones';
 import {recordsLoaded} from '../../../src/store/slices/session';
 import {save} from '../../../src/tasks/save';
@@ -71,3 +75,24 @@ describe.each(COLLECTION_NAMES)('%s', name => {
     );
   });
 });
+
+test.each(COLLECTION_NAMES)('damage to %s is noticed', name => {
+  expect(() => validateRecords({...FULL, [name]: [{id: 1}]})).toThrow(
+    UserFacingError,
+  );
+});
+
+test('damage to a goal’s changes is noticed', () => {
+  expect(() =>
+    validateRecords({...FULL, goals: [{...FULL.goals[0], changes: [{}]}]}),
+  ).toThrow('“changes”');
+});
+
+test.each(entryLists(FULL))(
+  'a backup with a $noun twice is refused',
+  ({name, rows}) => {
+    expect(() =>
+      consistentRecords({...FULL, [name]: [...rows, ...rows]}),
+    ).toThrow('share an id');
+  },
+);
