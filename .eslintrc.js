@@ -49,6 +49,7 @@ const phoneLibraries = {
     'react-native-mmkv',
     'react-native-notify-kit',
     'react-native-permissions',
+    'react-native-quick-crypto',
     'react-native-share',
   ],
   message: 'A library that needs a phone belongs in src/phone.',

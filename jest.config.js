@@ -1,7 +1,10 @@
 const UNCOMPILED_PACKAGES = [
   '@?react-native[^/]*',
+  '@noble',
   '@react-navigation',
   '@reduxjs',
+  '@scure',
+  'age-encryption',
   'crypto-es',
   'immer',
   'react-redux',
@@ -16,7 +19,14 @@ const onPlatform = (platform, folders) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    // It has an `export * as`, which React Native's preset doesn't compile.
+    'age-encryption': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-export-namespace-from']},
+    ],
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
   ],

@@ -3,6 +3,7 @@ import type {Region} from '../../src/device/Region';
 import {systemZone} from '../../src/rules/time/days';
 import {FakeClock} from '../fakes/FakeClock';
 import {fakeDevice, type FakeDevice} from '../fakes/fakeDevice';
+import {browserCrypto} from './browserCrypto';
 import BrowserDatePicker from './BrowserDatePicker';
 import BrowserGradient from './BrowserGradient';
 import {
@@ -46,6 +47,7 @@ export const browserDevice = async (): Promise<FakeDevice> => {
 
   return {
     ...device,
+    crypto: browserCrypto,
     region: browserRegion(),
     random: {
       uuid: () => v4(),

@@ -1,4 +1,5 @@
 import type {UserFile} from '../fakes/FakeDocuments';
+import {bytesOf, codesOf} from './binaryStrings';
 
 export const chooseFiles = (options: {
   accept?: string;
@@ -17,15 +18,13 @@ export const chooseUserFile = async (): Promise<UserFile | undefined> => {
   if (!file) {
     return undefined;
   }
-  const codes = new Uint8Array(await file.arrayBuffer());
-  const bytes = Array.from(codes, code => String.fromCharCode(code)).join('');
+  const bytes = bytesOf(new Uint8Array(await file.arrayBuffer()));
   return {name: file.name, bytes};
 };
 
 export const download = ({name, bytes}: UserFile): boolean => {
-  const codes = Uint8Array.from(bytes, byte => byte.charCodeAt(0));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([codes]));
+  link.href = URL.createObjectURL(new Blob([codesOf(bytes)]));
   link.download = name;
   link.click();
   return true;

@@ -34,7 +34,14 @@ const countingRandom: Random = {
   bytes: count => Uint8Array.from({length: count}, () => ++draws % 256),
 };
 
-/** Its two views draw nothing. The preview and the screen tests hand in their own. */
+const noCrypto = (): never => {
+  throw new Error('Hand in nodeCrypto or browserCrypto');
+};
+
+/**
+ * Its two views draw nothing, and it has no ciphers, since no library runs on
+ * every engine that this does. The preview and the tests hand in their own.
+ */
 export const fakeDevice = (clock: FakeClock): FakeDevice => {
   const disk = new FakeDisk();
   const files = new FakeFiles(disk);
@@ -42,6 +49,13 @@ export const fakeDevice = (clock: FakeClock): FakeDevice => {
     biometrics: new FakeBiometrics(),
     camera: new FakeCamera(files),
     clock,
+    crypto: {
+      scrypt: noCrypto,
+      hkdf: noCrypto,
+      hmac: noCrypto,
+      encrypt: noCrypto,
+      decrypt: noCrypto,
+    },
     disk,
     documents: new FakeDocuments(files),
     files,

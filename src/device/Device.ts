@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {CryptoPrimitives} from '../rules/backup/age/CryptoPrimitives';
 import type {Biometrics} from './Biometrics';
 import type {Camera} from './Camera';
 import type {Clock} from './Clock';
@@ -18,6 +19,7 @@ export type Device = {
   biometrics: Biometrics;
   camera: Camera;
   clock: Clock;
+  crypto: CryptoPrimitives;
   documents: Documents;
   files: Files;
   health: HealthStore;

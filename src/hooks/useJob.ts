@@ -11,6 +11,8 @@ export type JobRunner = {
   problem: string | null;
   /** Starts a job, and cancels the one before it. */
   run: (work: (job: Job) => Promise<void>) => Promise<void>;
+  /** Starts a job unless one is under way, so that a second tap does nothing. */
+  runIfIdle: (work: (job: Job) => Promise<void>) => Promise<void>;
   cancel: () => void;
 };
 
@@ -24,6 +26,7 @@ export const useJob = (): JobRunner => {
 
   const cancel = useCallback(() => {
     running.current?.abort();
+    running.current = null;
     setPercent(null);
   }, []);
   useEffect(() => cancel, [cancel]);
@@ -39,7 +42,11 @@ export const useJob = (): JobRunner => {
         await work({
           signal,
           untilInFront,
-          onProgress: share => setPercent(Math.floor(share * 100)),
+          onProgress: share => {
+            if (!signal.aborted) {
+              setPercent(Math.floor(share * 100));
+            }
+          },
         });
       } catch (error) {
         if (!signal.aborted) {
@@ -47,11 +54,21 @@ export const useJob = (): JobRunner => {
         }
       }
       if (running.current === controller) {
+        running.current = null;
         setPercent(null);
       }
     },
     [dispatch, untilInFront],
   );
 
-  return {percent, problem, run, cancel};
+  const runIfIdle = useCallback<JobRunner['runIfIdle']>(
+    async work => {
+      if (!running.current) {
+        await run(work);
+      }
+    },
+    [run],
+  );
+
+  return {percent, problem, run, runIfIdle, cancel};
 };

@@ -3,6 +3,7 @@ import type {Device} from '../device/Device';
 import {biometrics} from './biometrics';
 import {camera} from './camera';
 import {clock} from './clock';
+import {crypto} from './crypto';
 import DatePicker from './DatePicker/DatePicker';
 import {documents} from './documents';
 import {files} from './files';
@@ -22,6 +23,7 @@ export const phoneDevice: Device = {
   biometrics,
   camera,
   clock,
+  crypto,
   documents,
   files,
   health: healthStore,

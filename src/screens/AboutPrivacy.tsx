@@ -26,12 +26,17 @@ const AboutPrivacy = ({navigation}: ScreenProps<'AboutPrivacy'>) => (
       <Notice
         icon="phone-portrait"
         title="Everything stays on this device"
-        message="Your goals, weigh-ins, notes, photos and settings are in the app’s private storage. They are kept out of the camera roll and out of the system’s own backups."
+        message="Your goals, weigh-ins, measurements, notes, photos and settings are in the app’s private storage. They are kept out of the camera roll and out of the system’s own backups."
       />
       <Notice
         icon="exit"
         title="It leaves only when you send it"
-        message={`There are three ways: weights written to ${useDevice().health.name}, a backup file, and an export of your weights. Neither file is encrypted.`}
+        message={`There are three ways: weights written to ${useDevice().health.name}, a backup file, and an export of your weights. The export isn’t encrypted.`}
+      />
+      <Notice
+        icon="key"
+        title="Backups can have a password"
+        message="A backup with a password is encrypted, and that is the default once you have photos or a lock. The password is never stored, and can’t be recovered. Without one, anyone with the file can open it."
       />
       <Notice
         icon="lock-closed"
@@ -41,7 +46,8 @@ const AboutPrivacy = ({navigation}: ScreenProps<'AboutPrivacy'>) => (
       <Footnote>{`Weighstone ${version}`}</Footnote>
       <Footnote>
         Roboto is © 2011 The Roboto Project Authors, under the SIL Open Font
-        License 1.1. Ionicons is © Ionic, under the MIT License.
+        License 1.1. Ionicons is © Ionic, under the MIT License. OpenSSL is ©
+        The OpenSSL Project Authors, under the Apache License 2.0.
       </Footnote>
     </ScrollBody>
   </Page>

@@ -13,7 +13,7 @@ export type Destination = 'save' | 'share';
 /** Adds a binary string to the end of a file. */
 export type Append = (bytes: string) => Promise<void>;
 
-type Write = (append: Append) => Promise<void>;
+export type Write = (append: Append) => Promise<void>;
 
 type OutgoingFile = {name: string; mimeType: string; write: Write};
 
@@ -65,12 +65,13 @@ export const exportFile =
       await job.untilInFront();
       throwIfAborted(job.signal);
       job.onProgress(1);
-      // The app that it is shared with may read it late, so the next launch removes it.
-      mayBeReadLater = destination === 'share';
       const stopWatching = dispatch(withdrawIfLocked(path));
       const offer = (): Promise<boolean> =>
         documents[destination](path, mimeType);
-      return await dispatch(withSystemUi(offer)).finally(stopWatching);
+      const isKept = await dispatch(withSystemUi(offer)).finally(stopWatching);
+      // The app that it is shared with may read it late, so the next launch removes it.
+      mayBeReadLater = isKept && destination === 'share';
+      return isKept;
     } finally {
       if (!mayBeReadLater) {
         await bestEffort(files.remove(path));

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {
   downloadBackup,
+  enterBackupPassword,
   loadSampleData,
   tap,
   tapAndPickFile,
@@ -91,6 +92,9 @@ for (const theme of ['Light', 'Dark', 'Pink']) {
       await expectNothingSerious(page);
       await tap(page, 'Close');
       await tapAndPickFile(page, 'Restore', backup);
+      await page.getByText('This backup has a password').waitFor();
+      await expectNothingSerious(page);
+      await enterBackupPassword(page);
       await page.getByText('Replace my data').waitFor();
       await expectNothingSerious(page);
       await tap(page, 'Close');

@@ -3,6 +3,7 @@ import {TEST_PIN} from '../../dev/testSecrets';
 import {DAY_MS} from '../../src/rules/time/days';
 import {
   downloadBackup,
+  enterBackupPassword,
   loadSampleData,
   pressControl,
   pressKeys,
@@ -36,7 +37,9 @@ test('a new user plans a goal, hits a checkpoint, and finds it all after a reloa
   await expect(page.getByTestId('checkpoint').first()).toContainText('Hit');
 });
 
-test('a backup file carries the photos to a fresh install', async ({page}) => {
+test('a protected backup carries the photos to a fresh install', async ({
+  page,
+}) => {
   await loadSampleData(page);
   await tap(page, 'Backup now');
   const backup = await downloadBackup(page);
@@ -44,6 +47,7 @@ test('a backup file carries the photos to a fresh install', async ({page}) => {
   await tap(page, 'Fresh install');
 
   await tapAndPickFile(page, 'Restore a backup', backup);
+  await enterBackupPassword(page);
   await tap(page, 'Replace my data');
   await tap(page, 'Done');
   await tap(page, 'Photos', 'tab');

@@ -1,4 +1,5 @@
 import {expect, test as base} from '@playwright/test';
+import {TEST_BACKUP_PASSWORD} from '../../dev/testSecrets';
 
 /** Opens the preview as a fresh install, and fails a test on any uncaught error. */
 export const test = base.extend({
@@ -41,7 +42,16 @@ export const tapAndPickFile = async (page, name, path) => {
   await (await chooser).setFiles(path);
 };
 
+export const enterBackupPassword = async page => {
+  await page.getByLabel('Password', {exact: true}).fill(TEST_BACKUP_PASSWORD);
+  await tap(page, 'Continue');
+};
+
+/** The sample data has photos, so its backup is protected. */
 export const downloadBackup = async page => {
+  for (const label of ['Password', 'Repeat password']) {
+    await page.getByLabel(label, {exact: true}).fill(TEST_BACKUP_PASSWORD);
+  }
   const download = page.waitForEvent('download');
   await tap(page, 'Save to a file');
   return (await download).path();

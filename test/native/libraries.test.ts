@@ -29,7 +29,11 @@ describe('autolinking', () => {
 
   test('every library with Android sources is linked on Android', () => {
     expect(names.filter(name => linked[name]?.platforms.android)).toEqual(
-      names.filter(name => exists(`node_modules/${name}/android/src`)),
+      names.filter(name =>
+        ['src', 'CMakeLists.txt'].some(part =>
+          exists(`node_modules/${name}/android/${part}`),
+        ),
+      ),
     );
   });
 });

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import type {JobRunner} from '../../hooks/useJob';
 import AppText from '../AppText';
+import Button from '../forms/Button';
 import Card from '../layout/Card';
+import Row from '../layout/Row';
 import Meter from './Meter';
 import Notice from './Notice';
 
@@ -11,13 +13,16 @@ type JobStatusProps = {
   activity: string;
   /** The title over the reason, if it fails. */
   failure: string;
+  /** Puts Cancel beside the progress, where a second tap on the main button can't land on it. */
+  isCancellable?: boolean;
 };
 
 /** A job's progress, or why it failed. */
 const JobStatus = ({
-  job: {percent, problem},
+  job: {percent, problem, cancel},
   activity,
   failure,
+  isCancellable,
 }: JobStatusProps) => {
   if (problem !== null) {
     return (
@@ -32,7 +37,12 @@ const JobStatus = ({
   return (
     percent !== null && (
       <Card style={styles.card}>
-        <AppText type="label">{`${activity}…`}</AppText>
+        <Row spread>
+          <AppText type="label">{`${activity}…`}</AppText>
+          {isCancellable && (
+            <Button look="link" label="Cancel" onPress={cancel} />
+          )}
+        </Row>
         <View
           accessible
           role="progressbar"

@@ -3,18 +3,25 @@ import {dayOf, type Day} from '../time/days';
 
 const NUDGE_AFTER_DAYS = 30;
 
-/** Whether something 30 days old is in no backup. Dismissing the nudge starts the count again. */
+/** A backup starts the count again, and so does dismissing the nudge. */
+export const nudgeCountsFrom = (settings: Settings): number =>
+  Math.max(
+    settings.lastBackupAt ?? -Infinity,
+    settings.backupNudgeDismissedAt ?? -Infinity,
+  );
+
+/** Whether something 30 days old is in no backup. */
 export const isBackupOverdue = (
   weighIns: WeighIn[],
   photos: Photo[],
   settings: Settings,
   today: Day,
 ): boolean => {
-  const since = Math.max(
-    settings.lastBackupAt ?? -Infinity,
-    settings.backupNudgeDismissedAt ?? -Infinity,
-  );
+  const since = nudgeCountsFrom(settings);
   const isOverdue = (entry: WeighIn | Photo): boolean =>
-    entry.enteredAt > since && today - dayOf(entry) >= NUDGE_AFTER_DAYS;
+    entry.enteredAt > since &&
+    today - dayOf(entry) >= NUDGE_AFTER_DAYS &&
+    // No backup or dismissal could come after an entry made while the clock was ahead.
+    dayOf({...entry, takenAt: entry.enteredAt}) <= today;
   return weighIns.some(isOverdue) || photos.some(isOverdue);
 };

@@ -3,18 +3,19 @@ import {isJpeg} from '../photos/photos';
 import {isObject, type Unchecked} from '../records/checks';
 import {COLLECTION_NAMES, COLLECTIONS} from '../records/collections';
 import {textOfBytes} from '../utf8';
-import {LARGEST_BACKUP_BYTES} from './format';
+import {LARGEST_BACKUP_BYTES, MOST_RECORD_BYTES} from './format';
+import {CUT_SHORT, DAMAGED_PHOTO, FOREIGN} from './problems';
+import {backupKindOf, hasTelltaleField} from './recognition';
 
 // Each of these throws a UserFacingError that names what is wrong with the file.
 
-const FOREIGN = 'It isn’t a Weighstone backup.';
-const CUT_SHORT = 'It is cut short or damaged. Try another copy.';
-const DAMAGED_PHOTO = 'One of its photos is damaged.';
 const NOT_UTF8 =
   'Its text isn’t UTF-8. Use the original file, or save it again as UTF-8.';
 
-/** Over ten times the records of a century, or the largest photo. */
-const MOST_HELD_BYTES = 100_000_000;
+const UTF16_JSON = /^(\xFF\xFE|\xFE\xFF.)\{/;
+
+/** How much of a file, photos apart, may pass with no sign that it is ours. */
+const MOST_UNRECOGNISED_BYTES = 1_000_000;
 
 export const checkSize = (bytes: number): void => {
   if (bytes > LARGEST_BACKUP_BYTES) {
@@ -25,24 +26,33 @@ export const checkSize = (bytes: number): void => {
 };
 
 export const checkHeld = (bytes: number): void => {
-  if (bytes > MOST_HELD_BYTES) {
+  if (bytes > MOST_RECORD_BYTES) {
     throw new UserFacingError(
-      'It has over 100 MB of records, or a photo that large.',
+      'It has over 50 MB of records, or a photo that large.',
     );
   }
 };
 
-/** Turns away a video or a spreadsheet without reading it all. */
+/** Turns away a video, a spreadsheet or most other JSON without reading it all. */
 export const checkFirstBytes = (bytes: string): void => {
-  const start = bytes.replace(/^\xEF\xBB\xBF/, '').trimStart();
-  if (start === '') {
+  if (bytes.replace(/^\xEF\xBB\xBF/, '').trim() === '') {
     throw new UserFacingError('It is empty.');
   }
-  if (!start.startsWith('{')) {
-    throw new UserFacingError(
-      'It isn’t a Weighstone backup, which is JSON saved as UTF-8.',
-    );
+  if (backupKindOf(bytes) === null) {
+    throw new UserFacingError(UTF16_JSON.test(bytes) ? NOT_UTF8 : FOREIGN);
   }
+};
+
+/**
+ * Whether the records read so far are known to be a backup's. It gives up early
+ * on other JSON that starts like one, since parsing takes many times its size.
+ */
+export const recogniseRecords = (bytes: string): boolean => {
+  const isRecognised = hasTelltaleField(bytes);
+  if (!isRecognised && bytes.length > MOST_UNRECOGNISED_BYTES) {
+    throw new UserFacingError(FOREIGN);
+  }
+  return isRecognised;
 };
 
 const parsed = (json: string): unknown => {
@@ -80,6 +90,9 @@ export const parseRemainder = (
   bytes: string,
   photoFiles: string[],
 ): Unchecked => {
+  if (!hasTelltaleField(bytes)) {
+    throw new UserFacingError(FOREIGN);
+  }
   const text = textOfBytes(bytes);
   if (text === null) {
     throw new UserFacingError(

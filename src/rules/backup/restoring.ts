@@ -1,22 +1,31 @@
-import {entryLists} from '../records/collections';
+import {hasAnyLock, type LockChoices} from '../locks/lockChoices';
+import {SECRET_NAMES} from '../locks/secret';
+import {entryLists, type CollectionName} from '../records/collections';
 import type {Records, Settings} from '../records/records';
 import {counted, listed} from '../words';
 
 /** A backup that has been read and checked. */
 export type Backup = {records: Records; exportedAt: number};
 
+/** The locks that a restore starts from. `isGuess` means that the settings which told them are lost. */
+export type PhoneLocks = {choices: LockChoices; isGuess: boolean};
+
+/** Photos that were locked stay locked, if this phone has a secret to lock them with. */
+const gainsPhotoLock = ({records}: Backup, locks: LockChoices): boolean =>
+  records.settings.photoLock && !locks.photoLock && hasAnyLock(locks);
+
 /**
- * A backup holds no secret and no permissions, so the locks and the health
- * connection stay as this phone has them.
+ * A backup holds no secret and no permissions, so it turns no lock off, and
+ * the health connection stays as this phone has it.
  */
 export const restoredSettings = (
-  {records, exportedAt}: Backup,
+  backup: Backup,
   phone: Settings,
   now: number,
 ): Settings => ({
-  ...records.settings,
+  ...backup.records.settings,
   lockMode: phone.lockMode,
-  photoLock: phone.photoLock,
+  photoLock: phone.photoLock || gainsPhotoLock(backup, phone),
   biometricEnabled: phone.biometricEnabled,
   failedAttempts: phone.failedAttempts,
   lockoutUntil: phone.lockoutUntil,
@@ -24,43 +33,34 @@ export const restoredSettings = (
   healthRead: phone.healthRead,
   healthWrite: phone.healthWrite,
   lastHealthSyncAt: null,
-  lastBackupAt: Math.min(exportedAt, now),
+  lastBackupAt: Math.min(backup.exportedAt, now),
 });
+
+/** What to say of any lock that a restore turns on, before and after it. */
+export const lockNews = (
+  backup: Backup,
+  {choices, isGuess}: PhoneLocks,
+): string | null => {
+  if (choices.lockMode === 'off') {
+    return null;
+  }
+  const secret = `this phone’s ${SECRET_NAMES[choices.lockMode]}`;
+  if (isGuess) {
+    return `Your lock settings could not be read, so the app lock and the photo lock will both ask for ${secret}.`;
+  }
+  return gainsPhotoLock(backup, choices)
+    ? `The backup’s photos were locked, so the photo lock will ask for ${secret}.`
+    : null;
+};
+
+const NAMED_EVEN_IF_NONE: CollectionName[] = ['goals', 'weighIns', 'photos'];
 
 /** "2 goals, 310 weigh-ins and 6 photos" */
 export const contentsText = (records: Records): string =>
-  listed(entryLists(records).map(({rows, noun}) => counted(rows.length, noun)));
-
-const absentFrom = <Row extends {id: string}>(
-  kept: Row[],
-  rows: Row[],
-): Row[] => {
-  const keptIds = new Set(kept.map(({id}) => id));
-  return rows.filter(({id}) => !keptIds.has(id));
-};
-
-/** What is on this phone and not in the backup: "41 weigh-ins newer than this backup". */
-export const losses = (
-  {records, exportedAt}: Backup,
-  phone: Records,
-): string[] => {
-  const weighIns = absentFrom(records.weighIns, phone.weighIns);
-  const newer = weighIns.filter(({takenAt}) => takenAt > exportedAt).length;
-  const phrase = (
-    count: number,
-    noun: string,
-    where = 'not in this backup',
-  ): string[] => (count > 0 ? [`${counted(count, noun)} ${where}`] : []);
-  return [
-    ...phrase(newer, 'weigh-in', 'newer than this backup'),
-    ...phrase(weighIns.length - newer, 'older weigh-in'),
-    ...entryLists(phone).flatMap(({name, noun, rows}, index) =>
-      name === 'weighIns'
-        ? []
-        : phrase(
-            absentFrom(entryLists(records)[index].rows, rows).length,
-            noun,
-          ),
-    ),
-  ];
-};
+  listed(
+    entryLists(records)
+      .filter(
+        ({name, rows}) => rows.length > 0 || NAMED_EVEN_IF_NONE.includes(name),
+      )
+      .map(({rows, noun}) => counted(rows.length, noun)),
+  );

@@ -7,6 +7,7 @@ import SheetHeader from '../../components/layout/SheetHeader';
 import {useJob} from '../../hooks/useJob';
 import type {ScreenProps} from '../../routes';
 import {useVaultVisit} from '../Lock/useVaultVisit';
+import PasswordPrompt from './PasswordPrompt';
 import Restored from './Restored';
 import RestoreWarning from './RestoreWarning';
 import {useRestoreSteps} from './useRestoreSteps';
@@ -20,36 +21,51 @@ const REPLACING = {activity: 'Restoring', failure: 'Nothing was restored'};
 const Restore = ({navigation}: ScreenProps<'Restore'>) => {
   useVaultVisit();
   const runner = useJob();
-  const {step, chooseFile, replaceWith} = useRestoreSteps(runner.run);
+  const {step, passwordPrompt, chooseFile, replaceWith} =
+    useRestoreSteps(runner);
+  const header = <SheetHeader title="Restore" onClose={navigation.goBack} />;
 
-  const mainButton = () => {
-    if (runner.percent !== null) {
-      return <Button look="secondary" label="Cancel" onPress={runner.cancel} />;
-    }
-    return step.name === 'warning' ? (
+  if (step.name === 'restored') {
+    return <Restored {...step.plan} />;
+  }
+  if (passwordPrompt) {
+    const chooseAnother = (): void => {
+      runner.cancel();
+      chooseFile();
+    };
+    return (
+      <Page header={header}>
+        <ScrollBody>
+          <PasswordPrompt {...passwordPrompt} />
+          <Button
+            look="link"
+            label="Choose another file"
+            onPress={chooseAnother}
+          />
+        </ScrollBody>
+      </Page>
+    );
+  }
+
+  const mainButton =
+    step.name === 'warning' ? (
       <Button
         look="destructive"
         label="Replace my data"
-        onPress={() => replaceWith(step.backup)}
+        onPress={() => replaceWith(step.plan)}
       />
     ) : (
       <Button label="Choose a file" onPress={chooseFile} />
     );
-  };
-
-  if (step.name === 'restored') {
-    return <Restored backup={step.backup} />;
-  }
   return (
-    <Page
-      header={<SheetHeader title="Restore" onClose={navigation.goBack} />}
-      footer={mainButton()}>
+    <Page header={header} footer={runner.percent === null && mainButton}>
       <ScrollBody>
         <JobStatus
+          isCancellable
           job={runner}
           {...(step.name === 'replacing' ? REPLACING : READING)}
         />
-        {step.name === 'warning' && <RestoreWarning backup={step.backup} />}
+        {step.name === 'warning' && <RestoreWarning {...step.plan} />}
         {step.name === 'reading' && (
           <Footnote>
             A backup’s name starts with “weighstone-backup”. Nothing changes

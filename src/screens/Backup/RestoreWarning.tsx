@@ -1,24 +1,29 @@
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import Notice from '../../components/feedback/Notice';
 import IconLabel from '../../components/IconLabel';
 import RowGroup from '../../components/layout/RowGroup';
 import {useDevice} from '../../contexts/DeviceContext';
-import {contentsText, losses, type Backup} from '../../rules/backup/restoring';
+import {lossSentences} from '../../rules/backup/losses';
+import {contentsText} from '../../rules/backup/restoring';
+import {pickRecords} from '../../rules/records/collections';
 import {fullDate} from '../../rules/time/dateText';
 import {dayAt} from '../../rules/time/days';
-import {listed} from '../../rules/words';
 import {useAppSelector} from '../../store/hooks';
-
-type RestoreWarningProps = {backup: Backup};
+import type {RestorePlan} from './useRestoreSteps';
 
 const UNKNOWN_LOSSES =
-  'any photos and weigh-ins on this phone that aren’t in this backup';
+  'You will lose any photos and weigh-ins on this phone that aren’t in this backup.';
 
-const RestoreWarning = ({backup}: RestoreWarningProps) => {
+const RestoreWarning = ({backup, lockNews}: RestorePlan) => {
   const made = fullDate(dayAt(backup.exportedAt, useDevice().clock.zone));
-  const lost = useAppSelector(state =>
-    state.session.data === 'unreadable'
-      ? UNKNOWN_LOSSES
-      : listed(losses(backup, state)),
+  const isUnreadable = useAppSelector(
+    ({session}) => session.data === 'unreadable',
+  );
+  const phone = useAppSelector(pickRecords, shallowEqual);
+  const losses = useMemo(
+    () => (isUnreadable ? [UNKNOWN_LOSSES] : lossSentences(backup, phone)),
+    [backup, isUnreadable, phone],
   );
   return (
     <>
@@ -26,7 +31,7 @@ const RestoreWarning = ({backup}: RestoreWarningProps) => {
         icon="warning"
         tone="caution"
         title="This replaces all your current data"
-        message={`${lost && `You will lose ${lost}. `}It can’t be undone.`}
+        message={[...losses, 'It can’t be undone.'].join(' ')}
       />
       <RowGroup>
         <IconLabel
@@ -36,8 +41,13 @@ const RestoreWarning = ({backup}: RestoreWarningProps) => {
         />
         <IconLabel
           icon="lock-closed"
-          label="Your locks and Health"
-          caption="These stay as they are on this phone."
+          label="Your locks"
+          caption={lockNews ?? 'They stay as they are on this phone.'}
+        />
+        <IconLabel
+          icon="heart"
+          label="Your Health connection"
+          caption="It stays as it is on this phone."
         />
       </RowGroup>
     </>

@@ -5,18 +5,17 @@ import Page from '../../components/layout/Page';
 import ScrollBody from '../../components/layout/ScrollBody';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {Navigation, Routes} from '../../routes';
-import {contentsText, type Backup} from '../../rules/backup/restoring';
+import {contentsText} from '../../rules/backup/restoring';
 import {hasAnyLock, secretKindFor} from '../../rules/locks/lockChoices';
 import {useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/slices/settings';
-
-type RestoredProps = {backup: Backup};
+import type {RestorePlan} from './useRestoreSteps';
 
 const LOCK_OFFER = 'They had a lock, and this phone has none yet.';
 const HEALTH_REMINDER =
   'To get your scale’s readings again, connect Health in Settings.';
 
-const Restored = ({backup: {records}}: RestoredProps) => {
+const Restored = ({backup: {records}, lockNews}: RestorePlan) => {
   const navigation = useNavigation<Navigation>();
   const settings = useAppSelector(selectSettings);
   const offersLock = !hasAnyLock(settings) && hasAnyLock(records.settings);
@@ -24,6 +23,7 @@ const Restored = ({backup: {records}}: RestoredProps) => {
     !settings.healthConnected && records.settings.healthConnected;
   const message = [
     `${contentsText(records)}.`,
+    lockNews,
     offersLock && LOCK_OFFER,
     lacksHealth && HEALTH_REMINDER,
   ]

@@ -1,6 +1,5 @@
 import {useDevice} from '../../contexts/DeviceContext';
-import {dayAt} from '../../rules/time/days';
-import {counted} from '../../rules/words';
+import {lastBackupText} from '../../rules/backup/lastBackup';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 
@@ -8,9 +7,5 @@ export const useLastBackupText = (): string => {
   const {clock} = useDevice();
   const today = useAppSelector(selectToday);
   const lastBackupAt = useAppSelector(state => state.settings.lastBackupAt);
-  if (lastBackupAt === null) {
-    return 'None yet';
-  }
-  const days = today - dayAt(lastBackupAt, clock.zone);
-  return days > 0 ? `${counted(days, 'day')} ago` : 'Today';
+  return lastBackupText(lastBackupAt, today, clock.zone);
 };

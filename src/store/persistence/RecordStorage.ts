@@ -43,6 +43,16 @@ export class RecordStorage {
     return records;
   }
 
+  /** One collection of unreadable data, unchecked. Undefined if that is lost too. */
+  salvage(name: CollectionName): unknown {
+    try {
+      const key = this.readIndex()?.keys[name];
+      return key && JSON.parse(this.readText(key));
+    } catch {
+      return undefined;
+    }
+  }
+
   /** Refuses until a read has succeeded, so that unreadable data is never overwritten. */
   write(records: Records): void {
     if (!this.isWritable) {

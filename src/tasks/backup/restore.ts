@@ -1,7 +1,11 @@
-import {restoredSettings, type Backup} from '../../rules/backup/restoring';
+import {
+  restoredSettings,
+  type Backup,
+  type PhoneLocks,
+} from '../../rules/backup/restoring';
+import {isLockChoices, pickLockChoices} from '../../rules/locks/lockChoices';
 import type {Task} from '../../store/createAppStore';
 import {locksChanged, selectSecretShape} from '../../store/slices/locks';
-import {settingsChanged} from '../../store/slices/settings';
 import {bestEffort} from '../bestEffort';
 import {removePhotoFilesExcept, scratchPath, vaultPath} from '../files';
 import {throwIfAborted, type Job} from '../Job';
@@ -9,19 +13,43 @@ import {replaceRecords} from '../recovery';
 import {setReminderMode} from '../reminders';
 import {discardStaged} from './readBackup';
 
-/** If the settings were lost but a secret wasn't, it may have guarded either lock, so both go on. */
-const recoverLocks = (): Task => (dispatch, getState) => {
-  const secret = selectSecretShape(getState());
-  if (secret && getState().session.data === 'unreadable') {
-    dispatch(locksChanged({isVaultOpen: true}));
-    dispatch(settingsChanged({lockMode: secret.kind, photoLock: true}));
-  }
-};
+/** Unreadable data often still has its settings. Without them, a secret may have guarded either lock. */
+export const findPhoneLocks =
+  (): Task<PhoneLocks> =>
+  (_dispatch, getState, {recordStorage}) => {
+    const state = getState();
+    const secret = selectSecretShape(state);
+    if (state.session.data !== 'unreadable' || !secret) {
+      return {choices: pickLockChoices(state.settings), isGuess: false};
+    }
+    const salvaged = recordStorage.salvage('settings');
+    const both = {
+      lockMode: secret.kind,
+      photoLock: true,
+      biometricEnabled: false,
+    };
+    return isLockChoices(salvaged)
+      ? {choices: pickLockChoices(salvaged), isGuess: false}
+      : {choices: both, isGuess: true};
+  };
+
+const switchRecords =
+  (backup: Backup): Task =>
+  (dispatch, getState, {device: {clock}}) => {
+    const before = getState().settings;
+    const phone = {...before, ...dispatch(findPhoneLocks()).choices};
+    const settings = restoredSettings(backup, phone, clock.now());
+    dispatch(replaceRecords({...backup.records, settings}));
+    // A photo lock that has just come on shouldn't hide the restore's own result.
+    if (!before.photoLock) {
+      dispatch(locksChanged({isVaultOpen: true}));
+    }
+  };
 
 /** New photos go in first and old ones go last, so the records on disk always have theirs. */
 export const restore =
   (backup: Backup, job: Job): Task<Promise<void>> =>
-  async (dispatch, getState, {device: {clock, files}}) => {
+  async (dispatch, _getState, {device: {files}}) => {
     const {photos} = backup.records;
     try {
       for (const [index, photo] of photos.entries()) {
@@ -32,13 +60,7 @@ export const restore =
         throwIfAborted(job.signal);
         job.onProgress((index + 1) / photos.length);
       }
-      dispatch(recoverLocks());
-      const settings = restoredSettings(
-        backup,
-        getState().settings,
-        clock.now(),
-      );
-      dispatch(replaceRecords({...backup.records, settings}));
+      dispatch(switchRecords(backup));
     } catch (error) {
       await bestEffort(
         Promise.all(photos.map(photo => files.remove(vaultPath(files, photo)))),

@@ -6,7 +6,7 @@ import {
   dataOn,
   restoreOn,
 } from '../../support/backups';
-import {aPhoto} from '../../support/builders';
+import {aPhoto, aWeighIn} from '../../support/builders';
 import {aPhone, openStore, storedOn} from '../../support/phone';
 
 const backUpOn = async (phone, job = aJob()) =>
@@ -99,4 +99,10 @@ test('a backup that would be over 2 GB is refused before any writing', async () 
   phone.disk.isFull = true;
 
   await expect(backUpOn(phone)).rejects.toThrow('over 2 GB');
+});
+
+test('a backup with more records than a restore takes is refused', async () => {
+  const phone = aPhone({weighIns: [aWeighIn({id: 'x'.repeat(50_000_000)})]});
+
+  await expect(backUpOn(phone)).rejects.toThrow('over 50 MB');
 });

@@ -5,6 +5,7 @@ import {
   aUsedPhone,
   backupOf,
   dataOn,
+  diskOf,
   restoreOn,
 } from '../../support/backups';
 import {aWeighIn} from '../../support/builders';
@@ -126,6 +127,16 @@ test.each([
     () =>
       JSON.stringify(JSON.parse(bytes), null, '\t').replaceAll('\n', '\r\n'),
   ],
+  ['with a comment put first', () => bytes.replace('{', '{"comment":"mine",')],
+  [
+    'with fields added to its rows',
+    () =>
+      edited(({goals, checkpoints, weighIns, photos}) =>
+        [goals[0], checkpoints[3], weighIns[1], photos[0]].forEach(
+          row => (row.mood = 'calm'),
+        ),
+      ),
+  ],
   ['with escaped slashes', () => bytes.replaceAll('/', '\\/')],
   [
     'with its weigh-ins reordered',
@@ -142,7 +153,19 @@ test.each([
   ['cut short', () => bytes.slice(0, 300)],
   ['isn’t a Weighstone backup', () => 'Date,Weight\n2027-01-04,80'],
   ['isn’t a Weighstone backup', () => '{"name": "another app"}'],
+  ['isn’t a Weighstone backup', () => '{\\rtf1\\ansi A letter}'],
+  ['isn’t a Weighstone backup', () => '{"goals":1}\n{"goals":2}\n'],
+  ['isn’t a Weighstone backup', () => '{"formatVersion":1,"passes":[]}'],
+  [
+    'isn’t UTF-8',
+    () => Buffer.from(`\uFEFF${bytes}`, 'utf16le').toString('latin1'),
+  ],
+  [
+    'record 2 has a note of over 200',
+    () => edited(({weighIns}) => (weighIns[1].note = 'a'.repeat(201))),
+  ],
   ['isn’t UTF-8', () => bytes.replace('Spring', 'Fr\xfchling')],
+  ['over 50 MB', () => bytes + ' '.repeat(51_000_000)],
   ['Update the app', () => edited(backup => (backup.formatVersion = 999))],
   [
     'weigh-in record 2 has no valid “weightKg”',
@@ -171,14 +194,11 @@ test.each([
   'a bad file is refused with "%s", and changes nothing',
   async (cause, badFile) => {
     const phone = aUsedPhone();
-    const before = [
-      new Map(phone.storage.texts),
-      new Map(phone.files.contents),
-    ];
+    const before = diskOf(phone);
 
     await expect(restoreOn(phone, badFile())).rejects.toThrow(cause);
 
-    expect([phone.storage.texts, phone.files.contents]).toEqual(before);
+    expect(diskOf(phone)).toEqual(before);
   },
 );
 
@@ -192,3 +212,27 @@ test('a file over 2 GB is refused before it is copied', async () => {
 
   expect(document.copyIn).not.toHaveBeenCalled();
 });
+
+test('a field that was added to the settings is dropped', async () => {
+  const phone = await restoreOn(
+    aPhone(),
+    edited(({settings}) => (settings.mood = 'calm')),
+  );
+
+  expect((await storedOn(phone)).settings).not.toHaveProperty('mood');
+});
+
+test.each(['locations', 'settings'])(
+  'large JSON that starts with "%s" and isn’t a backup is refused within its first 2 MB',
+  async key => {
+    const phone = aPhone();
+    const read = jest.spyOn(phone.files, 'readBase64');
+
+    await expect(
+      restoreOn(phone, `{"${key}":[${'{"a":100},'.repeat(9_000_000)}{}]}`),
+    ).rejects.toThrow('isn’t a Weighstone backup');
+
+    const [, start, length] = read.mock.lastCall;
+    expect(start + length).toBeLessThan(2_000_000);
+  },
+);

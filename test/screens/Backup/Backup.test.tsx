@@ -8,29 +8,20 @@ import {
   passDays,
   restart,
   tap,
-} from '../support/app';
-import {aUsedPhone, backupOf} from '../support/backups';
-import {aWeighIn, weighInsOf} from '../support/builders';
-import {aLockedPhone, choosePin, enterPin} from '../support/locks';
-import {aPhone, damageWeighIns} from '../support/phone';
-
-const openSetting = async (phone, name) => {
-  await launch(phone);
-  await openTab('Settings');
-  await tap(name);
-  return phone;
-};
-
-const givenBackup = async (phone, source = aUsedPhone()) => {
-  phone.documents.kept.push({
-    name: 'backup.json',
-    bytes: await backupOf(source),
-  });
-  return phone;
-};
+} from '../../support/app';
+import {aUsedPhone} from '../../support/backups';
+import {
+  choosePassword,
+  doubleTap,
+  openSetting,
+} from '../../support/backupScreens';
+import {aWeighIn} from '../../support/builders';
+import {aLockedPhone, enterPin} from '../../support/locks';
+import {aPhone, holdUp} from '../../support/phone';
 
 test('Settings says when the last backup was made', async () => {
   const phone = await openSetting(aUsedPhone(), /Backup now/);
+  choosePassword();
   await tap('Share');
   await tap('Close');
 
@@ -41,6 +32,7 @@ test('Settings says when the last backup was made', async () => {
 
 test('a full disk is an error, never a success', async () => {
   const phone = await openSetting(aUsedPhone(), /Backup now/);
+  choosePassword();
   phone.disk.isFull = true;
 
   await tap('Save to a file');
@@ -64,6 +56,7 @@ test('a backup that is finished behind the lock is offered only after the PIN', 
     /Backup now/,
   );
   await enterPin();
+  choosePassword();
   let finishListing;
   phone.files.list = () => new Promise(resolve => (finishListing = resolve));
   await tap('Share');
@@ -91,6 +84,7 @@ test.each([
       share: () => new Promise(() => {}),
     });
     await enterPin();
+    choosePassword();
     await tap('Share');
 
     await leaveFor(phone, 60);
@@ -121,60 +115,62 @@ describe('the nudge on Home', () => {
   });
 });
 
-test('the warning says what would be lost', async () => {
-  await openSetting(
-    await givenBackup(aPhone({day: 2, weighIns: weighInsOf({1: 80, 2: 80})})),
-    /Restore/,
-  );
-
-  expect(
-    screen.getByText(/You will lose 2 weigh-ins newer than this backup/),
-  ).toBeOnTheScreen();
-});
-
-test('closing at the warning leaves no staged photo behind', async () => {
-  const phone = await openSetting(await givenBackup(aPhone()), /Restore/);
-
-  await tap('Close');
-
-  expect(phone.files.contents.size).toBe(0);
-});
-
-test('a backup that had a lock offers to set one', async () => {
+test('a double tap on Share makes one backup', async () => {
   const phone = await openSetting(
-    await givenBackup(aPhone(), aLockedPhone()),
-    /Restore/,
+    aPhone({weighIns: [aWeighIn()]}),
+    /Backup now/,
   );
-  await tap('Replace my data');
+  const finishWriting = holdUp(phone.files, 'appendBase64');
 
-  await tap('Set a lock');
-  await choosePin();
-  await restart(phone);
+  await doubleTap('Share');
+  await happen(finishWriting);
 
-  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+  expect(phone.documents.kept).toHaveLength(1);
 });
 
-describe('restoring over unreadable data', () => {
-  let phone;
+describe('once a clock that was 30 days ahead is put right', () => {
+  const whileAhead = async (action, weighIn = aWeighIn()) => {
+    const phone = await launch(aPhone({day: 70, weighIns: [weighIn]}));
+    await action();
+    await passDays(phone, -30);
+    return phone;
+  };
 
-  beforeEach(async () => {
-    phone = await givenBackup(aLockedPhone());
-    damageWeighIns(phone);
-    await launch(phone);
-    await enterPin();
-    await tap('Restore a backup');
-    await tap('Replace my data');
+  const backUp = async () => {
+    await tap('Backup now');
+    await tap('Save to a file');
+    await tap('Close');
+  };
+
+  test.each([0, 30])(
+    'a backup from then isn’t called today’s, %d days on',
+    async days => {
+      await passDays(await whileAhead(backUp), days);
+
+      await openTab('Settings');
+
+      expect(button(/Backup now/)).toHaveTextContent(/Date unknown/);
+    },
+  );
+
+  test.each([
+    ['a backup', backUp],
+    ['a dismissal', () => tap('Dismiss')],
+  ])('%s from then doesn’t hold the nudge back', async (_, action) => {
+    await whileAhead(action);
+
+    expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
   });
 
-  test('opens the app', async () => {
-    await tap('Done');
+  test('a backup ends the nudge for old weights that were imported then', async () => {
+    const imported = aWeighIn({enteredAt: aWeighIn({day: 70}).enteredAt});
+    await whileAhead(() => openTab('Settings'), imported);
 
-    expect(screen.getByText('Spring target')).toBeOnTheScreen();
-  });
+    await tap(/Backup now/);
+    await tap('Save to a file');
+    await tap('Close');
+    await openTab('Home');
 
-  test('keeps the lock', async () => {
-    await restart(phone);
-
-    expect(screen.getByText('Enter your PIN')).toBeOnTheScreen();
+    expect(screen.queryByText('Time for a backup')).not.toBeOnTheScreen();
   });
 });
