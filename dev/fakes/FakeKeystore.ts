@@ -1,22 +1,22 @@
-import type {Keystore} from '../../src/device/Keystore';
+import type {Keystore, KeystoreEntry} from '../../src/device/Keystore';
 
 export class FakeKeystore implements Keystore {
   entries = new Map<string, string>();
   isBroken = false;
 
-  async read(): Promise<string | null> {
+  async read(entry: KeystoreEntry): Promise<string | null> {
     this.failIfBroken();
-    return this.entries.get('secret') ?? null;
+    return this.entries.get(entry) ?? null;
   }
 
-  async write(text: string): Promise<void> {
+  async write(entry: KeystoreEntry, text: string): Promise<void> {
     this.failIfBroken();
-    this.entries.set('secret', text);
+    this.entries.set(entry, text);
   }
 
-  async clear(): Promise<void> {
+  async clear(entry: KeystoreEntry): Promise<void> {
     this.failIfBroken();
-    this.entries.delete('secret');
+    this.entries.delete(entry);
   }
 
   private failIfBroken(): void {

@@ -5,18 +5,21 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type {Keystore} from '../device/Keystore';
+import type {Keystore, KeystoreEntry} from '../device/Keystore';
 
-const ENTRY = {service: 'app.weighstone.lock'};
-
-const read = async (): Promise<string | null> => {
-  const entry = await getGenericPassword(ENTRY);
-  return entry ? entry.password : null;
+const SERVICES: Record<KeystoreEntry, string> = {
+  secret: 'app.weighstone.lock',
+  tries: 'app.weighstone.tries',
 };
 
-const write = async (text: string): Promise<void> => {
+const read = async (entry: KeystoreEntry): Promise<string | null> => {
+  const found = await getGenericPassword({service: SERVICES[entry]});
+  return found ? found.password : null;
+};
+
+const write = async (entry: KeystoreEntry, text: string): Promise<void> => {
   const written = await setGenericPassword('lock', text, {
-    ...ENTRY,
+    service: SERVICES[entry],
     accessible: ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
     // The PIN is the way in when biometrics fail, so its hash can't need them.
     storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
@@ -26,8 +29,8 @@ const write = async (text: string): Promise<void> => {
   }
 };
 
-const clear = async (): Promise<void> => {
-  if (!(await resetGenericPassword(ENTRY))) {
+const clear = async (entry: KeystoreEntry): Promise<void> => {
+  if (!(await resetGenericPassword({service: SERVICES[entry]}))) {
     throw new Error('The keystore entry could not be cleared.');
   }
 };

@@ -8,7 +8,11 @@ import {
   recordsLoaded,
 } from '../store/slices/session';
 import {bestEffort} from './bestEffort';
-import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
+import {
+  removePhotoFilesExcept,
+  removeTemporaryFiles,
+  scratchPath,
+} from './files';
 import {forgetSecret} from './locks/secret';
 
 /** Tries again to read data that was unreadable at launch. */
@@ -33,19 +37,35 @@ export const replaceRecords =
     dispatch(dataRecovered());
   };
 
-/** The lock goes last, so a reset that is cut short leaves nothing unguarded. */
-export const resetApp =
-  (): Task<Promise<boolean>> =>
-  async (dispatch, _getState, {device: {files, notifications, region}}) => {
-    try {
-      await removeTemporaryFiles(files);
-      await removePhotoFilesExcept(files, []);
-      dispatch(replaceRecords(emptyRecords(usualUnitIn(region.country))));
-    } catch {
-      return false;
+/** Its file is there from just before a reset erases the records until the photos are gone too. */
+const RESET_MARKER = 'reset-under-way';
+
+/** Erases the photos of a reset, also of one that the last run didn't finish. */
+export const finishReset =
+  (): Task<Promise<void>> =>
+  async (_dispatch, getState, {device: {files}}) => {
+    const entries = await files.list(files.scratchFolder);
+    const {session, photos} = getState();
+    if (
+      session.data === 'loaded' &&
+      entries.some(({name}) => name === RESET_MARKER)
+    ) {
+      await removePhotoFilesExcept(files, photos);
+      await files.remove(scratchPath(files, RESET_MARKER));
     }
+  };
+
+/** All or nothing: the records go first, in one step, and if they can't it throws. */
+export const resetApp =
+  (): Task<Promise<void>> =>
+  async (dispatch, _getState, {device: {files, notifications, region}}) => {
+    await removeTemporaryFiles(files);
+    await files.appendBase64(scratchPath(files, RESET_MARKER), '');
+    dispatch(replaceRecords(emptyRecords(usualUnitIn(region.country))));
     dispatch(appWasReset());
-    await dispatch(forgetSecret());
-    await bestEffort(notifications.dismissShown());
-    return true;
+    await Promise.all([
+      dispatch(forgetSecret()),
+      bestEffort(dispatch(finishReset())),
+      bestEffort(notifications.dismissShown()),
+    ]);
   };

@@ -31,20 +31,30 @@ beforeEach(() => {
 });
 
 test('what is written reads back', async () => {
-  await keystore.write('hash');
+  await keystore.write('secret', 'hash');
 
-  expect(await keystore.read()).toBe('hash');
+  expect(await keystore.read('secret')).toBe('hash');
 });
 
 test('a cleared entry reads as null', async () => {
-  await keystore.write('hash');
-  await keystore.clear();
+  await keystore.write('secret', 'hash');
+  await keystore.clear('secret');
 
-  expect(await keystore.read()).toBeNull();
+  expect(await keystore.read('secret')).toBeNull();
+});
+
+test('clearing the wrong tries leaves the secret, under its released name', async () => {
+  await keystore.write('secret', 'hash');
+
+  await keystore.clear('tries');
+
+  expect(
+    await getGenericPassword({service: 'app.weighstone.lock'}),
+  ).toMatchObject({password: 'hash'});
 });
 
 test('the entry stays on this phone and needs no prompt', async () => {
-  await keystore.write('hash');
+  await keystore.write('secret', 'hash');
 
   expect(setGenericPassword.mock.lastCall[2]).toMatchObject({
     accessible: 'this device only',
@@ -55,17 +65,21 @@ test('the entry stays on this phone and needs no prompt', async () => {
 test("a keystore that can't be read is not taken for an empty one", async () => {
   getGenericPassword.mockRejectedValue(new Error('Locked'));
 
-  await expect(keystore.read()).rejects.toThrow('Locked');
+  await expect(keystore.read('secret')).rejects.toThrow('Locked');
 });
 
 test('a write that answers false rejects', async () => {
   setGenericPassword.mockResolvedValue(false);
 
-  await expect(keystore.write('hash')).rejects.toThrow('could not be written');
+  await expect(keystore.write('secret', 'hash')).rejects.toThrow(
+    'could not be written',
+  );
 });
 
 test('a clear that answers false rejects', async () => {
   resetGenericPassword.mockResolvedValue(false);
 
-  await expect(keystore.clear()).rejects.toThrow('could not be cleared');
+  await expect(keystore.clear('secret')).rejects.toThrow(
+    'could not be cleared',
+  );
 });

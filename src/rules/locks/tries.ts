@@ -1,3 +1,4 @@
+import {isCount, isInstant, isObject, orNull} from '../records/checks';
 import type {Settings} from '../records/records';
 
 export type Tries = Pick<Settings, 'failedAttempts' | 'lockoutUntil'>;
@@ -18,3 +19,16 @@ export const endOfWait = ({lockoutUntil}: Tries, now: number): number | null =>
   lockoutUntil !== null && lockoutUntil > now
     ? Math.min(lockoutUntil, now + WAIT_MS)
     : null;
+
+/** Of two counts that disagree, the one with the later wait, or else with more tries. */
+export const stricterOf = (a: Tries, b: Tries): Tries => {
+  const lead =
+    (a.lockoutUntil ?? 0) - (b.lockoutUntil ?? 0) ||
+    a.failedAttempts - b.failedAttempts;
+  return lead >= 0 ? a : b;
+};
+
+export const isTries = (value: unknown): value is Tries =>
+  isObject(value) &&
+  isCount(value.failedAttempts) &&
+  orNull(isInstant)(value.lockoutUntil);

@@ -8,6 +8,7 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import SheetHeader from '../../components/layout/SheetHeader';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useJob} from '../../hooks/useJob';
 import {useAppDispatch} from '../../store/hooks';
 import {resetApp} from '../../tasks/recovery';
 
@@ -19,17 +20,12 @@ const LABEL = `Type ${CONFIRMATION} to confirm`;
 const ResetForm = ({onClose}: ResetFormProps) => {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
-  const [problem, setProblem] = useState<string | null>(null);
+  const {runIfIdle, problem: cause} = useJob();
+  const problem = cause && `Nothing was erased. ${cause}`;
   useBackButton(onClose);
   useAnnouncement(problem);
 
-  const reset = async (): Promise<void> => {
-    if (!(await dispatch(resetApp()))) {
-      setProblem(
-        'The reset could not finish. Restart your phone and try again.',
-      );
-    }
-  };
+  const reset = (): Promise<void> => runIfIdle(() => dispatch(resetApp()));
 
   return (
     <Page

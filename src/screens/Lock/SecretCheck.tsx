@@ -2,11 +2,12 @@ import {useState, type ReactNode} from 'react';
 import Button from '../../components/forms/Button';
 import {SECRET_NAMES} from '../../rules/locks/secret';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectSecretShape} from '../../store/slices/locks';
+import {selectIsAway, selectSecretShape} from '../../store/slices/locks';
 import {trySecret} from '../../tasks/locks/unlocking';
 import KeystoreTrouble from './KeystoreTrouble';
 import ResetForm from './ResetForm';
 import SecretEntry from './SecretEntry';
+import {useAbortSignal} from './useAbortSignal';
 import {useBiometricOffer} from './useBiometricOffer';
 import {useSecondsToWait} from './useSecondsToWait';
 
@@ -29,6 +30,8 @@ const SecretCheck = ({
     allowsBiometrics && shape !== null,
     onProved,
   );
+  // A check that ends after the prompt was closed, or the app was left, opens nothing.
+  const getSignal = useAbortSignal(useAppSelector(selectIsAway));
   const [wasWrong, setWasWrong] = useState(false);
   const [wantsReset, setWantsReset] = useState(false);
 
@@ -43,10 +46,11 @@ const SecretCheck = ({
 
   const check = async (text: string): Promise<void> => {
     setWasWrong(false);
-    if (await dispatch(trySecret(text))) {
+    const signal = getSignal();
+    const isRight = await dispatch(trySecret(text));
+    setWasWrong(isRight === false);
+    if (isRight && !signal.aborted) {
       onProved();
-    } else {
-      setWasWrong(true);
     }
   };
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {WAIT_SECONDS} from '../../rules/locks/tries';
 import {useAppSelector} from '../../store/hooks';
@@ -21,9 +21,18 @@ const SecretEntry = (props: SecretEntryProps) => {
       : `${problem ?? ''} ${title}`,
   );
 
+  const isSubmitting = useRef(false);
   const submit = async (typed: string): Promise<void> => {
-    await props.onSubmit(typed);
-    setText('');
+    if (isSubmitting.current) {
+      return;
+    }
+    isSubmitting.current = true;
+    try {
+      await props.onSubmit(typed);
+    } finally {
+      isSubmitting.current = false;
+      setText('');
+    }
   };
 
   const Entry = kind === 'pin' ? PinEntry : PasswordEntry;

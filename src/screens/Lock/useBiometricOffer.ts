@@ -3,6 +3,7 @@ import type {BiometricMethod} from '../../device/Biometrics';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsAway} from '../../store/slices/locks';
 import {tryBiometrics} from '../../tasks/locks/unlocking';
+import {useAbortSignal} from './useAbortSignal';
 
 export type BiometricOffer = {method: BiometricMethod; prompt: () => void};
 
@@ -17,10 +18,12 @@ export const useBiometricOffer = (
     isAllowed && settings.biometricEnabled ? locks.biometricMethod : null,
   );
   const hasPrompted = useRef(false);
+  const getSignal = useAbortSignal();
 
   const prompt = async (): Promise<void> => {
     hasPrompted.current = true;
-    if (await dispatch(tryBiometrics())) {
+    const signal = getSignal();
+    if ((await dispatch(tryBiometrics())) && !signal.aborted) {
       onRecognised();
     }
   };

@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectTries} from '../../store/slices/locks';
 import {checkWait} from '../../tasks/locks/unlocking';
 
 const TICK_MS = 250;
@@ -8,7 +9,7 @@ const TICK_MS = 250;
 export const useSecondsToWait = (): number => {
   const dispatch = useAppDispatch();
   const isWaiting = useAppSelector(
-    state => state.settings.lockoutUntil !== null,
+    state => selectTries(state).lockoutUntil !== null,
   );
   const [seconds, setSeconds] = useState(0);
 

@@ -38,7 +38,10 @@ const ChangeLock = ({navigation, route}: ScreenProps<'ChangeLock'>) => {
     if (await dispatch(changeLocksAndSecret(changes, kind, text))) {
       showToast({title: `Your ${SECRET_NAMES[kind]} is set`});
     }
-    navigation.goBack();
+    // The sheet may have been closed while the keystore was at work.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   return hadSecret && !isProved ? (

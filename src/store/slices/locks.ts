@@ -1,12 +1,15 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {BiometricMethod} from '../../device/Biometrics';
 import type {SecretShape} from '../../rules/locks/secret';
+import {NO_WRONG_TRIES, stricterOf, type Tries} from '../../rules/locks/tries';
 import type {RootState} from '../rootReducer';
 
 /** Never stored, so every launch starts with both locks shut. */
 type Locks = {
   secret: SecretShape | 'unchecked' | 'none' | 'unreadable';
   biometricMethod: BiometricMethod | null;
+  /** The keystore's count, which outlasts settings that can't be saved or read. */
+  triesCopy: Tries;
   isAppOpen: boolean;
   isVaultOpen: boolean;
   /** When the app went to the background, while it is there. */
@@ -20,6 +23,7 @@ const GRACE_MS = 60_000;
 const initialState: Locks = {
   secret: 'unchecked',
   biometricMethod: null,
+  triesCopy: NO_WRONG_TRIES,
   isAppOpen: false,
   isVaultOpen: false,
   leftAt: null,
@@ -54,6 +58,9 @@ export const locksReducer = slice.reducer;
 
 export const selectSecretShape = ({locks}: RootState): SecretShape | null =>
   typeof locks.secret === 'object' ? locks.secret : null;
+
+export const selectTries = ({locks, settings}: RootState): Tries =>
+  stricterOf(settings, locks.triesCopy);
 
 /** With unreadable settings, any secret in the keystore counts as an app lock. */
 export const selectHasAppLock = ({

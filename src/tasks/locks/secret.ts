@@ -7,16 +7,18 @@ import {
   type HashedSecret,
   type SecretKind,
 } from '../../rules/locks/secret';
+import {NO_WRONG_TRIES} from '../../rules/locks/tries';
 import type {Task} from '../../store/createAppStore';
 import {locksChanged} from '../../store/slices/locks';
 import {bestEffort} from '../bestEffort';
 import {saveSettings} from '../save';
+import {readTriesCopy, recordTries} from './tries';
 
 export const readSecret = async (
   keystore: Keystore,
 ): Promise<HashedSecret | 'none' | 'unreadable'> => {
   try {
-    const text = await keystore.read();
+    const text = await keystore.read('secret');
     if (text === null) {
       return 'none';
     }
@@ -31,22 +33,25 @@ export const readSecret = async (
 export const inspectLocks =
   (): Task<Promise<void>> =>
   async (dispatch, _getState, {device}) => {
-    const [found, biometricMethod] = await Promise.all([
+    const [found, triesCopy, biometricMethod] = await Promise.all([
       readSecret(device.keystore),
+      readTriesCopy(device.keystore),
       device.biometrics.method(),
     ]);
     const secret =
       typeof found === 'string'
         ? found
         : {kind: found.kind, pinLength: found.pinLength};
-    dispatch(locksChanged({secret, biometricMethod}));
+    dispatch(locksChanged({secret, triesCopy, biometricMethod}));
   };
 
-/** A secret that is left behind guards nothing, and the next lock replaces it. */
+/** If the keystore refuses, the next launch tries again. */
 export const forgetSecret =
   (): Task<Promise<void>> =>
-  async (dispatch, _getState, {device}) => {
-    await bestEffort(device.keystore.clear());
+  async (dispatch, _getState, {device: {keystore}}) => {
+    await bestEffort(
+      Promise.all([keystore.clear('secret'), keystore.clear('tries')]),
+    );
     await dispatch(inspectLocks());
   };
 
@@ -75,12 +80,14 @@ export const changeLocksAndSecret =
     text: string,
   ): Task<Promise<boolean>> =>
   async (dispatch, getState, {device: {keystore, random}}) => {
-    const old = hasAnyLock(getState().settings) && (await keystore.read());
+    const old =
+      hasAnyLock(getState().settings) && (await keystore.read('secret'));
     const secret = hashSecret(kind, text, random.bytes(SALT_BYTES));
-    await keystore.write(JSON.stringify(secret));
+    await keystore.write('secret', JSON.stringify(secret));
+    dispatch(recordTries(NO_WRONG_TRIES));
     const isSaved = dispatch(changeLocks(changes));
     if (!isSaved) {
-      await (old ? keystore.write(old) : keystore.clear());
+      await (old ? keystore.write('secret', old) : keystore.clear('secret'));
     }
     await dispatch(inspectLocks());
     return isSaved;

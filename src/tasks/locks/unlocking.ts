@@ -3,43 +3,43 @@ import {
   afterWrongTry,
   endOfWait,
   NO_WRONG_TRIES,
-  type Tries,
 } from '../../rules/locks/tries';
 import type {Task} from '../../store/createAppStore';
-import {locksChanged} from '../../store/slices/locks';
-import {settingsChanged} from '../../store/slices/settings';
-import {saveQuietly} from '../save';
+import {locksChanged, selectTries} from '../../store/slices/locks';
 import {readSecret} from './secret';
-
-/** Tries still count when the disk is full. */
-const recordTries = (tries: Partial<Tries>): Task =>
-  saveQuietly(settingsChanged(tries));
+import {recordTries, saveTries, writeTriesCopy} from './tries';
 
 /** Brings the wait up to date with the clock, and gives the seconds that are left of it. */
 export const checkWait =
   (): Task<number> =>
   (dispatch, getState, {device}) => {
     const now = device.clock.now();
-    const lockoutUntil = endOfWait(getState().settings, now);
-    dispatch(recordTries({lockoutUntil}));
+    const tries = selectTries(getState());
+    const lockoutUntil = endOfWait(tries, now);
+    if (lockoutUntil !== tries.lockoutUntil) {
+      dispatch(
+        recordTries({failedAttempts: tries.failedAttempts, lockoutUntil}),
+      );
+    }
     return Math.ceil(((lockoutUntil ?? now) - now) / 1000);
   };
 
+/** Whether the text is the secret. Null if it wasn't checked: the keystore failed, or a wait is on. */
 export const trySecret =
-  (text: string): Task<Promise<boolean>> =>
-  async (dispatch, getState, {device}) => {
-    const secret = await readSecret(device.keystore);
+  (text: string): Task<Promise<boolean | null>> =>
+  async (dispatch, getState, {device: {clock, keystore}}) => {
+    const secret = await readSecret(keystore);
     if (typeof secret === 'string') {
       dispatch(locksChanged({secret}));
-      return false;
+      return null;
     }
     if (dispatch(checkWait()) > 0) {
-      return false;
+      return null;
     }
     // Counted first, so that closing the app during the check doesn't save a try.
-    dispatch(
-      recordTries(afterWrongTry(getState().settings, device.clock.now())),
-    );
+    const tries = afterWrongTry(selectTries(getState()), clock.now());
+    await writeTriesCopy(keystore, tries);
+    dispatch(saveTries(tries));
     const isRight = matchesSecret(secret, text);
     if (isRight) {
       dispatch(recordTries(NO_WRONG_TRIES));

@@ -10,10 +10,10 @@ import {
   openGoal,
   restart,
   tap,
-} from '../support/app';
-import {aGoal, aPhoto, aWeighIn, someRecords} from '../support/builders';
-import {aLockedPhone, enterPin, enterWrongPins} from '../support/locks';
-import {aPhone, damageWeighIns, storedOn} from '../support/phone';
+} from '../../support/app';
+import {aGoal, aPhoto, aWeighIn, someRecords} from '../../support/builders';
+import {aLockedPhone, enterPin, enterWrongPins} from '../../support/locks';
+import {aPhone, damageWeighIns, storedOn} from '../../support/phone';
 
 const withGoal = () => aLockedPhone({goals: [aGoal()]});
 
@@ -200,7 +200,7 @@ test('a secret left by an earlier install is cleared', async () => {
 
   await launch(phone);
 
-  expect(await phone.keystore.read()).toBeNull();
+  expect(await phone.keystore.read('secret')).toBeNull();
 });
 
 describe('"Forgot your PIN?"', () => {
@@ -223,6 +223,6 @@ describe('"Forgot your PIN?"', () => {
 
     expect(await storedOn(phone)).toEqual(someRecords());
     expect(phone.files.contents.size).toBe(0);
-    expect(await phone.keystore.read()).toBeNull();
+    expect(await phone.keystore.read('secret')).toBeNull();
   });
 });
