@@ -83,6 +83,7 @@ test('after a pinch, the list follows to the chart’s last days', async ({
   await fingers.lift();
 
   await expect(newestRow).not.toHaveText(before);
+  // The middle of a pinch stays still, which mustn't pass for a tap.
   await expect(visibleText(page, 'Edit weigh-in')).toHaveCount(0);
 });
 

@@ -76,6 +76,7 @@ export const useChartGestures = (
     },
   });
 
-  const oneFinger = useCompetingGestures(drag, hold, tap);
-  return {gesture: useSimultaneousGestures(oneFinger, pinch), heldIndex};
+  const oneFinger = useCompetingGestures(drag, hold);
+  const moves = useSimultaneousGestures(oneFinger, pinch);
+  return {gesture: useCompetingGestures(moves, tap), heldIndex};
 };
