@@ -84,7 +84,7 @@ const DaySquare = ({
 };
 
 const styles = StyleSheet.create({
-  outline: {minWidth: 0, borderWidth: 2, borderRadius: 10},
+  outline: {flexGrow: 1, minWidth: 0, borderWidth: 2, borderRadius: 10},
   square: {
     flexGrow: 1,
     minHeight: 42,

@@ -7,7 +7,9 @@ import ScrollBody from '../../components/layout/ScrollBody';
 import TabHeader from '../../components/layout/TabHeader';
 import type {ScreenProps} from '../../routes';
 import {useAppSelector} from '../../store/hooks';
+import {selectToday} from '../../store/slices/session';
 import {selectListedWeighIns} from '../../store/slices/weighIns';
+import {READABLE_WIDTH} from '../../theme/sizes';
 import CalendarView from './CalendarView';
 import TimelineView from './TimelineView';
 import {useHistoryPlace} from './useHistoryPlace';
@@ -17,10 +19,15 @@ const WIDEST_TIMELINE = 820;
 
 const History = ({navigation}: ScreenProps<'History'>) => {
   const isEmpty = useAppSelector(selectListedWeighIns).length === 0;
+  const today = useAppSelector(selectToday);
   const place = useHistoryPlace();
   const day = isEmpty ? undefined : place.calendarDay;
   const showsCalendar = day !== undefined;
-  const logWeight = (): void => navigation.navigate('LogWeight', {day});
+  const logWeight = (): void =>
+    navigation.navigate(
+      'LogWeight',
+      showsCalendar && day < today ? {day} : undefined,
+    );
 
   const header = (
     <TabHeader title="History">
@@ -48,7 +55,10 @@ const History = ({navigation}: ScreenProps<'History'>) => {
   );
 
   return (
-    <Page tab="History" maxWidth={WIDEST_TIMELINE} header={header}>
+    <Page
+      tab="History"
+      maxWidth={showsCalendar ? READABLE_WIDTH : WIDEST_TIMELINE}
+      header={header}>
       {isEmpty ? (
         <ScrollBody>
           <EmptyState

@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import {firstOfMonth} from '../../rules/time/calendar';
 import {monthName} from '../../rules/time/dateText';
+import type {Day} from '../../rules/time/days';
 import type {Period} from '../../rules/weighIns/periods';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
@@ -32,8 +33,7 @@ const TimelineRow = ({items, index, onOpenPeriod}: TimelineRowProps) => {
     );
   }
 
-  const monthAt = (other: number): number =>
-    firstOfMonth(lastDayOf(items[other]));
+  const monthAt = (other: number): Day => firstOfMonth(lastDayOf(items[other]));
   const month = monthAt(index);
   const opensMonth = isFirst || monthAt(index - 1) !== month;
   const closesMonth = isLast || monthAt(index + 1) !== month;

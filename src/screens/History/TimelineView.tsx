@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {StyleSheet, type FlatList, type ViewToken} from 'react-native';
 import ScrollList from '../../components/layout/ScrollList';
 import {viewOfDays} from '../../rules/chart/viewport';
@@ -35,12 +35,16 @@ const TimelineView = ({place}: TimelineViewProps) => {
     state.weighIns.some(weighIn => dayOf(weighIn) <= selectToday(state)),
   );
 
+  const {noteScrolledDay} = place;
   const list = useRef<FlatList<TimelineItem>>(null);
   const isScrolled = useRef(false);
-  const [noteTopRow] = useState(() => ({viewableItems: [top]}: Viewables) => {
-    isScrolled.current = Boolean(top?.index);
-    place.noteScrolledDay(top?.index ? lastDayOf(top.item) : undefined);
-  });
+  const noteTopRow = useCallback(
+    ({viewableItems: [top]}: Viewables) => {
+      isScrolled.current = Boolean(top?.index);
+      noteScrolledDay(top?.index ? lastDayOf(top.item) : undefined);
+    },
+    [noteScrolledDay],
+  );
   // A range chosen from far down the list, or from the calendar, is shown from its top.
   useEffect(() => {
     if (isScrolled.current) {

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import type {Span} from '../../rules/chart/series';
 import {
   firstView,
@@ -32,37 +32,41 @@ export const useHistoryPlace = (): HistoryPlace => {
   const today = useAppSelector(selectToday);
   const extent = weighInExtent(useAppSelector(selectListedWeighIns), today);
   const [view, setView] = useState(() => firstView(extent));
-  const [calendarDay, setCalendarDay] = useState<Day>();
+  const [showsCalendar, setShowsCalendar] = useState(false);
+  const [chosen, setChosen] = useState<Day | 'today'>();
   const scrolledDay = useRef<Day>(undefined);
-  const lastChosenDay = useRef<Day>(undefined);
+  const noteScrolledDay = useCallback((top: Day | undefined) => {
+    scrolledDay.current = top;
+  }, []);
   const listed = listedSpan(spanOfView(view, extent), extent);
+  const lastListed = Math.min(listed.to - 1, today);
+  const day = chosen === 'today' ? today : (chosen ?? lastListed);
 
-  const openCalendar = (): void => {
-    const day = scrolledDay.current ?? lastChosenDay.current ?? listed.to - 1;
-    setCalendarDay(Math.min(day, today));
-  };
+  // A calendar left open on today moves on at midnight, or + would log for yesterday.
+  const chooseDay = (next: Day): void =>
+    setChosen(next === today ? 'today' : next);
 
-  const closeCalendar = (day: Day): void => {
-    lastChosenDay.current = day;
+  const toggleCalendar = (): void => {
+    if (showsCalendar) {
+      setView(viewShowing(view, day, extent));
+    } else if (scrolledDay.current !== undefined) {
+      chooseDay(Math.min(scrolledDay.current, lastListed));
+    }
     scrolledDay.current = undefined;
-    setView(viewShowing(view, day, extent));
-    setCalendarDay(undefined);
+    setShowsCalendar(!showsCalendar);
   };
 
   return {
     extent,
     view,
     changeView: next => {
-      lastChosenDay.current = undefined;
+      setChosen(undefined);
       setView(next);
     },
     listed,
-    noteScrolledDay: day => {
-      scrolledDay.current = day;
-    },
-    calendarDay,
-    chooseDay: setCalendarDay,
-    toggleCalendar: () =>
-      calendarDay === undefined ? openCalendar() : closeCalendar(calendarDay),
+    noteScrolledDay,
+    calendarDay: showsCalendar ? day : undefined,
+    chooseDay,
+    toggleCalendar,
   };
 };

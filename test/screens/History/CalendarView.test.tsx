@@ -3,6 +3,7 @@ import {
   button,
   choose,
   logWeight,
+  passDays,
   pressKeys,
   screenReaderAction,
   tap,
@@ -64,6 +65,27 @@ describe('the calendar', () => {
 
     expect(weighInRows()[0]).toHaveTextContent(/^Today.*84.0 kg/);
   });
+});
+
+test('a calendar left open on today logs for the new day after midnight', async () => {
+  const phone = await showHistory(5, weighInsOf({0: 85}));
+  await tap('Show calendar');
+  await tap('Saturday 9 January, not logged');
+  await passDays(phone, 1);
+
+  await logWeight('84');
+
+  expect(button('Sunday 10 January, down')).toBeVisible();
+});
+
+test('with a day after today chosen, + logs for today', async () => {
+  await showHistory(5, weighInsOf({0: 85, 8: 85}));
+  await tap('Show calendar');
+  await tap('Tuesday 12 January, level');
+
+  await logWeight('84');
+
+  expect(button('Saturday 9 January, down')).toBeVisible();
 });
 
 describe('over years', () => {
