@@ -87,6 +87,20 @@ test('after a pinch, the list follows to the chart’s last days', async ({
   await expect(visibleText(page, 'Edit weigh-in')).toHaveCount(0);
 });
 
+test('a tap that stops a glide opens nothing', async ({page}) => {
+  const newestRow = page.getByTestId('weigh-in').first();
+  const before = await newestRow.textContent();
+  const fingers = await fingersOn(chartOn(page));
+  await fingers.slide([[-130, 0]], [[130, 0]]);
+  await fingers.lift();
+
+  await fingers.press([[0, 0]]);
+  await fingers.lift();
+
+  await expect(newestRow).not.toHaveText(before);
+  await expect(visibleText(page, 'Edit weigh-in')).toHaveCount(0);
+});
+
 test('a list shows behind the bar, and its end scrolls clear of it', async ({
   page,
 }) => {

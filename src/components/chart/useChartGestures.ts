@@ -6,6 +6,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
   type ComposedGesture,
+  type TapGesture,
 } from 'react-native-gesture-handler';
 import {pointNear, type Plot} from '../../rules/chart/plot';
 import {nearestIn, type Series} from '../../rules/chart/series';
@@ -18,6 +19,22 @@ const HOLD_MS = 300;
 
 /** How far a finger moves before it counts as the chart's drag or the list's scroll. */
 const SLOP = 10;
+
+/** Ignores a tap that stops a glide, which isn't aimed at whatever was passing under it. */
+const useAimedTap = (
+  isMoving: boolean,
+  onTap: (touch: {x: number; y: number}) => void,
+): TapGesture => {
+  const isAimed = useRef(true);
+  return useTapGesture({
+    disableReanimated: true,
+    maxDistance: SLOP,
+    onBegin: () => {
+      isAimed.current = !isMoving;
+    },
+    onActivate: touch => isAimed.current && onTap(touch),
+  });
+};
 
 /** Drag, pinch, tap, and touch and hold. `heldIndex` is the point under a held finger. */
 export const useChartGestures = (
@@ -60,20 +77,11 @@ export const useChartGestures = (
     onFinalize: () => setHeldIndex(undefined),
   });
 
-  // A tap that stops a glide isn't aimed at whatever was passing under it.
-  const isAimed = useRef(true);
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: SLOP,
-    onBegin: () => {
-      isAimed.current = !viewport.isMoving;
-    },
-    onActivate: touch => {
-      const index = pointNear(series, plot, touch, TOUCH_TARGET / 2);
-      if (isAimed.current && index !== undefined) {
-        onPressPoint(index);
-      }
-    },
+  const tap = useAimedTap(viewport.isMoving, touch => {
+    const index = pointNear(series, plot, touch, TOUCH_TARGET / 2);
+    if (index !== undefined) {
+      onPressPoint(index);
+    }
   });
 
   const oneFinger = useCompetingGestures(drag, hold);

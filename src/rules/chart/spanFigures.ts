@@ -19,13 +19,13 @@ export const weightFigures = (
   const {kgs} = series.dots;
   const summary = summarise(series.dots, span);
   const changeKg = changeOver(series, span, notation.unit);
-  const textOf = (kg: number | null): string =>
-    kg === null ? NO_FIGURE : weightText(kg, notation);
+  const textOf = (kg: number | null, write = weightText): string =>
+    kg === null ? NO_FIGURE : write(kg, notation);
   return [
     {label: 'High', value: textOf(summary && kgs[summary.high])},
     {label: 'Low', value: textOf(summary && kgs[summary.low])},
     {label: 'Average', value: textOf(summary && summary.mean)},
-    {label: 'Change', value: signedChangeText(changeKg, notation)},
+    {label: 'Change', value: textOf(changeKg, signedChangeText)},
   ];
 };
 
