@@ -123,6 +123,20 @@ test('a list shows behind the bar, and its end scrolls clear of it', async ({
   }).toPass();
 });
 
+test('a scrolled list starts again at a day chosen in the calendar', async ({
+  page,
+}) => {
+  await chartOn(page).hover();
+  await page.mouse.wheel(0, 700);
+  await expect(chartOn(page)).not.toBeInViewport();
+  await tap(page, 'Show calendar');
+  await tap(page, 'Previous year');
+
+  await tap(page, 'Show chart');
+
+  await expect(chartOn(page)).toBeInViewport();
+});
+
 test('an upward drag on the chart scrolls the list', async ({page}) => {
   const {y} = await chartOn(page).boundingBox();
   const fingers = await fingersOn(chartOn(page));

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 6,
   },
-  value: {alignItems: 'flex-end'},
+  value: {alignItems: 'flex-end', marginLeft: 'auto'},
 });
 
 export default ListRow;

@@ -7,27 +7,32 @@ import {useViewport} from '../../components/chart/useViewport';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useNotation} from '../../hooks/useNotation';
 import type {Navigation} from '../../routes';
+import type {Span} from '../../rules/chart/series';
 import {weightFigures} from '../../rules/chart/spanFigures';
 import {weightAxis} from '../../rules/chart/valueAxis';
+import type {ChartView} from '../../rules/chart/viewport';
 import {seriesStart, weightSeriesBetween} from '../../rules/chart/weightSeries';
 import {momentName} from '../../rules/time/dateText';
 import {weightText} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 import {selectWeighIns} from '../../store/slices/weighIns';
-import type {HistoryPlace} from './useHistoryPlace';
 
-type HistoryChartProps = {place: HistoryPlace};
+type HistoryChartProps = {
+  extent: Span;
+  view: ChartView;
+  onChangeView: (view: ChartView) => void;
+};
 
 /** Holds the viewport itself, so that a drag redraws nothing else until it ends. */
-const HistoryChart = ({place}: HistoryChartProps) => {
+const HistoryChart = ({extent, view, onChangeView}: HistoryChartProps) => {
   const navigation = useNavigation<Navigation>();
   const notation = useNotation();
   const {uses24Hours} = useDevice().region;
   const today = useAppSelector(selectToday);
   const weighIns = useAppSelector(selectWeighIns);
-  const viewport = useViewport(place.extent, place.view, place.changeView);
-  const start = seriesStart(viewport.drawnSpan, place.extent);
+  const viewport = useViewport(extent, view, onChangeView);
+  const start = seriesStart(viewport.drawnSpan, extent);
   const series = useMemo(
     () => weightSeriesBetween(weighIns, start, today),
     [weighIns, start, today],

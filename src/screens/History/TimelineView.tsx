@@ -1,5 +1,5 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
-import {StyleSheet, type FlatList, type ViewToken} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import ScrollList from '../../components/layout/ScrollList';
 import {viewOfDays} from '../../rules/chart/viewport';
 import {dayOf} from '../../rules/time/days';
@@ -13,16 +13,10 @@ import HistoryChart from './HistoryChart';
 import TimelineFooter from './TimelineFooter';
 import TimelineRow from './TimelineRow';
 import type {HistoryPlace} from './useHistoryPlace';
-import {
-  lastDayOf,
-  useTimelineItems,
-  type Grouping,
-  type TimelineItem,
-} from './useTimelineItems';
+import {useTimelineItems, type Grouping} from './useTimelineItems';
+import {useTimelineScroll} from './useTimelineScroll';
 
 type TimelineViewProps = {place: HistoryPlace};
-
-type Viewables = {viewableItems: ViewToken<TimelineItem>[]};
 
 /** In screens. The default of 21 would go on to draw a hundred rows that nobody has scrolled to. */
 const WINDOW_SIZE = 3;
@@ -35,22 +29,7 @@ const TimelineView = ({place}: TimelineViewProps) => {
     state.weighIns.some(weighIn => dayOf(weighIn) <= selectToday(state)),
   );
 
-  const {noteScrolledDay} = place;
-  const list = useRef<FlatList<TimelineItem>>(null);
-  const isScrolled = useRef(false);
-  const noteTopRow = useCallback(
-    ({viewableItems: [top]}: Viewables) => {
-      isScrolled.current = Boolean(top?.index);
-      noteScrolledDay(top?.index ? lastDayOf(top.item) : undefined);
-    },
-    [noteScrolledDay],
-  );
-  // A range chosen from far down the list, or from the calendar, is shown from its top.
-  useEffect(() => {
-    if (isScrolled.current) {
-      list.current?.scrollToOffset({offset: 0, animated: false});
-    }
-  }, [place.view]);
+  const {list, changeViewInPlace, noteTopRow} = useTimelineScroll(place);
 
   const openPeriod = ({first, last}: Period): void => {
     setGrouping('day');
@@ -70,7 +49,13 @@ const TimelineView = ({place}: TimelineViewProps) => {
       ListHeaderComponent={
         <>
           <HealthBanner />
-          {hasChart && <HistoryChart place={place} />}
+          {hasChart && (
+            <HistoryChart
+              extent={place.extent}
+              view={place.view}
+              onChangeView={changeViewInPlace}
+            />
+          )}
           <GroupingPills chosen={grouping} onChoose={setGrouping} />
         </>
       }
