@@ -19,7 +19,7 @@ import {useTimelineScroll} from './useTimelineScroll';
 type TimelineViewProps = {place: HistoryPlace};
 
 /** In screens. The default of 21 would go on to draw a hundred rows that nobody has scrolled to. */
-const WINDOW_SIZE = 3;
+const WINDOW_SIZE = 2.5;
 
 /** The chart, then the weigh-ins, weeks or months of its range. */
 const TimelineView = ({place}: TimelineViewProps) => {
