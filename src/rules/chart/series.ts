@@ -1,7 +1,7 @@
 import {partitionPoint} from '../lists';
 import type {WeighIn} from '../records/records';
 import {wallTimeOf, type Day} from '../time/days';
-import {dailyWeights, trendLine, type DailyWeight} from '../trend/trend';
+import type {DailyWeight} from '../trend/trend';
 
 /** Points to draw, oldest first. Times are in days, as `wallTimeOf` gives them. */
 export type Series = {times: number[]; kgs: number[]};
@@ -29,15 +29,6 @@ export const seriesOfDailyWeights = (weights: DailyWeight[]): Series => ({
   times: weights.map(({day}) => noonOf(day)),
   kgs: weights.map(({kg}) => kg),
 });
-
-/** The trend line, with a point under each day's first weigh-in. */
-export const trendSeriesOf = (weighIns: WeighIn[]): Series => {
-  const weights = dailyWeights(weighIns);
-  return {
-    times: weights.map(({time}) => time),
-    kgs: trendLine(weights).map(({kg}) => kg),
-  };
-};
 
 export const countBefore = (series: Series, time: number): number =>
   partitionPoint(series.times, other => other < time);

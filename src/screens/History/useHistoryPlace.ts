@@ -11,7 +11,7 @@ import {weighInExtent} from '../../rules/chart/weightSeries';
 import type {Day} from '../../rules/time/days';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
-import {selectListedWeighIns} from '../../store/slices/weighIns';
+import {selectWeighIns} from '../../store/slices/weighIns';
 
 export type HistoryPlace = {
   extent: Span;
@@ -30,7 +30,7 @@ export type HistoryPlace = {
 /** Where in time the user is. The chart, its list and the calendar share it. */
 export const useHistoryPlace = (): HistoryPlace => {
   const today = useAppSelector(selectToday);
-  const extent = weighInExtent(useAppSelector(selectListedWeighIns), today);
+  const extent = weighInExtent(useAppSelector(selectWeighIns), today);
   const [view, setView] = useState(() => firstView(extent));
   const [showsCalendar, setShowsCalendar] = useState(false);
   const [chosen, setChosen] = useState<Day | 'today'>();

@@ -1,12 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import {
   choose,
+  launch,
   logWeight,
+  openTab,
   passDays,
   screenReaderAction,
+  weighInRows,
 } from '../../support/app';
-import {weighInsOf} from '../../support/builders';
+import {aWeighIn, weighInsOf} from '../../support/builders';
 import {chart, showHistory} from '../../support/history';
+import {aPhone} from '../../support/phone';
 
 describe('the chart', () => {
   let phone;
@@ -57,4 +61,16 @@ test('a weigh-in dated after today neither anchors a range nor counts in it', as
   await choose('1M, one month');
 
   expect(chart()).toHaveAccessibleName(/to 5 Mar 2027: 2 weigh-ins/);
+});
+
+test('someone else’s later weight is listed, but anchors no range', async () => {
+  const weighIns = weighInsOf({50: 84, 60: 82});
+  const heldWeighIns = [aWeighIn({day: 200, weightKg: 62, status: 'not-me'})];
+  await launch(aPhone({day: 200, weighIns, heldWeighIns}));
+  await openTab('History');
+
+  await choose('1M, one month');
+
+  expect(chart()).toHaveAccessibleName(/to 5 Mar 2027: 2 weigh-ins/);
+  expect(weighInRows()[0]).toHaveTextContent(/62.0 kg/);
 });
