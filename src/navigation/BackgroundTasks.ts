@@ -1,12 +1,15 @@
 import {useEffect} from 'react';
 import type {Unsubscribe} from '../device/Unsubscribe';
+import {nudgeCountsFrom} from '../rules/backup/nudge';
 import {latestOn} from '../rules/weighIns/weighIns';
 import type {Task} from '../store/createAppStore';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectGoals} from '../store/slices/goals';
 import {selectKeptWeights} from '../store/slices/keptWeights';
+import {selectToday} from '../store/slices/session';
 import {selectSettings} from '../store/slices/settings';
 import {selectWeighIns} from '../store/slices/weighIns';
+import {dropFutureBackupDates} from '../tasks/backup/futureDates';
 import {watchHealthAccess} from '../tasks/health/connection';
 import {syncHealth, watchHealth} from '../tasks/health/sync';
 import {cleanUpAtLaunch} from '../tasks/launch';
@@ -60,6 +63,18 @@ const useWeighInDismissesReminder = (): void => {
   }, [dispatch, todaysId]);
 };
 
+/** Looks again whenever the day changes, or a launch or a restore brings other dates. */
+const useBackupDatesFollowClock = (): void => {
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const latest = useAppSelector(state =>
+    nudgeCountsFrom(selectSettings(state)),
+  );
+  useEffect(() => {
+    dispatch(dropFutureBackupDates());
+  }, [dispatch, today, latest]);
+};
+
 /** The work that goes on whichever screen is showing. */
 const BackgroundTasks = () => {
   const isConnected = useAppSelector(state => state.settings.healthConnected);
@@ -75,6 +90,7 @@ const BackgroundTasks = () => {
   useWatcher(watchReminders, hasLoaded);
   useRemindersFollowRecords();
   useWeighInDismissesReminder();
+  useBackupDatesFollowClock();
   return null;
 };
 

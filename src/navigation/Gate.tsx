@@ -5,7 +5,6 @@ import Crashed from '../screens/Crashed';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {logError} from '../tasks/errors';
 import Stack from './Stack';
-import {useBackupDatesFollowClock} from './useBackupDatesFollowClock';
 
 /** Holds the screens back until it is known what is stored, and whether it is locked. */
 const Gate = () => {
@@ -16,7 +15,6 @@ const Gate = () => {
   );
   // A reset starts the screens afresh, so no form or Undo still holds erased data.
   const resets = useAppSelector(({session}) => session.resets);
-  useBackupDatesFollowClock();
   if (!isKnown) {
     // The launch screen shows through, so a dark theme never flashes white.
     return null;

@@ -13,7 +13,7 @@ import {saveMeasurements} from '../../src/tasks/measurements';
 import {aGoal} from '../support/builders';
 import {aKeptWeight} from '../support/keeping';
 import {aMeasurementSet} from '../support/measurements';
-import {acknowledge, attempt} from './actions';
+import {acknowledge, attempt, oneOf} from './actions';
 
 // Actions on goals, kept weights and measurements, in the manner of actions.ts.
 

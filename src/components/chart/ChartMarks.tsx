@@ -19,7 +19,7 @@ const HALF_LABEL_WIDTH = 12;
 const ChartMarks = ({plot, series, summary, heldIndex}: ChartMarksProps) => {
   const palette = usePalette();
   const xOf = (index: number): number => plot.xOf(series.times[index]);
-  const yOf = (index: number): number => plot.yOf(series.kgs[index]);
+  const yOf = (index: number): number => plot.yOf(series.values[index]);
 
   const ring = (index: number) => (
     <Circle

@@ -37,11 +37,11 @@ const OverlayChart = ({
   const marks = markStyles(usePalette());
   const [width, onLayout] = useMeasuredWidth();
   const seen = summarise(dots, span);
-  const kgs = [
-    ...(seen ? [dots.kgs[seen.low], dots.kgs[seen.high]] : []),
-    ...overlays.flatMap(({shapes}) => shapes.flatMap(shape => shape.kgs)),
+  const values = [
+    ...(seen ? [dots.values[seen.low], dots.values[seen.high]] : []),
+    ...overlays.flatMap(({shapes}) => shapes.flatMap(shape => shape.values)),
   ];
-  const plot = plotOf({width, height: HEIGHT}, span, kgs, notation);
+  const plot = plotOf({width, height: HEIGHT}, span, values, notation);
 
   return (
     <>

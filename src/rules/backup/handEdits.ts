@@ -1,5 +1,5 @@
 import {UserFacingError} from '../errors';
-import {isObject, type Unchecked} from '../records/checks';
+import {isObject} from '../records/checks';
 import {COLLECTION_NAMES, COLLECTIONS} from '../records/collections';
 import {LONGEST_NOTE, type Records} from '../records/records';
 
@@ -14,39 +14,13 @@ export const checkNotes = ({weighIns}: Records): void => {
   }
 };
 
-/** Every field of a record has a check, so a row's own fields are those that its validator reads. */
-const fieldsReadBy = (
-  validate: (row: Unchecked) => void,
-  row: Unchecked,
-): Set<string> => {
-  const fields = new Set<string>();
-  const get = (_: Unchecked, field: string): unknown => {
-    fields.add(field);
-    return row[field];
-  };
-  validate(new Proxy(row, {get}));
-  return fields;
-};
-
-const only = (fields: Set<string>, row: Unchecked): Unchecked =>
-  Object.fromEntries(
-    Object.entries(row).filter(([field]) => fields.has(field)),
-  );
-
-const pruned = (
-  collection: unknown,
-  validate: (collection: unknown) => void,
-): unknown => {
-  if (!Array.isArray(collection)) {
-    return isObject(collection)
-      ? only(fieldsReadBy(validate, collection), collection)
-      : collection;
+const pruned = (value: unknown, fields: string[]): unknown => {
+  if (Array.isArray(value)) {
+    return value.map(row => pruned(row, fields));
   }
-  if (!isObject(collection[0])) {
-    return collection;
-  }
-  const fields = fieldsReadBy(row => validate([row]), collection[0]);
-  return collection.map(row => only(fields, row));
+  return isObject(value)
+    ? Object.fromEntries(fields.map(field => [field, value[field]]))
+    : value;
 };
 
 /** Left in, they would be stored unseen and go out with every later backup. */
@@ -55,7 +29,7 @@ export const withoutUnknownFields = (records: Records): Records => ({
   ...Object.fromEntries(
     COLLECTION_NAMES.filter(name => COLLECTIONS[name].isBackedUp).map(name => [
       name,
-      pruned(records[name], COLLECTIONS[name].validate),
+      pruned(records[name], COLLECTIONS[name].shape.fields),
     ]),
   ),
 });

@@ -21,8 +21,8 @@ const columnsOf = ({span, left, right}: Plot): Span[] =>
 
 const tidy = (pixels: number): number => Math.round(pixels * 10) / 10;
 
-const pointAt = ({times, kgs}: Series, index: number, plot: Plot): string =>
-  `${tidy(plot.xOf(times[index]))} ${tidy(plot.yOf(kgs[index]))}`;
+const pointAt = ({times, values}: Series, index: number, plot: Plot): string =>
+  `${tidy(plot.xOf(times[index]))} ${tidy(plot.yOf(values[index]))}`;
 
 /** To be stroked with round caps, which turn each tiny line into a dot. */
 export const dotsPath = (series: Series, plot: Plot): string => {
@@ -33,7 +33,8 @@ export const dotsPath = (series: Series, plot: Plot): string => {
       const low = pointAt(series, points.low, plot);
       const high = pointAt(series, points.high, plot);
       const height =
-        plot.yOf(series.kgs[points.low]) - plot.yOf(series.kgs[points.high]);
+        plot.yOf(series.values[points.low]) -
+        plot.yOf(series.values[points.high]);
       // A close crowd of dots would merge into a bar anyway. A stray one stays apart.
       const isCrowd = points.count > 2 && height < TALLEST_CROWD;
       path += `M${low}h.1${isCrowd ? 'L' : 'M'}${high}h.1`;
@@ -49,7 +50,9 @@ const lineIndexes = (series: Series, plot: Plot): number[] => {
     const next = countBefore(series, edge);
     indexes.add(next - 1).add(next);
   }
-  return [...indexes].filter(index => index >= 0 && index < series.kgs.length);
+  return [...indexes].filter(
+    index => index >= 0 && index < series.values.length,
+  );
 };
 
 export const linePath = (series: Series, plot: Plot): string =>
@@ -63,4 +66,4 @@ export const linePath = (series: Series, plot: Plot): string =>
 
 /** Through every point of a short series. */
 export const outlinePath = (series: Series, plot: Plot): string =>
-  `M${series.kgs.map((_, index) => pointAt(series, index, plot)).join('L')}`;
+  `M${series.values.map((_, index) => pointAt(series, index, plot)).join('L')}`;

@@ -4,7 +4,7 @@ import {wallTimeOf, type Day} from '../time/days';
 import type {DailyWeight} from '../trend/trend';
 
 /** Points to draw, oldest first. Times are in days, as `wallTimeOf` gives them. */
-export type Series = {times: number[]; kgs: number[]};
+export type Series = {times: number[]; values: number[]};
 
 /** A stretch of time, up to but not including `to`. */
 export type Span = {from: number; to: number};
@@ -22,12 +22,12 @@ export const noonOf = (day: Day): number => day + 0.5;
 
 export const seriesOfWeighIns = (weighIns: WeighIn[]): Series => ({
   times: weighIns.map(wallTimeOf),
-  kgs: weighIns.map(({weightKg}) => weightKg),
+  values: weighIns.map(({weightKg}) => weightKg),
 });
 
 export const seriesOfDailyWeights = (weights: DailyWeight[]): Series => ({
   times: weights.map(({day}) => noonOf(day)),
-  kgs: weights.map(({kg}) => kg),
+  values: weights.map(({kg}) => kg),
 });
 
 export const countBefore = (series: Series, time: number): number =>
@@ -35,18 +35,18 @@ export const countBefore = (series: Series, time: number): number =>
 
 /** Covers every point in the span, however few are drawn. Null if it has none. */
 export const summarise = (series: Series, span: Span): Summary | null => {
-  const {kgs} = series;
+  const {values} = series;
   const start = countBefore(series, span.from);
   const end = countBefore(series, span.to);
   let low = start;
   let high = start;
   let total = 0;
   for (let index = start; index < end; index++) {
-    const kg = kgs[index];
+    const kg = values[index];
     total += kg;
-    if (kg < kgs[low]) {
+    if (kg < values[low]) {
       low = index;
-    } else if (kg > kgs[high]) {
+    } else if (kg > values[high]) {
       high = index;
     }
   }
@@ -80,8 +80,8 @@ export const nearestIn = (
 export const valuesInView = (series: Series, span: Span): number[] => {
   const summary = summarise(series, span);
   if (summary) {
-    return [series.kgs[summary.low], series.kgs[summary.high]];
+    return [series.values[summary.low], series.values[summary.high]];
   }
   const next = countBefore(series, span.from);
-  return series.kgs.slice(Math.max(0, next - 1), next + 1);
+  return series.values.slice(Math.max(0, next - 1), next + 1);
 };

@@ -16,14 +16,14 @@ export const weightFigures = (
   span: Span,
   notation: Notation,
 ): ChartFigure[] => {
-  const {kgs} = series.dots;
+  const {values} = series.dots;
   const summary = summarise(series.dots, span);
   const changeKg = changeOver(series, span, notation.unit);
   const textOf = (kg: number | null, write = weightText): string =>
     kg === null ? NO_FIGURE : write(kg, notation);
   return [
-    {label: 'High', value: textOf(summary && kgs[summary.high])},
-    {label: 'Low', value: textOf(summary && kgs[summary.low])},
+    {label: 'High', value: textOf(summary && values[summary.high])},
+    {label: 'Low', value: textOf(summary && values[summary.low])},
     {label: 'Average', value: textOf(summary && summary.mean)},
     {label: 'Change', value: textOf(changeKg, signedChangeText)},
   ];

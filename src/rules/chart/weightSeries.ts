@@ -37,7 +37,10 @@ export const weightSeriesBetween = (
   return {
     weighIns,
     dots: seriesOfWeighIns(weighIns),
-    trend: {times: weights.map(({time}) => time), kgs: line.map(({kg}) => kg)},
+    trend: {
+      times: weights.map(({time}) => time),
+      values: line.map(({kg}) => kg),
+    },
   };
 };
 
@@ -62,7 +65,7 @@ export const changeOver = (
   }
   const series = loggedDays < FEWEST_DAYS_FOR_TREND ? dots : trend;
   const firstKgOfDay = (time: number): number =>
-    series.kgs[countBefore(series, Math.floor(time))];
+    series.values[countBefore(series, Math.floor(time))];
   return shownChangeKg(
     firstKgOfDay(trend.times[start]),
     firstKgOfDay(trend.times[end - 1]),

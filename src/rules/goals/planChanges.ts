@@ -15,7 +15,7 @@ const LINE_TERMS = [
 ] as const;
 const SWITCHES = ['unit', 'adaptive', 'countsNearbyDays'] as const;
 
-export const termsOf = (terms: Terms): Terms => ({
+const termsOf = (terms: Terms): Terms => ({
   targetWeightKg: terms.targetWeightKg,
   targetDate: terms.targetDate,
   frequency: terms.frequency,

@@ -12,7 +12,7 @@ export const rangeBands = (kept: KeptWeight, span: Span): Series[] =>
       const to = Math.min(span.to, through + 1);
       const [low, high] = [weightKg - marginKg, weightKg + marginKg];
       return from < to
-        ? [{times: [from, to, to, from], kgs: [high, high, low, low]}]
+        ? [{times: [from, to, to, from], values: [high, high, low, low]}]
         : [];
     },
   );

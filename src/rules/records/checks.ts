@@ -13,7 +13,13 @@ export type Check = (value: unknown) => boolean;
 /** A check for each field, so that a new field can't go unchecked. */
 export type Checks<Row> = Record<keyof Row, Check>;
 
-type Validator = (value: unknown) => void;
+/** What a collection must look like. */
+export type Shape = {
+  /** Those of each row. */
+  fields: string[];
+  /** Throws a `UserFacingError` that names the first fault. */
+  validate: (value: unknown) => void;
+};
 
 /** Some 2,700 years either side of 1970, well within what `Date` can hold. */
 const FARTHEST_DAY = 1_000_000;
@@ -36,7 +42,7 @@ export const orNull =
   value =>
     value === null || check(value);
 
-export const shapeOf =
+export const objectOf =
   (checks: Record<string, Check>): Check =>
   value =>
     isObject(value) &&
@@ -60,36 +66,53 @@ export const isNumber = numberUpTo(Number.MAX_VALUE);
 export const isWeight: Check = value =>
   typeof value === 'number' && isValidWeight(value);
 
-export const rowsOf =
-  (label: string, checks: Record<string, Check>): Validator =>
-  rows => {
-    if (!Array.isArray(rows) || !rows.every(isObject)) {
-      throw new UserFacingError(`Its ${label} records are missing or damaged.`);
+const validateRows = (
+  rows: unknown,
+  label: string,
+  checks: Record<string, Check>,
+): void => {
+  if (!Array.isArray(rows) || !rows.every(isObject)) {
+    throw new UserFacingError(`Its ${label} records are missing or damaged.`);
+  }
+  for (const [field, check] of Object.entries(checks)) {
+    const index = rows.findIndex(row => !check(row[field]));
+    if (index >= 0) {
+      throw new UserFacingError(
+        `Its ${label} record ${index + 1} has no valid “${field}”.`,
+      );
     }
-    for (const [field, check] of Object.entries(checks)) {
-      const index = rows.findIndex(row => !check(row[field]));
-      if (index >= 0) {
-        throw new UserFacingError(
-          `Its ${label} record ${index + 1} has no valid “${field}”.`,
-        );
-      }
-    }
-  };
+  }
+};
 
-export const oneRow =
-  (label: string, checks: Record<string, Check>): Validator =>
-  row =>
-    rowsOf(label, checks)([row]);
+export const rowsOf = (
+  label: string,
+  checks: Record<string, Check>,
+): Shape => ({
+  fields: Object.keys(checks),
+  validate: rows => validateRows(rows, label, checks),
+});
 
-export const optionalRow =
-  (label: string, checks: Record<string, Check>): Validator =>
-  row =>
-    rowsOf(label, checks)(row === null ? [] : [row]);
+export const oneRow = (
+  label: string,
+  checks: Record<string, Check>,
+): Shape => ({
+  fields: Object.keys(checks),
+  validate: row => validateRows([row], label, checks),
+});
 
-export const listOfIds =
-  (label: string): Validator =>
-  ids => {
+export const optionalRow = (
+  label: string,
+  checks: Record<string, Check>,
+): Shape => ({
+  fields: Object.keys(checks),
+  validate: row => validateRows(row === null ? [] : [row], label, checks),
+});
+
+export const listOfIds = (label: string): Shape => ({
+  fields: [],
+  validate: ids => {
     if (!listOf(isId)(ids)) {
       throw new UserFacingError(`Its ${label} is damaged.`);
     }
-  };
+  },
+});

@@ -1,12 +1,12 @@
 import type {Unit} from '../weights/weights';
-import {listOfIds, oneRow, optionalRow, rowsOf} from './checks';
+import {listOfIds, oneRow, optionalRow, rowsOf, type Shape} from './checks';
 import {
   CHECKPOINT_CHECKS,
   GOAL_CHECKS,
   HEALTH_SYNC_CHECKS,
   HELD_WEIGH_IN_CHECKS,
-  LAST_IMPORT_CHECKS,
   KEPT_WEIGHT_CHECKS,
+  LAST_IMPORT_CHECKS,
   MEASUREMENT_CHECKS,
   PHOTO_CHECKS,
   SETTINGS_CHECKS,
@@ -20,8 +20,7 @@ export type CollectionName = keyof Records;
 type Collection<Value> = {
   /** What a fresh install has. */
   empty: Value;
-  /** Throws a `UserFacingError` that names the first fault. */
-  validate: (value: unknown) => void;
+  shape: Shape;
   /** False for what belongs to this phone alone. A restore leaves that empty. */
   isBackedUp: boolean;
   /** What the user calls a row, if they make them. Backup and Restore count these. */
@@ -34,79 +33,79 @@ export const COLLECTIONS: {
 } = {
   settings: {
     empty: DEFAULT_SETTINGS,
-    validate: oneRow('settings', SETTINGS_CHECKS),
+    shape: oneRow('settings', SETTINGS_CHECKS),
     isBackedUp: true,
     noun: null,
   },
   goals: {
     empty: [],
-    validate: rowsOf('goal', GOAL_CHECKS),
+    shape: rowsOf('goal', GOAL_CHECKS),
     isBackedUp: true,
     noun: 'goal',
   },
   keptWeights: {
     empty: [],
-    validate: rowsOf('kept weight', KEPT_WEIGHT_CHECKS),
+    shape: rowsOf('kept weight', KEPT_WEIGHT_CHECKS),
     isBackedUp: true,
     noun: 'kept weight',
   },
   checkpoints: {
     empty: [],
-    validate: rowsOf('checkpoint', CHECKPOINT_CHECKS),
+    shape: rowsOf('checkpoint', CHECKPOINT_CHECKS),
     isBackedUp: true,
     noun: null,
   },
   weighIns: {
     empty: [],
-    validate: rowsOf('weigh-in', WEIGH_IN_CHECKS),
+    shape: rowsOf('weigh-in', WEIGH_IN_CHECKS),
     isBackedUp: true,
     noun: 'weigh-in',
   },
   measurements: {
     empty: [],
-    validate: rowsOf('measurement', MEASUREMENT_CHECKS),
+    shape: rowsOf('measurement', MEASUREMENT_CHECKS),
     isBackedUp: true,
     noun: 'measurement',
   },
   photos: {
     empty: [],
-    validate: rowsOf('photo', PHOTO_CHECKS),
+    shape: rowsOf('photo', PHOTO_CHECKS),
     isBackedUp: true,
     noun: 'photo',
   },
   heldWeighIns: {
     empty: [],
-    validate: rowsOf('uncounted weigh-in', HELD_WEIGH_IN_CHECKS),
+    shape: rowsOf('uncounted weigh-in', HELD_WEIGH_IN_CHECKS),
     isBackedUp: true,
     noun: null,
   },
   tombstones: {
     empty: [],
-    validate: rowsOf('deleted weigh-in', TOMBSTONE_CHECKS),
+    shape: rowsOf('deleted weigh-in', TOMBSTONE_CHECKS),
     isBackedUp: true,
     noun: null,
   },
   healthQueue: {
     empty: [],
-    validate: listOfIds('list of changes for Health'),
+    shape: listOfIds('list of changes for Health'),
     isBackedUp: false,
     noun: null,
   },
   healthSync: {
     empty: INITIAL_HEALTH_SYNC,
-    validate: oneRow('health sync', HEALTH_SYNC_CHECKS),
+    shape: oneRow('health sync', HEALTH_SYNC_CHECKS),
     isBackedUp: false,
     noun: null,
   },
   recoverableWeighIns: {
     empty: [],
-    validate: rowsOf('recoverable weigh-in', WEIGH_IN_CHECKS),
+    shape: rowsOf('recoverable weigh-in', WEIGH_IN_CHECKS),
     isBackedUp: false,
     noun: null,
   },
   lastImport: {
     empty: null,
-    validate: optionalRow('import', LAST_IMPORT_CHECKS),
+    shape: optionalRow('import', LAST_IMPORT_CHECKS),
     isBackedUp: false,
     noun: null,
   },

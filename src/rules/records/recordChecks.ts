@@ -16,7 +16,7 @@ import {
   listOf,
   oneOf,
   orNull,
-  shapeOf,
+  objectOf,
   type Checks,
 } from './checks';
 import {
@@ -59,7 +59,7 @@ const TERMS_CHECKS: Checks<Terms> = {
 const PLAN_CHANGE_CHECKS: Checks<PlanChange> = {
   kind: oneOf(PLAN_CHANGE_KINDS),
   day: isDay,
-  before: shapeOf(TERMS_CHECKS),
+  before: objectOf(TERMS_CHECKS),
   resumeDay: isDay,
   madeAt: isInstant,
 };
@@ -78,7 +78,7 @@ export const GOAL_CHECKS: Checks<Goal> = {
   startWeightKg: isWeight,
   startDate: isDay,
   ...TERMS_CHECKS,
-  changes: listOf(shapeOf(PLAN_CHANGE_CHECKS)),
+  changes: listOf(objectOf(PLAN_CHANGE_CHECKS)),
   nearbyDaysOffered: isFlag,
 };
 
@@ -98,7 +98,7 @@ export const KEPT_WEIGHT_CHECKS: Checks<KeptWeight> = {
   ...ARCHIVABLE_CHECKS,
   ...RANGE_CHECKS,
   startDate: isDay,
-  earlierRanges: listOf(shapeOf(EARLIER_RANGE_CHECKS)),
+  earlierRanges: listOf(objectOf(EARLIER_RANGE_CHECKS)),
 };
 
 export const CHECKPOINT_CHECKS: Checks<Checkpoint> = {

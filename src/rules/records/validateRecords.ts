@@ -4,7 +4,9 @@ import {COLLECTION_NAMES, COLLECTIONS, pickRecords} from './collections';
 import type {Records} from './records';
 
 function checkShapes(data: Unchecked): asserts data is Records {
-  COLLECTION_NAMES.forEach(name => COLLECTIONS[name].validate(data[name]));
+  COLLECTION_NAMES.forEach(name =>
+    COLLECTIONS[name].shape.validate(data[name]),
+  );
 }
 
 const checkGoalLinks = ({goals, checkpoints}: Records): void => {

@@ -47,14 +47,6 @@ export const nearestTo = (
   return nearestDay === undefined ? undefined : latestOn(weighIns, nearestDay);
 };
 
-export const weighInBefore = (
-  weighIns: WeighIn[],
-  weighIn: WeighIn,
-): WeighIn | undefined =>
-  weighIns[
-    weighIns.indexOf(weighIn, countBefore(weighIns, dayOf(weighIn))) - 1
-  ];
-
 export const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);
 
 // A change that alters nothing gives back the same list, so that it isn't written again.

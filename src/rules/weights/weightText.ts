@@ -16,7 +16,7 @@ export const oneDecimal = (value: number, decimalMark: string): string =>
   value.toFixed(1).replace('.', decimalMark);
 
 /** "84.8", with no unit. Stone counts in pounds. */
-export const amountText = (kg: number, notation: Notation): string =>
+const amountText = (kg: number, notation: Notation): string =>
   oneDecimal(shownTenths(kg, notation.unit) / 10, notation.decimalMark);
 
 export type WeightPart = {digits: string; unit: Unit};

@@ -30,7 +30,7 @@ const MeasurementChart = ({site, measurements}: MeasurementChartProps) => {
   );
   const series = {
     times: measurements.map(({set}) => noonOf(set.date)),
-    kgs: measurements.map(({cm}) => cm),
+    values: measurements.map(({cm}) => cm),
   };
   const [view, setView] = useState<ChartView>({length: 'All'});
   const viewport = useViewport(extentOf(series), view, setView);

@@ -7,7 +7,7 @@ const diet = aLog({count: 61, kgPerDay: -0.1});
 const from = diet[60];
 
 const kgsOn = (day, band) =>
-  band.kgs.filter((_, index) => band.times[index] === noonOf(day));
+  band.values.filter((_, index) => band.times[index] === noonOf(day));
 
 test('the band opens from a point to the likely range of its last day', () => {
   const band = forecastBand(diet, from, 144);
@@ -18,5 +18,5 @@ test('the band opens from a point to the likely range of its last day', () => {
 });
 
 test('too few weights leave the band a point', () => {
-  expect(forecastBand([from], from, 144).kgs).toEqual([from.kg]);
+  expect(forecastBand([from], from, 144).values).toEqual([from.kg]);
 });

@@ -8,7 +8,7 @@ const plot = plotOf({width: 330, height: 200}, SPAN, [70, 95], KG);
 
 const tenYears = {
   times: Array.from({length: 3650}, (_, day) => day + 0.3),
-  kgs: Array.from({length: 3650}, (_, day) => (day === 1234 ? 95 : 80)),
+  values: Array.from({length: 3650}, (_, day) => (day === 1234 ? 95 : 80)),
 };
 
 test('ten years are drawn with about a hundred marks', () => {
@@ -26,7 +26,7 @@ test('the average counts every weigh-in in the span', () => {
 });
 
 test('a line breaks across a long gap', () => {
-  const series = {times: [100, 130, 900, 930], kgs: [80, 81, 85, 84]};
+  const series = {times: [100, 130, 900, 930], values: [80, 81, 85, 84]};
 
   expect(linePath(series, plot).replace(/[^ML]/g, '')).toBe('MLML');
 });
@@ -38,7 +38,7 @@ test('a touch near a spike finds it among ten years of points', () => {
 });
 
 test('a touch in a gap finds no point', () => {
-  const series = {times: [100, 3000], kgs: [80, 80]};
+  const series = {times: [100, 3000], values: [80, 80]};
   const touch = {x: plot.xOf(1500), y: plot.yOf(80)};
 
   expect(pointNear(series, plot, touch, 22)).toBeUndefined();

@@ -32,15 +32,15 @@ test('three months of ten years hold only those days and the one before', () => 
 test('the trend of three months is that of the whole history', () => {
   const whole = trendLine(dailyWeights(tenYears)).slice(-91);
 
-  const {kgs} = seriesOf(tenYears, 3560).trend;
+  const {values} = seriesOf(tenYears, 3560).trend;
 
-  expect(kgs).toEqual(whole.map(({kg}) => expect.closeTo(kg, 2)));
+  expect(values).toEqual(whole.map(({kg}) => expect.closeTo(kg, 2)));
 });
 
 test('nothing after the last day is drawn', () => {
   const {dots, trend} = seriesOf(weighInsOf({0: 80, 1: 80, 9: 60}), 0, 5);
 
-  expect([dots.kgs, trend.kgs]).toEqual([
+  expect([dots.values, trend.values]).toEqual([
     [80, 80],
     [80, 80],
   ]);
