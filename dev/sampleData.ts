@@ -10,8 +10,15 @@ import {
   type GoalChoices,
 } from '../src/rules/goals/planChanges';
 import {allowsNearbyDays} from '../src/rules/goals/schedule';
+import {newArchivable} from '../src/rules/records/archiving';
 import {emptyRecords} from '../src/rules/records/collections';
-import type {Goal, Records, WeighIn} from '../src/rules/records/records';
+import type {
+  Goal,
+  KeptWeight,
+  MeasurementSet,
+  Records,
+  WeighIn,
+} from '../src/rules/records/records';
 import {dayAt, momentOn, weekdayOf, type Day} from '../src/rules/time/days';
 
 /** Days are counted from today. */
@@ -96,6 +103,29 @@ const sampleWeighIns = (
   });
 };
 
+const sampleKeptWeight = ({clock, random}: Device, today: Day): KeptWeight => ({
+  ...newArchivable(random.uuid(), clock.now()),
+  weightKg: 84,
+  marginKg: 1.5,
+  unit: 'kg',
+  startDate: today - 40,
+  earlierRanges: [],
+});
+
+/** One set a fortnight through the diet. */
+const sampleMeasurements = (
+  {clock, random}: Device,
+  today: Day,
+): MeasurementSet[] =>
+  [57, 43, 29, 15, 1].map(daysAgo => ({
+    id: random.uuid(),
+    date: today - daysAgo,
+    waistCm: toTenth(94 + daysAgo * 0.09 + 0.4 * noise(daysAgo)),
+    hipsCm: toTenth(102 + daysAgo * 0.05),
+    chestCm: toTenth(104 + daysAgo * 0.03),
+    enteredAt: clock.now(),
+  }));
+
 /** Five made-up goals and that many made-up weigh-ins, for the preview and the benchmark. */
 export const sampleRecords = (
   device: Device,
@@ -108,5 +138,12 @@ export const sampleRecords = (
     createCheckpoints(goal, device.random.uuid),
   );
   const checkpoints = judgeCheckpoints(planned, goals, weighIns, today);
-  return {...emptyRecords('kg'), goals, weighIns, checkpoints};
+  return {
+    ...emptyRecords('kg'),
+    goals,
+    weighIns,
+    checkpoints,
+    keptWeights: [sampleKeptWeight(device, today)],
+    measurements: sampleMeasurements(device, today),
+  };
 };
