@@ -20,7 +20,10 @@ import {recordsLoaded, todayChanged} from './slices/session';
 type Services = {
   device: Device;
   recordStorage: RecordStorage;
-  queues: Record<'healthReads' | 'healthWrites' | 'reminders', SerialQueue>;
+  queues: Record<
+    'exports' | 'healthReads' | 'healthWrites' | 'reminders',
+    SerialQueue
+  >;
 };
 
 export type Task<Result = void> = ThunkAction<
@@ -39,6 +42,7 @@ export const createAppStore = (device: Device): AppStore => {
     device,
     recordStorage,
     queues: {
+      exports: createSerialQueue(),
       healthReads: createSerialQueue(),
       healthWrites: createSerialQueue(),
       reminders: createSerialQueue(),

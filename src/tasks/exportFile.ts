@@ -56,11 +56,20 @@ export const exportFile =
     destination: Destination,
     job: Job,
   ): Task<Promise<boolean>> =>
-  async (dispatch, _getState, {device: {documents, files}}) => {
+  async (dispatch, _getState, {device: {documents, files}, queues}) => {
     const path = scratchPath(files, name);
+    // A job that was cancelled may still be writing to the same path.
+    await queues.exports(async () => {
+      try {
+        await writeWhole(files, path, write);
+        throwIfAborted(job.signal);
+      } catch (error) {
+        await bestEffort(files.remove(path));
+        throw error;
+      }
+    });
     let mayBeReadLater = false;
     try {
-      await writeWhole(files, path, write);
       // Or else the share sheet could open over a lock.
       await job.untilInFront();
       throwIfAborted(job.signal);

@@ -44,3 +44,17 @@ test('History still lists readings once none of them counts', async () => {
   expect(await countedKgs(phone)).toEqual([]);
   expect(weighInRows()).toHaveLength(2);
 });
+
+test('saving an untouched form keeps a correction made in Health meanwhile', async () => {
+  const phone = aConnectedPhone();
+  const id = phone.health.addScaleReading(98.5, aMoment().takenAt);
+  await launch(phone);
+  await openTab('History');
+  await tap(/98.5 k/);
+  phone.health.correctScaleReading(id, 88.5);
+  await leaveFor(phone, 5);
+
+  await tap('Save');
+
+  expect(await countedKgs(phone)).toEqual([88.5]);
+});

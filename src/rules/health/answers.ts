@@ -1,6 +1,11 @@
 import type {HeldWeighIn, WeighIn} from '../records/records';
-import {groupByPerson, splitTwoPeople} from '../weighIns/people';
-import {hasCountedFromHealth, type Screened} from './screening';
+import {
+  daysApart,
+  groupByPerson,
+  shareApart,
+  splitTwoPeople,
+} from '../weighIns/people';
+import {hasCountedFromHealth, RECENT_DAYS, type Screened} from './screening';
 
 export type ScaleQuestion =
   | {kind: 'is-this-you'; weighIn: WeighIn; similarCount: number}
@@ -29,14 +34,31 @@ export const nextQuestion = (
 const groupWith = <Row extends WeighIn>(groups: Row[][], id: string): Row[] =>
   groups.find(group => group.some(row => row.id === id)) ?? [];
 
-/** "Not me" on a weigh-in that is like the user's own covers it alone, never their history. */
+/** Within this share of a neighbour, a weigh-in is typical of its group rather than a guest's among it. */
+const TYPICAL_SHARE = 0.02;
+
+/**
+ * "Not me" covers a whole group only if the weigh-in is typical of it, and
+ * someone else was weighing in at the time. It must never take the user's history.
+ */
 const countedLike = (id: string, weighIns: WeighIn[]): WeighIn[] => {
   const groups = groupByPerson(weighIns);
   const group = groupWith(groups, id);
-  const isUsersOwn =
-    group.some(({source}) => source !== 'health') ||
-    (group === groups[0] && !splitTwoPeople(weighIns));
-  return isUsersOwn ? group.filter(row => row.id === id) : group;
+  const index = group.findIndex(row => row.id === id);
+  const isTypical = [group[index - 1], group[index + 1]].some(
+    neighbour =>
+      neighbour && shareApart(neighbour, group[index]) <= TYPICAL_SHARE,
+  );
+  const hasCompany =
+    isTypical &&
+    groups.some(
+      other =>
+        other !== group &&
+        other.some(row => daysApart(row, group[index]) <= RECENT_DAYS),
+    );
+  return hasCompany && group.every(({source}) => source === 'health')
+    ? group
+    : group.filter(row => row.id === id);
 };
 
 /** The weigh-ins that an answer about one of them covers, as they are now stored. */

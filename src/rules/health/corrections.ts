@@ -13,7 +13,7 @@ const MOST_DELETIONS = 2;
 type Corrections = {
   updated: WeighIn[];
   removed: WeighIn[];
-  /** For the corrections of samples that were deleted or corrected here. */
+  /** For samples that must not arrive as weigh-ins of their own. */
   tombstones: Tombstone[];
   /** The samples that belong to nothing here. */
   unmatched: WeighIn[];
@@ -23,7 +23,7 @@ type Corrections = {
 type Work = {
   matcher: SampleMatcher;
   isChanged: (weighInId: string) => boolean;
-  result: Omit<Corrections, 'tombstones'>;
+  result: Corrections;
 };
 
 const fromHealth = ({weighIns, heldWeighIns}: KnownWeighIns): WeighIn[] =>
@@ -100,6 +100,12 @@ const pairWeighIns = (
       result.unmatched.push({...sample, note: row.note});
     } else {
       result.updated.push(...follow(row, sample, isChanged(row.id)));
+      // Another app's copy of the wrong weight no longer has a twin here to keep it out.
+      const staleCopy =
+        !isChanged(row.id) &&
+        isCorrection(row, sample) &&
+        matcher.takeTwin(row);
+      result.tombstones.push(...(staleCopy ? [tombstoneOf(staleCopy)] : []));
     }
   }
   return unpaired;
@@ -136,7 +142,12 @@ export const followCorrections = (
   now: number,
 ): Corrections => {
   const matcher = new SampleMatcher(samples, read, known);
-  const result: Work['result'] = {updated: [], removed: [], unmatched: []};
+  const result: Corrections = {
+    updated: [],
+    removed: [],
+    tombstones: [],
+    unmatched: [],
+  };
   const work = {matcher, isChanged: changedByUser(known.tombstones), result};
 
   const unpaired = pairWeighIns(known, work);
@@ -147,7 +158,7 @@ export const followCorrections = (
     .map(tombstoneOf);
   return {
     ...result,
-    tombstones,
+    tombstones: result.tombstones.concat(tombstones),
     unmatched: result.unmatched.concat(matcher.unmatched()),
   };
 };

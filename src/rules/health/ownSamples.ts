@@ -1,4 +1,4 @@
-import type {WeighIn} from '../records/records';
+import type {Records, WeighIn} from '../records/records';
 import {changedByUser, isCorrection} from '../weighIns/tombstones';
 import {indexKnown, type KnownWeighIns} from '../weighIns/twins';
 import {idsOf} from '../weighIns/weighIns';
@@ -44,4 +44,27 @@ export const auditOwnSamples = (
     }
   }
   return {updated, outdatedIds};
+};
+
+/** Queues the restored weigh-ins that this phone had yet to send, or has since changed in the health store. */
+export const withUnsentQueued = (
+  restored: Records,
+  phone: Records,
+): Records => {
+  const onPhone = new Map(phone.weighIns.map(row => [row.id, row]));
+  const wasChanged = changedByUser(phone.tombstones);
+  const isUnsent = (row: WeighIn): boolean => {
+    const current = onPhone.get(row.id);
+    const differs = current ? isCorrection(row, current) : wasChanged(row.id);
+    return (
+      phone.healthQueue.includes(row.id) || (row.writtenToHealth && differs)
+    );
+  };
+  return {
+    ...restored,
+    weighIns: restored.weighIns.map(row =>
+      isUnsent(row) ? {...row, writtenToHealth: false} : row,
+    ),
+    healthQueue: idsOf(restored.weighIns.filter(isUnsent)),
+  };
 };

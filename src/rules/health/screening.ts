@@ -14,10 +14,13 @@ export type Screened = Pick<Records, 'weighIns' | 'heldWeighIns'>;
 
 /** Weights within this share of each other are taken for one person's. */
 const SIMILAR_SHARE = 0.05;
-const RECENT_DAYS = 30;
+/** Within this share, two weights could be one person's on following days. */
+const CLOSE_SHARE = 0.025;
+export const RECENT_DAYS = 30;
 
-/** How many weigh-ins on either side an arrival is compared with. */
-const NEIGHBOURS = 10;
+/** How many weigh-ins on either side an arrival is compared with. The held ones may be several people's. */
+const COUNTED_NEIGHBOURS = 10;
+const HELD_NEIGHBOURS = 100;
 
 export const hasCountedFromHealth = (weighIns: WeighIn[]): boolean =>
   weighIns.some(({source}) => source === 'health');
@@ -27,11 +30,12 @@ const neighbours = <Row extends WeighIn>(
   arrival: WeighIn,
   stored: Row[],
   screened: Row[],
+  count: number,
 ): Row[] => {
   const place = partitionPoint(stored, row => row.takenAt <= arrival.takenAt);
   return stored
-    .slice(Math.max(0, place - NEIGHBOURS), place + NEIGHBOURS)
-    .concat(screened.slice(-NEIGHBOURS));
+    .slice(Math.max(0, place - count), place + count)
+    .concat(screened.slice(-count));
 };
 
 const nearestInTime = <Row extends WeighIn>(
@@ -53,16 +57,29 @@ const verdictOn = (
   const isRecent = (row: WeighIn): boolean =>
     daysApart(row, arrival) <= RECENT_DAYS;
 
+  const isClose = (row: WeighIn): boolean =>
+    isRecent(row) && shareApart(row, arrival) <= CLOSE_SHARE;
+  if (near.weighIns.some(isClose)) {
+    return 'counts';
+  }
+  const lookalike = nearestInTime(arrival, near.heldWeighIns.filter(isSimilar));
+  if (lookalike && isClose(lookalike)) {
+    return lookalike.status;
+  }
   if (near.weighIns.some(row => isSimilar(row) && isRecent(row))) {
     return 'counts';
   }
   const counted = nearestInTime(arrival, near.weighIns);
-  const lookalike = nearestInTime(arrival, near.heldWeighIns.filter(isSimilar));
-  if (counted && isJump(counted, arrival)) {
-    return lookalike?.status ?? 'unanswered';
+  // Someone 11% lighter is 9% lighter on some days.
+  const isInDoubt =
+    (counted && isJump(counted, arrival)) || (lookalike && isRecent(lookalike));
+  if (!isInDoubt) {
+    return 'counts';
   }
-  // Someone 11% lighter is 9% lighter on some days. But the user may have reached a past guest's weight.
-  return lookalike && isRecent(lookalike) ? lookalike.status : 'counts';
+  // After time away, the user may have reached a weight that was someone else's.
+  return lookalike && counted && isRecent(counted)
+    ? lookalike.status
+    : 'unanswered';
 };
 
 /** Each arrival is judged in the light of those before it in the list. */
@@ -71,8 +88,18 @@ const screenInTurn = (arrivals: WeighIn[], stored: Screened): Screened => {
   const heldWeighIns: HeldWeighIn[] = [];
   for (const arrival of arrivals) {
     const verdict = verdictOn(arrival, {
-      weighIns: neighbours(arrival, stored.weighIns, weighIns),
-      heldWeighIns: neighbours(arrival, stored.heldWeighIns, heldWeighIns),
+      weighIns: neighbours(
+        arrival,
+        stored.weighIns,
+        weighIns,
+        COUNTED_NEIGHBOURS,
+      ),
+      heldWeighIns: neighbours(
+        arrival,
+        stored.heldWeighIns,
+        heldWeighIns,
+        HELD_NEIGHBOURS,
+      ),
     });
     if (verdict === 'counts') {
       weighIns.push(arrival);

@@ -1,3 +1,4 @@
+import {lastOf} from '../lists';
 import {clamp} from '../numbers';
 import {DAY_MS} from '../time/days';
 
@@ -45,8 +46,6 @@ const unlikeness = (known: Weighed, next: Weighed): number =>
 
 export const inTimeOrder = <Row extends Weighed>(rows: Row[]): Row[] =>
   [...rows].sort((a, b) => a.takenAt - b.takenAt);
-
-const lastOf = <Row>(rows: Row[]): Row => rows[rows.length - 1];
 
 /** Each group is oldest first and has no jump in it. The largest group comes first. */
 export const groupByPerson = <Row extends Weighed>(rows: Row[]): Row[][] => {

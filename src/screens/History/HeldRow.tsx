@@ -3,6 +3,7 @@ import Tappable from '../../components/forms/Tappable';
 import WeighInSummary from '../../components/list/WeighInSummary';
 import {useAsk} from '../../contexts/DialogContext';
 import {useAnswerIsThisYou} from '../../hooks/useAnswerIsThisYou';
+import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useNotation} from '../../hooks/useNotation';
 import type {HeldWeighIn} from '../../rules/records/records';
 import {weightText} from '../../rules/weights/weightText';
@@ -14,6 +15,10 @@ const HeldRow = ({weighIn}: HeldRowProps) => {
   const ask = useAsk();
   const answer = useAnswerIsThisYou();
   const weight = weightText(weighIn.weightKg, useNotation());
+
+  const {isCramped} = useBreakpoints();
+  const isAnswered = weighIn.status === 'not-me';
+  const mark = isAnswered ? 'Not me' : 'Is this you?';
 
   const askWhose = (): void =>
     ask({
@@ -27,11 +32,11 @@ const HeldRow = ({weighIn}: HeldRowProps) => {
 
   return (
     <Tappable onPress={askWhose}>
-      <WeighInSummary weighIn={weighIn} detail="Not counted">
-        {weighIn.status === 'not-me' ? (
-          <Chip label="Not me" tone="muted" />
-        ) : (
-          <Chip label="Is this you?" tone="caution" />
+      <WeighInSummary
+        weighIn={weighIn}
+        detail={isCramped ? `Not counted · ${mark}` : 'Not counted'}>
+        {!isCramped && (
+          <Chip label={mark} tone={isAnswered ? 'muted' : 'caution'} />
         )}
       </WeighInSummary>
     </Tappable>

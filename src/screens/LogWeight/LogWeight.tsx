@@ -37,7 +37,9 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
   );
   const notation = useNotation(report?.goal.unit ?? keptUnit);
 
-  const firstEntry = edited ? entryOf(edited.weightKg, notation) : EMPTY_ENTRY;
+  const [firstEntry] = useState(
+    edited ? entryOf(edited.weightKg, notation) : EMPTY_ENTRY,
+  );
   const firstNote = edited?.note ?? '';
   const [pad, setPad] = useState<Pad>({entry: firstEntry, field: 'main'});
   const [note, setNote] = useState(firstNote);
@@ -56,8 +58,11 @@ const LogWeight = ({navigation, route}: ScreenProps<'LogWeight'>) => {
 
   const submit = (): void => {
     if (parsed.kg !== null) {
+      // Health may have corrected an untouched weight while the form was open.
+      const weightKg =
+        edited && pad.entry === firstEntry ? edited.weightKg : parsed.kg;
       confirmAndSave(
-        {...when.current(), weightKg: parsed.kg, note: note.trim()},
+        {...when.current(), weightKg, note: note.trim()},
         pad.entry,
       );
     }

@@ -1,5 +1,6 @@
 import {partitionPoint} from '../../rules/lists';
 import {isObject, type Unchecked} from '../../rules/records/checks';
+import {DAY_MS, MINUTE_MS, systemZone} from '../../rules/time/days';
 
 const isRows = (value: unknown): value is Unchecked[] =>
   Array.isArray(value) && value.every(isObject);
@@ -7,13 +8,22 @@ const isRows = (value: unknown): value is Unchecked[] =>
 const instantAndWeight = (row: Unchecked): string =>
   `${row.takenAt} ${row.weightKg}`;
 
-/** Version 5 kept no offset, so a weigh-in from about that time lends its own. */
-const offsetNear = (instant: unknown, weighIns: Unchecked[]): unknown => {
-  const next = partitionPoint(
-    weighIns,
-    ({takenAt}) => Number(takenAt) < Number(instant),
+/**
+ * Version 5 kept no offset or source. A weigh-in from about that time lends its
+ * offset, and an instant at local midnight was an imported row with no time.
+ */
+const placeAndSource = (takenAt: number, weighIns: Unchecked[]): Unchecked => {
+  const next = partitionPoint(weighIns, row => Number(row.takenAt) < takenAt);
+  const offsets = [weighIns[next], weighIns[next - 1]]
+    .filter(Boolean)
+    .map(row => Number(row.utcOffsetMinutes))
+    .concat(systemZone(takenAt));
+  const atMidnight = offsets.find(
+    offset => (takenAt + offset * MINUTE_MS) % DAY_MS === 0,
   );
-  return (weighIns[next] ?? weighIns[next - 1])?.utcOffsetMinutes ?? 0;
+  return atMidnight === undefined
+    ? {utcOffsetMinutes: offsets[0], source: 'health'}
+    : {utcOffsetMinutes: atMidnight, source: 'import'};
 };
 
 const tombstonesOf = (
@@ -32,8 +42,7 @@ const tombstonesOf = (
         id: idsBySample.get(id) ?? id,
         weightKg,
         takenAt,
-        utcOffsetMinutes: offsetNear(takenAt, weighIns),
-        source: 'health',
+        ...placeAndSource(Number(takenAt), weighIns),
         healthSampleId: id,
       }))
   );

@@ -3,7 +3,10 @@ import {
   type Backup,
   type PhoneLocks,
 } from '../../rules/backup/restoring';
+import {withUnsentQueued} from '../../rules/health/ownSamples';
 import {isLockChoices, pickLockChoices} from '../../rules/locks/lockChoices';
+import {isObject} from '../../rules/records/checks';
+import type {Settings} from '../../rules/records/records';
 import type {Task} from '../../store/createAppStore';
 import {locksChanged, selectSecretShape} from '../../store/slices/locks';
 import {bestEffort} from '../bestEffort';
@@ -33,13 +36,36 @@ export const findPhoneLocks =
       : {choices: both, isGuess: true};
   };
 
+const salvageHealthSwitches =
+  (): Task<Partial<Settings>> =>
+  (_dispatch, getState, {recordStorage}) => {
+    const salvaged =
+      getState().session.data === 'unreadable' &&
+      recordStorage.salvage('settings');
+    return isObject(salvaged)
+      ? {
+          healthConnected: salvaged.healthConnected === true,
+          healthRead: salvaged.healthRead === true,
+          healthWrite: salvaged.healthWrite === true,
+        }
+      : {};
+  };
+
 const switchRecords =
   (backup: Backup): Task =>
   (dispatch, getState, {device: {clock}}) => {
     const before = getState().settings;
-    const phone = {...before, ...dispatch(findPhoneLocks()).choices};
+    const phone = {
+      ...before,
+      ...dispatch(findPhoneLocks()).choices,
+      ...dispatch(salvageHealthSwitches()),
+    };
     const settings = restoredSettings(backup, phone, clock.now());
-    dispatch(replaceRecords({...backup.records, settings}));
+    dispatch(
+      replaceRecords(
+        withUnsentQueued({...backup.records, settings}, getState()),
+      ),
+    );
     // A photo lock that has just come on shouldn't hide the restore's own result.
     if (!before.photoLock) {
       dispatch(locksChanged({isVaultOpen: true}));

@@ -8,6 +8,7 @@ import {screenArrivals} from '../../rules/health/screening';
 import {ALL_TIME, type HealthRead} from '../../rules/health/types';
 import type {Records, WeighIn} from '../../rules/records/records';
 import {cachedZone} from '../../rules/time/cachedZone';
+import {inTimeOrder} from '../../rules/weighIns/people';
 import {indexKnown} from '../../rules/weighIns/twins';
 import {idsOf} from '../../rules/weighIns/weighIns';
 import type {Task} from '../../store/createAppStore';
@@ -30,7 +31,7 @@ import {writeToHealth} from './writing';
 
 /** Corrections and deletions come first, so that arrivals are judged against what they leave. */
 const changesFromOthers = (
-  samples: WeighIn[],
+  {others: samples, ours}: Record<'others' | 'ours', WeighIn[]>,
   read: HealthRead,
   state: RootState,
   {clock, random}: Device,
@@ -49,7 +50,12 @@ const changesFromOthers = (
   const arrivals = followed.unmatched
     .filter(sample => known.addIfNew(sample))
     .map(sample => ({...sample, id: random.uuid()}));
-  const {weighIns, heldWeighIns} = screenArrivals(arrivals, corrected);
+  // After a reset, our own samples are all there is to know the user by.
+  const {weighIns, heldWeighIns} = screenArrivals(arrivals, {
+    weighIns:
+      corrected.weighIns.length > 0 ? corrected.weighIns : inTimeOrder(ours),
+    heldWeighIns: corrected.heldWeighIns,
+  });
   return [...corrections, weighInsAdded(weighIns), weighInsHeld(heldWeighIns)];
 };
 
@@ -82,7 +88,7 @@ export const saveRead =
     const others = samples.filter(({source}) => source === 'health');
     const ours = samples.filter(({source}) => source === 'manual');
     const news = [
-      ...changesFromOthers(others, read, state, device),
+      ...changesFromOthers({others, ours}, read, state, device),
       ...(read.completeFrom === ALL_TIME ? changesFromOurs(ours, state) : []),
     ];
     const rereadFrom = rereadAfter(read, state.healthSync.rereadFrom, now);

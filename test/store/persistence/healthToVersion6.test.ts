@@ -1,5 +1,6 @@
+import {areTwins} from '../../../src/rules/weighIns/twins';
 import {healthToVersion6} from '../../../src/store/persistence/healthToVersion6';
-import {aWeighIn} from '../../support/builders';
+import {aMoment, aWeighIn} from '../../support/builders';
 
 const weighIn = aWeighIn({
   weightKg: 88.5,
@@ -27,4 +28,17 @@ test('a tombstone from a correction names its weigh-in, and takes its offset', (
       utcOffsetMinutes: -300,
     },
   ]);
+});
+
+test('a deleted row with no time still keeps out that day’s reading', () => {
+  const {tombstones} = healthToVersion6({
+    overruledSamples: [
+      {id: 'row', takenAt: aMoment(0, 0).takenAt, weightKg: 89.5},
+    ],
+    weighIns: [aWeighIn({day: 1})],
+  });
+
+  expect(
+    areTwins(tombstones[0], aWeighIn({source: 'health', weightKg: 89.5})),
+  ).toBe(true);
 });
