@@ -25,19 +25,20 @@ const worklets = (files: RegExp): Plugin => ({
   },
 });
 
-export default defineConfig({
+export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
-  define: {__DEV__: 'true', global: 'globalThis'},
-  plugins: [worklets(OUR_FILES)],
+  define: {__DEV__: mode !== 'production', global: 'globalThis'},
+  plugins: [worklets(OUR_FILES), worklets(SWIPEABLE_FILES)],
   oxc: {jsx: {runtime: 'automatic'}},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions: webFirst,
   },
+  // The dev server bundles libraries ahead of time, without the settings above.
   optimizeDeps: {
     rolldownOptions: {
       resolve: {extensions: webFirst},
       plugins: [worklets(SWIPEABLE_FILES)],
     },
   },
-});
+}));
