@@ -31,6 +31,7 @@ export type Routes = {
   WeightFiles: undefined;
   ImportWeights: undefined;
   PhotoView: {photoId: string};
+  PhotoDate: {photoIds: string[]};
   BeforeAfter: {photoIds: string[]};
   GoalDetail: {goalId: string};
   GoalEditor:
@@ -54,6 +55,7 @@ export type Routes = {
 export const VAULT_ROUTES: (keyof Routes)[] = [
   'Photos',
   'PhotoView',
+  'PhotoDate',
   'BeforeAfter',
   'Backup',
   'Restore',

@@ -1,10 +1,15 @@
 import type {Camera, ImagePick} from '../../src/device/Camera';
 import type {FakeFiles} from './FakeFiles';
 
-export type Picture = {bytes: string; width: number; height: number};
+export type Picture = {
+  bytes: string;
+  width: number;
+  height: number;
+  exifDate?: string | null;
+};
 
-/** What the user does in the camera or the library. No pictures means that they cancel. */
-type Choose = (source: 'camera' | 'library') => Promise<Picture[]>;
+/** What the user does in the camera or the library. No pictures means that they cancel, and null is an unreadable one. */
+type Choose = (source: 'camera' | 'library') => Promise<(Picture | null)[]>;
 
 export class FakeCamera implements Camera {
   choose: Choose = async () => [];
@@ -26,12 +31,17 @@ export class FakeCamera implements Camera {
       return {outcome: 'denied'};
     }
     try {
-      const images = (await this.choose(source)).map(({bytes, ...size}) => ({
-        path: this.files.addPickerCopy(bytes),
-        ...size,
-      }));
-      return images.length > 0
-        ? {outcome: 'picked', images}
+      const chosen = await this.choose(source);
+      const images = chosen
+        .filter(picture => picture !== null)
+        .map(({bytes, exifDate = null, ...size}) => ({
+          path: this.files.addPickerCopy(bytes),
+          exifDate,
+          ...size,
+        }));
+      const unreadableCount = chosen.length - images.length;
+      return chosen.length > 0
+        ? {outcome: 'picked', images, unreadableCount}
         : {outcome: 'cancelled'};
     } catch {
       return {outcome: 'unreadable'};

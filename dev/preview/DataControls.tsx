@@ -3,19 +3,27 @@ import type {Photo, WeighIn} from '../../src/rules/records/records';
 import {RecordStorage} from '../../src/store/persistence/RecordStorage';
 import {vaultPath} from '../../src/tasks/files';
 import {filesAreKept, forgetEverything} from '../browser/persistence';
-import {drawnPicture} from '../browser/pictures';
+import {drawnPicture, type Pose} from '../browser/pictures';
 import {sampleRecords} from '../sampleData';
 import type {ControlsProps} from './ControlsProps';
 
-/** How many weigh-ins back each sample photo was taken. */
-const PHOTO_AGES = [60, 45, 33, 21, 10, 1];
+/** `age` is how many weigh-ins back it was taken. */
+const SAMPLE_PHOTOS: {age: number; pose: Pose}[] = [
+  {age: 60, pose: 'front'},
+  {age: 60, pose: 'side'},
+  {age: 40, pose: 'front'},
+  {age: 21, pose: 'front'},
+  {age: 1, pose: 'front'},
+  {age: 1, pose: 'side'},
+];
 
 const DataControls = ({device}: ControlsProps) => {
   const {files, random, storage} = device;
 
-  const samplePhoto = (weighIn: WeighIn, build: number): Photo => {
-    const {bytes, width, height} = drawnPicture(build);
-    const {id, takenAt, utcOffsetMinutes} = weighIn;
+  const samplePhoto = (weighIn: WeighIn, build: number, pose: Pose): Photo => {
+    const {bytes, width, height} = drawnPicture(build, pose);
+    const {takenAt, utcOffsetMinutes} = weighIn;
+    const id = random.uuid();
     const filePath = photoFileName(id);
     files.contents.set(vaultPath(files, {filePath}), bytes);
     return {
@@ -23,7 +31,7 @@ const DataControls = ({device}: ControlsProps) => {
       filePath,
       takenAt,
       utcOffsetMinutes,
-      weighInId: id,
+      weighInId: weighIn.id,
       width,
       height,
       enteredAt: takenAt,
@@ -32,8 +40,12 @@ const DataControls = ({device}: ControlsProps) => {
 
   const load = async (weighInCount: number): Promise<void> => {
     const records = sampleRecords(device, weighInCount);
-    const photos = PHOTO_AGES.map(age =>
-      samplePhoto(records.weighIns[weighInCount - age], age / PHOTO_AGES[0]),
+    const photos = SAMPLE_PHOTOS.map(({age, pose}) =>
+      samplePhoto(
+        records.weighIns[weighInCount - age],
+        age / SAMPLE_PHOTOS[0].age,
+        pose,
+      ),
     );
     await filesAreKept();
     new RecordStorage(storage, random.uuid).overwrite({...records, photos});

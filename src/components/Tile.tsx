@@ -1,24 +1,34 @@
 import {StyleSheet} from 'react-native';
+import {PINNED_GROWTH} from '../theme/typography';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
 import Card from './layout/Card';
 
-type TileProps = {icon: IconName; value: string; caption: string};
+export type TileContent = {icon: IconName; value: string; caption: string};
 
-const Tile = ({icon, value, caption}: TileProps) => (
-  <Card accessible style={styles.tile}>
-    <Icon name={icon} size={20} />
-    <AppText type="figure" centered>
-      {value}
-    </AppText>
-    <AppText type="caption" color="muted" centered>
-      {caption}
-    </AppText>
-  </Card>
-);
+type TileProps = TileContent & {
+  /** For a screen that doesn't scroll: it takes an equal share of its parent, and its text grows less. */
+  isPinned?: boolean;
+};
+
+const Tile = ({icon, value, caption, isPinned}: TileProps) => {
+  const growth = isPinned && {maxFontSizeMultiplier: PINNED_GROWTH};
+  return (
+    <Card accessible style={[styles.tile, isPinned && styles.pinned]}>
+      <Icon name={icon} size={20} />
+      <AppText type="figure" centered {...growth}>
+        {value}
+      </AppText>
+      <AppText type="caption" color="muted" centered {...growth}>
+        {caption}
+      </AppText>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2},
+  pinned: {flexBasis: 0, justifyContent: 'center'},
 });
 
 export default Tile;

@@ -22,7 +22,8 @@ import LogWeight from '../screens/LogWeight/LogWeight';
 import MeasurementEditor from '../screens/Measurements/MeasurementEditor';
 import Measurements from '../screens/Measurements/Measurements';
 import Milestones from '../screens/Milestones';
-import BeforeAfter from '../screens/Photos/BeforeAfter';
+import BeforeAfter from '../screens/Photos/BeforeAfter/BeforeAfter';
+import PhotoDate from '../screens/Photos/PhotoDate';
 import Photos from '../screens/Photos/Photos';
 import PhotoView from '../screens/Photos/PhotoView';
 import Reminders from '../screens/Reminders/Reminders';
@@ -92,6 +93,7 @@ const Stack = () => {
           <Screen name="Backup" component={Backup} />
           <Screen name="Restore" component={Restore} />
           <Screen name="PhotoView" component={PhotoView} />
+          <Screen name="PhotoDate" component={PhotoDate} />
           <Screen name="BeforeAfter" component={BeforeAfter} />
         </Group>
         <Group screenOptions={SHEET}>

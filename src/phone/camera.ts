@@ -12,6 +12,9 @@ import {isJpeg} from '../rules/photos/photos';
 import {files} from './files';
 import {pathOfUri} from './paths';
 
+/** Our patch to the picker adds the date. */
+type PatchedAsset = Asset & {dateTimeOriginal?: string | null};
+
 const LONGEST_SIDE = 2048;
 
 /** iOS decodes all the chosen photos at once, at full size. */
@@ -32,15 +35,16 @@ const imageOf = async ({
   uri,
   width,
   height,
-}: Asset): Promise<PickedImage | null> => {
-  // iOS reports a photo that it couldn't load as one with no width or height.
+  dateTimeOriginal = null,
+}: PatchedAsset): Promise<PickedImage | null> => {
+  // A photo that the picker couldn't load comes back empty, or with a size of zero.
   if (!uri || !width || !height) {
     return null;
   }
   const path = pathOfUri(uri);
   // The picker's type labels can be wrong.
   return isJpeg(await files.readBase64(path, 0, 3))
-    ? {path, width, height}
+    ? {path, width, height, exifDate: dateTimeOriginal}
     : null;
 };
 
@@ -54,10 +58,16 @@ const pickOf = async (response: ImagePickerResponse): Promise<ImagePick> => {
   if (response.errorCode === 'camera_unavailable') {
     return {outcome: 'no-camera'};
   }
-  const images = await Promise.all((response.assets ?? []).map(imageOf));
-  return images.length > 0 && images.every(image => image !== null)
-    ? {outcome: 'picked', images}
-    : unreadable();
+  const {assets = []} = response;
+  if (assets.length === 0) {
+    return unreadable();
+  }
+  const results = await Promise.all(
+    assets.map(asset => imageOf(asset).catch(() => null)),
+  );
+  const images = results.filter(image => image !== null);
+  const unreadableCount = assets.length - images.length;
+  return {outcome: 'picked', images, unreadableCount};
 };
 
 const takePhoto = async (): Promise<ImagePick> => {

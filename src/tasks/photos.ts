@@ -1,12 +1,15 @@
-import type {ImagePick, PickedImage} from '../device/Camera';
+import type {ImagePick, PickedImage, PickedImages} from '../device/Camera';
 import {momentNow} from '../device/Clock';
+import type {Device} from '../device/Device';
+import {momentOfExif, NO_DATE, redated} from '../rules/photos/photoDates';
 import {photoFileName} from '../rules/photos/photos';
 import type {Photo} from '../rules/records/records';
-import {DAY_MS, dayOf, type Day} from '../rules/time/days';
+import {dayOf, type Day} from '../rules/time/days';
 import type {Task} from '../store/createAppStore';
-import {photoDeleted, photoSaved} from '../store/slices/photos';
+import {photoDeleted, photosSaved} from '../store/slices/photos';
 import {bestEffort} from './bestEffort';
 import {takePhotoWithMarker} from './cameraMarker';
+import {explainError} from './errors';
 import {vaultPath} from './files';
 import {withSystemUi} from './locks/autoLock';
 import {save} from './save';
@@ -14,37 +17,78 @@ import {save} from './save';
 export type PhotoSource = 'camera' | 'library';
 
 export type PhotosAdded = {
-  count: number;
-  outcome: ImagePick['outcome'] | 'not-saved';
+  outcome: 'added';
+  photos: Photo[];
+  unreadableCount: number;
 };
 
-/** The file comes first, so that no record ever lacks one. */
-const keep =
-  ({path, width, height}: PickedImage): Task<Promise<boolean>> =>
-  async (dispatch, _getState, {device: {clock, files, random}}) => {
+type NothingAdded =
+  | {outcome: Exclude<ImagePick['outcome'], 'picked'>}
+  | {outcome: 'not-saved'; count: number; reason: string};
+
+/** They share one `enteredAt`, by which a batch with no date is told from another. */
+const newPhotos = (
+  images: PickedImage[],
+  source: PhotoSource,
+  {clock, random}: Device,
+): Photo[] => {
+  const now = momentNow(clock);
+  return images.map(({width, height, exifDate}) => {
     const id = random.uuid();
-    const filePath = photoFileName(id);
-    const photo = {
+    const moment =
+      source === 'camera'
+        ? now
+        : (momentOfExif(exifDate, dayOf(now), clock.zone) ?? NO_DATE);
+    return {
       id,
-      filePath,
-      ...momentNow(clock),
+      filePath: photoFileName(id),
+      ...moment,
       weighInId: null,
       width,
       height,
-      enteredAt: clock.now(),
+      enteredAt: now.takenAt,
     };
-    const isKept = await files.move(path, vaultPath(files, photo)).then(
-      () => dispatch(save(photoSaved(photo))),
-      () => false,
-    );
-    if (!isKept) {
-      await bestEffort(files.remove(vaultPath(files, photo)));
+  });
+};
+
+/** Gives the reason if it fails. The files come first, so that no record ever lacks one. */
+const saveWithFiles =
+  (photos: Photo[], images: PickedImage[]): Task<Promise<string | null>> =>
+  async (dispatch, getState, {device: {files}}) => {
+    try {
+      for (const [index, photo] of photos.entries()) {
+        await files.move(images[index].path, vaultPath(files, photo));
+      }
+    } catch (error) {
+      return dispatch(explainError(error));
     }
-    return isKept;
+    // The toast of a failed save may come and go behind the photo lock, so its reason is passed on too.
+    return dispatch(save(photosSaved(photos)))
+      ? null
+      : (getState().session.problem?.message ?? '');
+  };
+
+/** Keeps all of them or none, so that a second try makes no doubles. */
+const keep =
+  (
+    {images, unreadableCount}: PickedImages,
+    source: PhotoSource,
+  ): Task<Promise<PhotosAdded | NothingAdded>> =>
+  async (dispatch, _getState, {device}) => {
+    const {files} = device;
+    const photos = newPhotos(images, source, device);
+    const reason = await dispatch(saveWithFiles(photos, images));
+    if (reason === null) {
+      return {outcome: 'added', photos, unreadableCount};
+    }
+    await bestEffort(
+      Promise.all(photos.map(photo => files.remove(vaultPath(files, photo)))),
+    );
+    return {outcome: 'not-saved', count: photos.length, reason};
   };
 
 export const addPhotos =
-  (source: PhotoSource): Task<Promise<PhotosAdded>> =>
+  (source: PhotoSource): Task<Promise<PhotosAdded | NothingAdded>> =>
   async (dispatch, _getState, {device}) => {
     const {camera, files} = device;
     const open =
@@ -52,22 +96,18 @@ export const addPhotos =
         ? () => takePhotoWithMarker(device)
         : camera.pickFromLibrary;
     const pick = await dispatch(withSystemUi(open));
-    const images = pick.outcome === 'picked' ? pick.images : [];
-    let count = 0;
-    while (count < images.length && (await dispatch(keep(images[count])))) {
-      count++;
-    }
+    const result =
+      pick.outcome === 'picked' ? await dispatch(keep(pick, source)) : pick;
     await bestEffort(files.sweepPickerCopies());
-    return {count, outcome: count < images.length ? 'not-saved' : pick.outcome};
+    return result;
   };
 
-export const redatePhoto = (photo: Photo, day: Day): Task<boolean> =>
-  save(
-    photoSaved({
-      ...photo,
-      takenAt: photo.takenAt + (day - dayOf(photo)) * DAY_MS,
-    }),
-  );
+export const redatePhotos =
+  (photos: Photo[], day: Day): Task<boolean> =>
+  (dispatch, _getState, {device: {clock}}) =>
+    dispatch(
+      save(photosSaved(photos.map(photo => redated(photo, day, clock.zone)))),
+    );
 
 export const deletePhoto =
   (photo: Photo): Task<boolean> =>

@@ -17,7 +17,12 @@ describe('9. An imported photo', () => {
   beforeEach(async () => {
     phone = await launch();
     phone.camera.choose = async () => [
-      {bytes: jpegBytes(), width: 3, height: 4},
+      {
+        bytes: jpegBytes(),
+        width: 3,
+        height: 4,
+        exifDate: '2026:12:25 08:00:00',
+      },
     ];
     await openTab('Photos');
     await tap('Import');

@@ -1,12 +1,7 @@
 import {mapIfChanged} from '../lists';
 import type {Photo, WeighIn} from '../records/records';
-import {dayOf} from '../time/days';
-import {latestOn, nearestTo} from '../weighIns/weighIns';
-import {NO_FIGURE, weightText, type Notation} from '../weights/weightText';
-
-export type PhotoWeight = {kg: number; isApproximate: boolean};
-
-const NEAR_ENOUGH_DAYS = 3;
+import {dayOf, wallTimeOf} from '../time/days';
+import {latestOn} from '../weighIns/weighIns';
 
 export const photoFileName = (uuid: string): string => `${uuid}.jpg`;
 
@@ -20,30 +15,8 @@ export const linkPhotos = (photos: Photo[], weighIns: WeighIn[]): Photo[] =>
     return weighInId === photo.weighInId ? photo : {...photo, weighInId};
   });
 
+/** By local time, so that a flight can't split a day in two. Those with no date lead. */
 export const oldestFirst = (photos: Photo[]): Photo[] =>
-  [...photos].sort((a, b) => a.takenAt - b.takenAt);
-
-export const weightAt = (
-  photo: Photo,
-  weighIns: WeighIn[],
-): PhotoWeight | null => {
-  const nearest = nearestTo(weighIns, dayOf(photo));
-  if (!nearest) {
-    return null;
-  }
-  const days = Math.abs(dayOf(nearest) - dayOf(photo));
-  return days <= NEAR_ENOUGH_DAYS
-    ? {kg: nearest.weightKg, isApproximate: days > 0}
-    : null;
-};
-
-export const approximately = (text: string, isApproximate: boolean): string =>
-  isApproximate ? `≈ ${text}` : text;
-
-export const photoWeightText = (
-  weight: PhotoWeight | null,
-  notation: Notation,
-): string =>
-  weight
-    ? approximately(weightText(weight.kg, notation), weight.isApproximate)
-    : NO_FIGURE;
+  [...photos].sort(
+    (a, b) => wallTimeOf(a) - wallTimeOf(b) || a.enteredAt - b.enteredAt,
+  );

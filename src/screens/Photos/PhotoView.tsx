@@ -4,24 +4,28 @@ import Backdrop from '../../components/layout/Backdrop';
 import Page from '../../components/layout/Page';
 import SheetHeader from '../../components/layout/SheetHeader';
 import {useAsk} from '../../contexts/DialogContext';
+import {useNotation} from '../../hooks/useNotation';
 import type {ScreenProps} from '../../routes';
+import {hasDate} from '../../rules/photos/photoDates';
+import {photoWeightText} from '../../rules/photos/photoFigures';
 import {dayOf} from '../../rules/time/days';
-import {NO_FIGURE} from '../../rules/weights/weightText';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
-import {deletePhoto, redatePhoto} from '../../tasks/photos';
-import {usePhotoWeightText} from './usePhotoWeightText';
-import VaultImage from './VaultImage';
-import Zoomable from './Zoomable';
+import {deletePhoto, redatePhotos} from '../../tasks/photos';
+import {usePhotoQuestions} from './usePhotoQuestions';
+import {usePhotoWeight} from './usePhotoWeight';
+import ZoomablePhoto from './ZoomablePhoto';
 
 const PhotoView = ({navigation, route}: ScreenProps<'PhotoView'>) => {
   const dispatch = useAppDispatch();
   const ask = useAsk();
+  const {askForDate} = usePhotoQuestions();
+  const notation = useNotation();
   const today = useAppSelector(selectToday);
   const photo = useAppSelector(state =>
     state.photos.find(({id}) => id === route.params.photoId),
   );
-  const weight = usePhotoWeightText(photo);
+  const weight = usePhotoWeight(photo);
   // A deleted photo's screen is still drawn while it slides away.
   if (!photo) {
     return <Backdrop />;
@@ -45,18 +49,27 @@ const PhotoView = ({navigation, route}: ScreenProps<'PhotoView'>) => {
       maxWidth="100%"
       header={
         <SheetHeader
-          title={weight === NO_FIGURE ? 'Photo' : weight}
+          title={weight ? photoWeightText(weight, notation) : 'Photo'}
           onClose={navigation.goBack}
         />
       }
       footer={
         <>
-          <DateField
-            label="Date"
-            day={dayOf(photo)}
-            latest={today}
-            onChange={day => dispatch(redatePhoto(photo, day))}
-          />
+          {hasDate(photo) ? (
+            <DateField
+              label="Date"
+              day={dayOf(photo)}
+              latest={today}
+              onChange={day => dispatch(redatePhotos([photo], day))}
+            />
+          ) : (
+            <Button
+              look="secondary"
+              icon="calendar-outline"
+              label="Set date"
+              onPress={() => askForDate([photo])}
+            />
+          )}
           <Button
             look="destructive"
             icon="trash-outline"
@@ -65,9 +78,7 @@ const PhotoView = ({navigation, route}: ScreenProps<'PhotoView'>) => {
           />
         </>
       }>
-      <Zoomable>
-        <VaultImage photo={photo} fit="contain" />
-      </Zoomable>
+      <ZoomablePhoto photo={photo} />
     </Page>
   );
 };

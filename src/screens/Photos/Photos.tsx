@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import AppText from '../../components/AppText';
 import EmptyState from '../../components/feedback/EmptyState';
 import Button from '../../components/forms/Button';
 import Icon from '../../components/Icon';
@@ -41,24 +40,20 @@ const Photos = ({navigation, route}: ScreenProps<'Photos'>) => {
   };
 
   const compareButton = pickingPrompt ? (
-    <>
-      <AppText type="label" centered>
-        {pickingPrompt}
-      </AppText>
-      <Button
-        look="secondary"
-        label="Cancel"
-        onPress={() => setPickedIds(null)}
-      />
-    </>
+    <Button
+      look="secondary"
+      label="Cancel"
+      onPress={() => setPickedIds(null)}
+    />
   ) : (
     <Button label="Compare" onPress={() => setPickedIds([])} />
   );
 
+  const title = pickingPrompt ?? 'Photos';
   const header = route.params?.isFromGoal ? (
-    <PageHeader title="Photos" onBack={navigation.goBack} />
+    <PageHeader title={title} onBack={navigation.goBack} />
   ) : (
-    <TabHeader title="Photos" overline="Never added to your camera roll">
+    <TabHeader title={title} overline="Never added to your camera roll">
       {hasLock && <Icon name="lock-closed" />}
     </TabHeader>
   );
