@@ -109,7 +109,7 @@ describe('importing onto a full disk', () => {
 
 test('a photo whose record can’t be written takes its file away again', async () => {
   const phone = await showVault();
-  phone.storage.set = () => {
+  phone.storage.write = () => {
     throw new StorageError('No space left on device');
   };
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import IconButton from '../../../components/forms/IconButton';
+import AppText from '../../../components/AppText';
 import Page from '../../../components/layout/Page';
 import SheetHeader from '../../../components/layout/SheetHeader';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
@@ -10,9 +10,11 @@ import {shouldStack} from '../../../rules/photos/fitting';
 import {photoDateText} from '../../../rules/photos/photoDates';
 import {useAppSelector} from '../../../store/hooks';
 import {selectPhotos} from '../../../store/slices/photos';
+import {PINNED_GROWTH} from '../../../theme/typography';
 import {useMeasuredSize} from '../useMeasuredSize';
 import ChangeTiles from './ChangeTiles';
 import ComparedPhoto from './ComparedPhoto';
+import LayoutButton from './LayoutButton';
 
 /** Tighter than elsewhere, to leave the room to the pictures. */
 const SPACING = 6;
@@ -38,13 +40,18 @@ const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
   const header = (
     <View>
       <SheetHeader title="Before and after" onClose={navigation.goBack} />
-      <View style={styles.layoutButton}>
-        <IconButton
-          icon={isStacked ? 'swap-horizontal' : 'swap-vertical'}
-          label={isStacked ? 'Show side by side' : 'Show one above the other'}
-          onPress={() => setStackingChoice(!isStacked)}
-        />
-      </View>
+      <LayoutButton
+        isStacked={isStacked}
+        onPress={() => setStackingChoice(!isStacked)}
+      />
+      <AppText
+        type="caption"
+        color="muted"
+        centered
+        maxFontSizeMultiplier={PINNED_GROWTH}
+        style={styles.hint}>
+        Pinch and drag to line them up
+      </AppText>
     </View>
   );
 
@@ -80,7 +87,7 @@ const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
 };
 
 const styles = StyleSheet.create({
-  layoutButton: {position: 'absolute', top: 6, right: 10},
+  hint: {marginTop: -14, marginBottom: 8, pointerEvents: 'none'},
   body: {flex: 1, gap: SPACING, paddingHorizontal: SPACING},
   pair: {flex: 1, gap: SPACING},
   tiles: {gap: SPACING},
