@@ -87,7 +87,7 @@ const BeforeAfter = ({navigation, route}: ScreenProps<'BeforeAfter'>) => {
 };
 
 const styles = StyleSheet.create({
-  hint: {marginTop: -14, marginBottom: 8, pointerEvents: 'none'},
+  hint: {marginTop: -14, marginBottom: 8, zIndex: -1},
   body: {flex: 1, gap: SPACING, paddingHorizontal: SPACING},
   pair: {flex: 1, gap: SPACING},
   tiles: {gap: SPACING},

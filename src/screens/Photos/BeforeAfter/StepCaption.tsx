@@ -90,8 +90,8 @@ const styles = StyleSheet.create({
   beside: {width: 128, justifyContent: 'center', paddingHorizontal: 4},
   under: {paddingBottom: 10},
   stepper: {columnGap: 0, justifyContent: 'center'},
-  // On a small phone the date needs the arrows' blank edges, and lets taps through to them.
-  betweenArrows: {flex: 1, marginHorizontal: -14, pointerEvents: 'none'},
+  // On a small phone the date needs the arrows' blank edges, and lies under them so that they keep their taps.
+  betweenArrows: {flex: 1, marginHorizontal: -14, zIndex: -1},
 });
 
 export default StepCaption;
