@@ -79,7 +79,7 @@ test('an unreadable image says so', async () => {
 });
 
 test('a failure that isn’t the disk’s doesn’t blame it', async () => {
-  const phone = await showVault();
+  const phone = await showVault({...aPhone(), log: jest.fn()});
   phone.files.move = () => Promise.reject(new TypeError());
 
   await tap('Take photo');
