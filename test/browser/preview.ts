@@ -12,8 +12,27 @@ export const test = base.extend({
   },
 });
 
-export const tap = (page, name, role = 'button') =>
-  page.getByRole(role, {name, exact: true}).click();
+/** The app takes a quicker tap in the same place for the second of a double tap. */
+const PAUSE_MS = 500;
+
+let lastBox = null;
+
+const overlap = (a, b) =>
+  a.x < b.x + b.width &&
+  b.x < a.x + a.width &&
+  a.y < b.y + b.height &&
+  b.y < a.y + a.height;
+
+export const tap = async (page, name, role = 'button') => {
+  const control = page.getByRole(role, {name, exact: true});
+  await control.scrollIntoViewIfNeeded();
+  const box = await control.boundingBox();
+  if (lastBox && overlap(box, lastBox)) {
+    await page.waitForTimeout(PAUSE_MS);
+  }
+  lastBox = box;
+  await control.click();
+};
 
 export const visibleText = (page, text) =>
   page.getByText(text, {exact: true}).filter({visible: true});

@@ -116,3 +116,11 @@ test('they export as their own CSV', async () => {
     },
   ]);
 });
+
+test('a set dated after today is listed, but isn’t the latest', async () => {
+  await showMeasurements({
+    measurements: [...TWO_SETS, aMeasurementSet({day: 900, waistCm: 80})],
+  });
+
+  expect(screen.root).toHaveTextContent(/Latest94.0 cm.*Future80.0 cm/);
+});

@@ -1,11 +1,23 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {button, happen, launch, pressKeys, tap} from '../support/app';
+import {
+  button,
+  flip,
+  happen,
+  launch,
+  openTab,
+  pressKeys,
+  tap,
+} from '../support/app';
+import {aConnectedPhone} from '../support/health';
 import {storedOn} from '../support/phone';
 
 const SPOT = {nativeEvent: {pageX: 200, pageY: 700}};
 
 const tapAt = (timeStamp, name, place = SPOT) =>
-  happen(() => fireEvent.press(button(name), {...place, timeStamp}));
+  happen(() => {
+    jest.setSystemTime(timeStamp);
+    fireEvent.press(button(name), place);
+  });
 
 describe('after Save', () => {
   let phone;
@@ -43,4 +55,17 @@ test('a key takes a double tap as two presses', async () => {
   await tapAt(200, '8');
 
   expect(screen.getByText('88')).toBeOnTheScreen();
+});
+
+test('the second tap doesn’t flip a switch that has come under it', async () => {
+  const phone = await launch(aConnectedPhone());
+  await openTab('Settings');
+  await tapAt(90_000, /Health/);
+
+  fireEvent(screen.getByLabelText('Write weights'), 'touchStart', {
+    nativeEvent: {changedTouches: [SPOT.nativeEvent]},
+  });
+  await flip('Write weights');
+
+  expect((await storedOn(phone)).settings.healthWrite).toBe(true);
 });

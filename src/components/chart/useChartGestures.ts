@@ -13,6 +13,7 @@ import {nearestIn, type Series} from '../../rules/chart/series';
 import {timeAcross} from '../../rules/chart/viewport';
 import {clamp} from '../../rules/numbers';
 import {TOUCH_TARGET} from '../../theme/sizes';
+import {acceptTap} from '../forms/doubleTap';
 import type {Viewport} from './useViewport';
 
 const HOLD_MS = 300;
@@ -32,7 +33,12 @@ const useAimedTap = (
     onBegin: () => {
       isAimed.current = !isMoving;
     },
-    onActivate: touch => isAimed.current && onTap(touch),
+    onActivate: touch => {
+      const place = {pageX: touch.absoluteX, pageY: touch.absoluteY};
+      if (isAimed.current && acceptTap('chart', place)) {
+        onTap(touch);
+      }
+    },
   });
 };
 

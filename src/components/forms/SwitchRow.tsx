@@ -1,7 +1,9 @@
+import {useId, useRef} from 'react';
 import {Pressable, StyleSheet, Switch} from 'react-native';
 import {usePalette} from '../../contexts/ThemeContext';
 import IconLabel, {type IconLabelProps} from '../IconLabel';
 import Row from '../layout/Row';
+import {acceptTap, type TapPlace} from './doubleTap';
 
 type SwitchRowProps = IconLabelProps & {
   isOn: boolean;
@@ -10,12 +12,23 @@ type SwitchRowProps = IconLabelProps & {
 
 const SwitchRow = ({isOn, onChange, ...labelProps}: SwitchRowProps) => {
   const palette = usePalette();
+  const control = useId();
+  // A switch doesn't say where it was touched, so the row notes that.
+  const touch = useRef<TapPlace>(undefined);
+  const change = (next: boolean): void => {
+    if (acceptTap(control, touch.current)) {
+      onChange(next);
+    }
+  };
   return (
-    <Row>
+    <Row
+      onTouchStart={({nativeEvent}) => {
+        touch.current = nativeEvent.changedTouches[0];
+      }}>
       <Pressable
         accessible={false}
         focusable={false}
-        onPress={() => onChange(!isOn)}
+        onPress={() => change(!isOn)}
         style={styles.label}>
         <IconLabel {...labelProps} />
       </Pressable>
@@ -24,7 +37,7 @@ const SwitchRow = ({isOn, onChange, ...labelProps}: SwitchRowProps) => {
         accessibilityLabel={labelProps.label}
         style={styles.toggle}
         value={isOn}
-        onValueChange={onChange}
+        onValueChange={change}
         thumbColor={palette.switchThumb}
         trackColor={{true: palette.primary, false: palette.switchOff}}
         ios_backgroundColor={palette.switchOff}

@@ -21,7 +21,9 @@ const Tappable = ({style, purpose = '', onPress, ...props}: TappableProps) => {
   return (
     <Pressable
       role="button"
-      onPress={event => acceptTap(control, event) && onPress?.(event)}
+      onPress={event =>
+        acceptTap(control, event?.nativeEvent) && onPress?.(event)
+      }
       style={({pressed}) => [
         styles.target,
         style,

@@ -10,7 +10,7 @@ import {movementOf} from '../time/calendar';
 import {isoDate, shortDate} from '../time/dateText';
 import type {Day} from '../time/days';
 import type {Unit} from '../weights/weights';
-import {NO_FIGURE, type Notation} from '../weights/weightText';
+import type {Notation} from '../weights/weightText';
 import {
   lengthChangeText,
   lengthText,
@@ -56,11 +56,7 @@ export const measurementFigures = (
   today: Day,
   notation: Notation,
 ): ChartFigure[] => {
-  const toDate = measurements.filter(({set}) => set.date <= today);
-  if (toDate.length === 0) {
-    return [{label: 'Latest', value: NO_FIGURE}];
-  }
-  const [first, latest] = [toDate[0], lastOf(toDate)];
+  const [first, latest] = [measurements[0], lastOf(measurements)];
   return [
     {label: 'Latest', value: lengthText(latest.cm, notation)},
     first !== latest && {

@@ -9,7 +9,7 @@ import {extentOf} from './viewport';
 /** What a chart of weights draws. `dots` and `weighIns` share their indexes. */
 export type WeightSeries = {weighIns: WeighIn[]; dots: Series; trend: Series};
 
-/** Over fewer logged days, a change is plainer from the weigh-ins than from the trend. */
+/** In a log of fewer days, a change is plainer from the weigh-ins than from the trend. */
 const FEWEST_DAYS_FOR_TREND = 5;
 
 /** The days that a chart of these weigh-ins can show. None dated after today stretches it. */
@@ -63,7 +63,8 @@ export const changeOver = (
   if (loggedDays < 2) {
     return null;
   }
-  const series = loggedDays < FEWEST_DAYS_FOR_TREND ? dots : trend;
+  const series =
+    start === 0 && loggedDays < FEWEST_DAYS_FOR_TREND ? dots : trend;
   const firstKgOfDay = (time: number): number =>
     series.values[countBefore(series, Math.floor(time))];
   return shownChangeKg(

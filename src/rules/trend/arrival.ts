@@ -1,6 +1,7 @@
 import type {GoalReport} from '../goals/goalReport';
 import {meetsTarget, towardsGoal} from '../goals/plan';
 import {latestTargetDate, roundUpToCheckpoint} from '../goals/schedule';
+import {lastOf} from '../lists';
 import type {Plan} from '../records/records';
 import {WEEK_DAYS, type Day} from '../time/days';
 import {recentKgPerDay} from './recentRate';
@@ -8,7 +9,7 @@ import type {DailyWeight} from './trend';
 
 /** The day that the target is reached if the recent rate holds, or why there is none. */
 export type Arrival =
-  Day | 'there' | 'too-soon' | 'wrong-way' | 'level' | 'too-far';
+  Day | 'there' | 'too-soon' | 'wrong-way' | 'level' | 'unsettled' | 'too-far';
 
 const FARTHEST_DAYS = 730;
 /** The trend line wanders about this much by chance. */
@@ -18,7 +19,7 @@ const LEVEL_KG_A_WEEK = 0.3;
 const whyStalled = (
   {goal, figures}: GoalReport,
   weights: DailyWeight[],
-): 'wrong-way' | 'level' | null => {
+): Arrival | null => {
   const progressKgOver = (weeks: number): number =>
     towardsGoal(goal, recentKgPerDay(weights, weeks * WEEK_DAYS)) *
     weeks *
@@ -27,12 +28,17 @@ const whyStalled = (
   const paceKg = towardsGoal(goal, figures.weeklyKg ?? 0);
   // Down and then up again can end level over three weeks, but is no plateau.
   if (
+    lastOf(weights).day - weights[0].day >= 3 * WEEK_DAYS &&
     Math.max(Math.abs(progressKgOver(3)), Math.abs(twoWeeksKg)) < LEVEL_KG &&
     Math.abs(paceKg) < LEVEL_KG_A_WEEK
   ) {
     return 'level';
   }
-  return twoWeeksKg < 0 || paceKg < 0 ? 'wrong-way' : null;
+  // The drawn line and the Pace tile are both on screen, so nothing is claimed unless they agree.
+  if (twoWeeksKg * paceKg < 0) {
+    return 'unsettled';
+  }
+  return twoWeeksKg < 0 ? 'wrong-way' : null;
 };
 
 export const arrivalOf = (

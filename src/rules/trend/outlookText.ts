@@ -17,6 +17,9 @@ const WEEK_WORDS = ['no', 'one', 'two', 'three', 'four'];
 /** An arrival this little after the target date is as good as on time. */
 const ON_TIME_DAYS = WEEK_DAYS;
 
+/** Later than this, an arrival and an On track badge can't both be believed. */
+const FAR_TOO_LATE_DAYS = 3 * WEEK_DAYS;
+
 /** Where the date and the badge would seem to differ, it says how both are true. */
 const arrivalSentence = (
   day: Day,
@@ -26,8 +29,11 @@ const arrivalSentence = (
 ): string => {
   const sentence = `At ${rate}, you reach ${weightText(goal.targetWeightKg, notation)} around ${shortDate(day, asOf)}.`;
   if (standing.kind === 'on-track' && day > goal.targetDate + ON_TIME_DAYS) {
-    return standing.by === 'pace'
-      ? `You have sped up. Your last two weeks were quicker than ${rate}.`
+    if (standing.by === 'pace') {
+      return `You have sped up. Your last two weeks were quicker than ${rate}.`;
+    }
+    return day > goal.targetDate + FAR_TOO_LATE_DAYS
+      ? `You are on track for now. The weeks ahead ask for more than ${rate}.`
       : `${sentence} Staying on track will take a little more.`;
   }
   return standing.kind === 'behind' && day <= goal.targetDate
@@ -52,6 +58,8 @@ export const outlookSentence = (
       return 'A fortnight of weigh-ins will give an arrival date.';
     case 'wrong-way':
       return `Your weight has gone ${isLoss(report.goal) ? 'up' : 'down'} over the last two weeks. That happens, and a date will show again when it turns.`;
+    case 'unsettled':
+      return 'Your weight has been up and down over the last two weeks. A date will show again when it settles.';
     case 'level':
       return 'Your trend has been level for the last three weeks. A plateau is normal, and a date will show again when it moves.';
     case 'too-far':

@@ -9,7 +9,7 @@ import type {DailyWeight} from './trendFilter';
 /** What Home's weight card shows. */
 export type WeightSummary = {
   latest: WeighIn;
-  /** Null until there are enough weigh-ins. */
+  /** Null until there are enough weigh-ins, and while the latest is a surprise. The weigh-ins then stand in. */
   trendKg: number | null;
   /** The trend line's last stretch. */
   line: DailyWeight[];
@@ -42,7 +42,9 @@ export const weightSummary = (
     return null;
   }
   const weights = recentDailyWeights(weighIns, today);
-  const line = trendLine(weights);
+  const trend = currentTrend(weights);
+  const trendKg = trend && !trend.isInDoubt ? trend.kg : null;
+  const line = trendKg === null ? weights : trendLine(weights);
   const end = lastOf(line);
   const changeOver = (days: number): number | null => {
     const fromKg =
@@ -51,7 +53,7 @@ export const weightSummary = (
   };
   return {
     latest,
-    trendKg: currentTrend(weights)?.kg ?? null,
+    trendKg,
     line: line.filter(({day}) => day >= end.day - lastOf(PERIODS)),
     changes: PERIODS.map(days => ({days, kg: changeOver(days)})),
   };

@@ -10,7 +10,7 @@ import {
   SITE_NAMES,
   type Measurement,
 } from '../../rules/body/measurements';
-import {countBefore, noonOf} from '../../rules/chart/series';
+import {noonOf} from '../../rules/chart/series';
 import {decimalAxis} from '../../rules/chart/valueAxis';
 import {extentOf, type ChartView} from '../../rules/chart/viewport';
 import type {BodySite} from '../../rules/records/records';
@@ -34,11 +34,6 @@ const MeasurementChart = ({site, measurements}: MeasurementChartProps) => {
   };
   const [view, setView] = useState<ChartView>({length: 'All'});
   const viewport = useViewport(extentOf(series), view, setView);
-  const inView = measurements.slice(
-    countBefore(series, viewport.span.from),
-    countBefore(series, viewport.span.to),
-  );
-
   const describe = (index: number): string => {
     const {set, cm} = measurements[index];
     return `${dayName(set.date, today)} · ${lengthText(cm, notation)}`;
@@ -52,7 +47,7 @@ const MeasurementChart = ({site, measurements}: MeasurementChartProps) => {
       dots={series}
       line={series}
       axis={decimalAxis(lengthUnit(notation.unit).cm, notation.decimalMark)}
-      figures={measurementFigures(inView, heightCm, today, notation)}
+      figures={measurementFigures(measurements, heightCm, today, notation)}
       hasLongFigures={false}
       keyItems={[
         {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Chip from '../../components/feedback/Chip';
 import ListRow from '../../components/list/ListRow';
 import SwipeRow from '../../components/list/SwipeRow';
 import {useNotation} from '../../hooks/useNotation';
@@ -41,8 +42,9 @@ const MeasurementRow = ({site, measurement, previous}: MeasurementRowProps) => {
       <ListRow
         title={dayName(set.date, today)}
         caption={previous && measurementChange(previous, measurement, notation)}
-        value={lengthText(cm, notation)}
-      />
+        value={lengthText(cm, notation)}>
+        {set.date > today && <Chip label="Future" tone="caution" />}
+      </ListRow>
     </SwipeRow>
   );
 };

@@ -14,6 +14,7 @@ import {measurementsOf, SITE_NAMES} from '../../rules/body/measurements';
 import {BODY_SITES, type BodySite} from '../../rules/records/records';
 import {useAppSelector} from '../../store/hooks';
 import {selectMeasurements} from '../../store/slices/measurements';
+import {selectToday} from '../../store/slices/session';
 import {GAP, GUTTER} from '../../theme/sizes';
 import ExportButton from './ExportButton';
 import MeasurementChart from './MeasurementChart';
@@ -33,6 +34,8 @@ const Measurements = ({navigation}: ScreenProps<'Measurements'>) => {
     'waistCm';
   const measurements = useMemo(() => measurementsOf(sets, site), [sets, site]);
   const newestFirst = [...measurements].reverse();
+  const today = useAppSelector(selectToday);
+  const toDate = measurements.filter(({set}) => set.date <= today);
   const runner = useJob();
 
   const overview = (
@@ -50,8 +53,8 @@ const Measurements = ({navigation}: ScreenProps<'Measurements'>) => {
           onChoose={setChosen}
         />
       )}
-      {measurements.length > 0 && (
-        <MeasurementChart key={site} site={site} measurements={measurements} />
+      {toDate.length > 0 && (
+        <MeasurementChart key={site} site={site} measurements={toDate} />
       )}
     </View>
   );

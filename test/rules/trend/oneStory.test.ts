@@ -5,7 +5,14 @@ import {clamp, sum} from '../../../src/rules/numbers';
 import {dayOf} from '../../../src/rules/time/days';
 import {outlookOf} from '../../../src/rules/trend/outlook';
 import {outlookSentence} from '../../../src/rules/trend/outlookText';
-import {aGoal, aWeighIn, KG, reportOf, START} from '../../support/builders';
+import {
+  aGoal,
+  aWeighIn,
+  KG,
+  reportOf,
+  START,
+  weighInsOf,
+} from '../../support/builders';
 
 /** `weeks` lists how many weeks at what change a week. The noise is ±0.5 kg. */
 const aLife = ({startKg = 90, weeks, gapDays = 1}, seed) => {
@@ -87,6 +94,29 @@ test('on plan 20 weeks into 115 to 85 kg, the likely range holds the plan', () =
   }
 });
 
+test('a weekly weigher who is up by a tenth isn’t told that they gained', () => {
+  const weighIns = weighInsOf({
+    0: 90,
+    7: 89.4,
+    14: 88.9,
+    21: 88.5,
+    28: 87.3,
+    35: 87.4,
+  });
+
+  expect(storyOn(36, weighIns, LONG).sentence).toMatch(/up and down/);
+});
+
+test('an adaptive goal that has caught up its pace gets no late date', () => {
+  const weighIns = Array.from({length: 43}, (_, day) =>
+    aWeighIn({day, weightKg: 90 - Math.max(0, day - 28) / 9}),
+  );
+
+  expect(storyOn(42, weighIns, {...LONG, adaptive: true}).sentence).toMatch(
+    /^You have sped up/,
+  );
+});
+
 describe.each([
   ['steady', {weeks: [[16, -0.5]]}, LONG],
   [
@@ -147,6 +177,15 @@ describe.each([
     );
 
     expect(ruledOut).toEqual([]);
+  });
+
+  test('On track never stands beside a date over three weeks late', () => {
+    expect(
+      dated.filter(
+        ({standing, arrival}) =>
+          standing.kind === 'on-track' && arrival > goal.targetDate + 21,
+      ),
+    ).toEqual([]);
   });
 
   test('a date that differs from the badge comes with the reason', () => {

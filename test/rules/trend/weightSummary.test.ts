@@ -25,3 +25,7 @@ test('a weigh-in dated after today is not the latest', () => {
     weightSummary(weighInsOf({0: 83, 30: 85}), START, 'kg').latest.weightKg,
   ).toBe(83);
 });
+
+test('with no trend yet, a change is between the weigh-ins', () => {
+  expect(changesOn(7, weighInsOf({0: 90, 7: 87}))[0]).toBe(-3);
+});
