@@ -1,111 +1,94 @@
 // Runs the app's own CSV reader on a file. See docs/csv.md.
-import {readFileSync, statSync} from 'node:fs';
+import {closeSync, openSync, readFileSync, readSync, statSync} from 'node:fs';
 import {parseArgs} from 'node:util';
-import {
-  CLOCKS,
-  STONE_STYLES,
-  type Choices,
-  type Question,
-} from '../src/rules/csv/choices';
-import {DATE_ORDERS} from '../src/rules/csv/dateCells';
+import {FIRST_BYTES} from '../src/rules/backup/recognition';
+import {checkKindAndSize} from '../src/rules/csv/checkFile';
+import {columnNames, NEEDED_ROLES} from '../src/rules/csv/columns/columns';
 import {wallClockText} from '../src/rules/csv/exportText';
-import {layoutOf} from '../src/rules/csv/layout';
-import {checkFileSize, openTable} from '../src/rules/csv/openTable';
-import {reasonText} from '../src/rules/csv/problems';
+import {layoutOf, type Layout} from '../src/rules/csv/layout';
+import {openTable} from '../src/rules/csv/openTable';
+import type {Question} from '../src/rules/csv/questions/choices';
+import {settleOwnWeights} from '../src/rules/csv/questions/people';
 import type {ParsedWeighIn, RowsRead} from '../src/rules/csv/readRows';
-import type {Table} from '../src/rules/csv/table';
+import {reasonText} from '../src/rules/csv/rows/problems';
+import type {Table} from '../src/rules/csv/table/table';
 import {LONGEST_NOTE} from '../src/rules/records/records';
 import {dayOf, systemZone} from '../src/rules/time/days';
-import {UNITS} from '../src/rules/weights/weights';
+import type {Notation} from '../src/rules/weights/weightText';
+import {counted} from '../src/rules/words';
 import {readRows} from './readRows';
+import {
+  choicesOf,
+  FLAG_FOR,
+  OPTIONS,
+  USAGE,
+  type Flags,
+} from './readWeightsFlags';
 
-const FLAG_FOR: Record<Question['topic'], string> = {
-  unit: '--unit kg|lb|st',
-  dateOrder: '--dates dmy|mdy|ymd',
-  person: '--person NAME',
-  stoneStyle: '--stone pounds|decimal',
-  clock: '--times local|utc',
-  dateColumn: '--date-column NUMBER',
-  weightColumn: '--weight-column NUMBER',
+const KG: Notation = {unit: 'kg', decimalMark: '.'};
+
+const openFile = (path: string): Table => {
+  const file = openSync(path, 'r');
+  const start = Buffer.alloc(FIRST_BYTES);
+  const length = readSync(file, start);
+  closeSync(file);
+  checkKindAndSize(start.toString('latin1', 0, length), statSync(path).size);
+  return openTable(readFileSync(path, 'latin1'));
 };
 
-const USAGE = `Usage: npm run -s read-weights -- FILE [${Object.values(FLAG_FOR).join('] [')}]`;
-
-const TEXT = {type: 'string'} as const;
-const OPTIONS = {
-  unit: TEXT,
-  dates: TEXT,
-  person: TEXT,
-  stone: TEXT,
-  times: TEXT,
-  'date-column': TEXT,
-  'weight-column': TEXT,
+const questionText = ({prompt, options, topic}: Question): string => {
+  const labels = options.map(option => option.label).join(', ');
+  return `${prompt}${labels && ` (${labels})`} Answer with ${FLAG_FOR[topic]}.`;
 };
 
-type Flags = Partial<Record<keyof typeof OPTIONS, string>>;
+const openQuestions = (
+  table: Table,
+  {columns, questions}: Layout,
+): string[] => {
+  const names = columnNames(table).map((name, at) => `${at + 1}: ${name}`);
+  return [
+    ...NEEDED_ROLES.filter(role => columns[role] === null).map(
+      role =>
+        `Which column has the ${role}s? (${names.join(', ')}) Answer with --${role}-column NUMBER.`,
+    ),
+    ...questions.filter(({answer}) => answer === undefined).map(questionText),
+  ];
+};
 
-const oneOf = <Value extends string | number>(
-  allowed: readonly Value[],
-  given: string | undefined,
-): Value | undefined => {
-  const value = allowed.find(each => String(each) === given);
-  if (given !== undefined && value === undefined) {
-    throw new Error(`“${given}” isn’t one of ${allowed.join(', ')}.\n${USAGE}`);
+const reportLeftOut = ({unusable, shortenedNotes}: RowsRead): void => {
+  for (const row of unusable) {
+    console.error(`Line ${row.line} left out: ${reasonText(row, KG)}`);
   }
-  return value;
-};
-
-const choicesOf = (flags: Flags, table: Table): Choices => {
-  const numbers = table.headings.map((_, column) => column + 1);
-  const columnOf = (given: string | undefined): number | undefined => {
-    const number = oneOf(numbers, given);
-    return number === undefined ? undefined : number - 1;
-  };
-  return {
-    unit: oneOf(UNITS, flags.unit),
-    dateOrder: oneOf(DATE_ORDERS, flags.dates),
-    person: flags.person,
-    stoneStyle: oneOf(STONE_STYLES, flags.stone),
-    clock: oneOf(CLOCKS, flags.times),
-    columns: {
-      date: columnOf(flags['date-column']),
-      weight: columnOf(flags['weight-column']),
-    },
-  };
-};
-
-const questionText = ({prompt, options, topic}: Question): string =>
-  `${prompt} (${options.map(option => option.label).join(', ')}) Answer with ${FLAG_FOR[topic]}.`;
-
-const readFile = (path: string, flags: Flags): RowsRead => {
-  checkFileSize(statSync(path).size);
-  const table = openTable(readFileSync(path, 'latin1'));
-  const {questions, parseOptions} = layoutOf(table, choicesOf(flags, table));
-  if (!parseOptions) {
-    const open = questions.filter(question => !question.answered);
-    throw new Error(open.map(questionText).join('\n'));
+  for (const line of shortenedNotes) {
+    console.error(`Line ${line}: note cut to ${LONGEST_NOTE} characters.`);
   }
-  return readRows(parseOptions, systemZone, Date.now());
+};
+
+const readFile = (path: string, flags: Flags): ParsedWeighIn[] => {
+  const table = openFile(path);
+  const choices = choicesOf(flags, table);
+  const layout = layoutOf(table, choices);
+  if (!layout.parseOptions) {
+    throw new Error(openQuestions(table, layout).join('\n'));
+  }
+  const rows = readRows(layout.parseOptions, systemZone, Date.now());
+  const {question, own} = settleOwnWeights(rows.weighIns, choices, KG);
+  if (question && question.answer === undefined) {
+    throw new Error(questionText(question));
+  }
+  reportLeftOut(rows);
+  const others = rows.weighIns.length - own.length;
+  if (others > 0) {
+    console.error(
+      `${counted(others, 'row')} left out: not near ${choices.near} kg.`,
+    );
+  }
+  return own;
 };
 
 const weighInText = (weighIn: ParsedWeighIn): string => {
   const {date, time} = wallClockText(weighIn);
   return `${date} ${time.slice(0, 5)} ${weighIn.weightKg.toFixed(2)}`;
-};
-
-const report = ({weighIns, unusable, shortenedNotes}: RowsRead): void => {
-  for (const row of unusable) {
-    const reason = reasonText(row, {unit: 'kg', decimalMark: '.'});
-    console.error(`Line ${row.line} left out: ${reason}`);
-  }
-  for (const line of shortenedNotes) {
-    console.error(`Line ${line}: note cut to ${LONGEST_NOTE} characters.`);
-  }
-  if (weighIns.length === 0) {
-    throw new Error('No row of this file has a usable date and weight.');
-  }
-  weighIns.sort((a, b) => dayOf(a) - dayOf(b) || a.takenAt - b.takenAt);
-  console.log(weighIns.map(weighInText).join('\n'));
 };
 
 try {
@@ -116,7 +99,12 @@ try {
   if (positionals.length !== 1) {
     throw new Error(USAGE);
   }
-  report(readFile(positionals[0], values));
+  const weighIns = readFile(positionals[0], values);
+  if (weighIns.length === 0) {
+    throw new Error('No row of this file has a usable date and weight.');
+  }
+  weighIns.sort((a, b) => dayOf(a) - dayOf(b) || a.takenAt - b.takenAt);
+  console.log(weighIns.map(weighInText).join('\n'));
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exitCode = 1;

@@ -1,37 +1,31 @@
 import type {PickedDocument} from '../device/Documents';
+import {FIRST_BYTES} from '../rules/backup/recognition';
+import {checkKindAndSize} from '../rules/csv/checkFile';
 import {exportText} from '../rules/csv/exportText';
 import type {ParseOptions} from '../rules/csv/layout';
-import {checkFileSize, openTable} from '../rules/csv/openTable';
-import {
-  readInSlices,
-  type ParsedWeighIn,
-  type RowsRead,
-} from '../rules/csv/readRows';
-import {splitRepeats} from '../rules/csv/repeats';
-import type {Table} from '../rules/csv/table';
+import {openTable} from '../rules/csv/openTable';
+import {readInSlices, type RowsRead} from '../rules/csv/readRows';
+import type {Table} from '../rules/csv/table/table';
 import type {Task} from '../store/createAppStore';
-import {weighInsAdded, weighInsDeleted} from '../store/slices/weighIns';
 import {exportCsv} from './exportCsv';
 import type {Destination} from './exportFile';
 import {throwIfAborted, type Job} from './Job';
 import {readDocument} from './pickDocument';
-import {save, type Undoable} from './save';
-import {newWeighIn} from './weighIns';
 
 const letScreenDraw = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
 
+/** A file of any size is opened, since only its first bytes can tell that it is a backup. */
+const allowAnySize = (): void => undefined;
+
 export const openWeightFile =
   (document: PickedDocument): Task<Promise<Table>> =>
-  async (_dispatch, _getState, {device: {files}}) => {
-    const bytes = await readDocument(
-      files,
-      document,
-      checkFileSize,
-      ({size, bytesAt}) => bytesAt(0, size),
-    );
-    return openTable(bytes);
-  };
+  (_dispatch, _getState, {device: {files}}) =>
+    readDocument(files, document, allowAnySize, async ({size, bytesAt}) => {
+      const firstBytes = await bytesAt(0, FIRST_BYTES);
+      checkKindAndSize(firstBytes, Math.max(size, document.size ?? 0));
+      return openTable(await bytesAt(0, size));
+    });
 
 export const readWeightRows =
   (parseOptions: ParseOptions, job: Job): Task<Promise<RowsRead>> =>
@@ -47,18 +41,6 @@ export const readWeightRows =
     throwIfAborted(job.signal);
     job.onProgress(1);
     return step.value;
-  };
-
-/** Repeats are left out here too, so that a second tap on Import adds nothing. */
-export const importWeighIns =
-  (weighIns: ParsedWeighIn[]): Undoable =>
-  (dispatch, getState, {device}) => {
-    const {fresh} = splitRepeats(weighIns, getState().weighIns);
-    const added = fresh.map(weighIn => newWeighIn(weighIn, 'import', device));
-    return {
-      isSaved: dispatch(save(weighInsAdded(added))),
-      undo: save(weighInsDeleted(added.map(({id}) => id))),
-    };
   };
 
 export const exportWeights =

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type {WeighIn} from '../records/records';
 import {MINUTE_MS, type Moment} from '../time/days';
 import {amountOf, POUNDS_PER_STONE, type Unit} from '../weights/weights';
-import {NEEDS_APOSTROPHE} from './noteCells';
+import {NEEDS_APOSTROPHE} from './cells/noteCells';
 
 const HEADINGS = ['Date', 'Time', 'Weight', 'Unit', 'Source', 'Note'];
 

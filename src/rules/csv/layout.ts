@@ -1,80 +1,74 @@
-import {
-  settleDateOrder,
-  settlePerson,
-  settleStoneStyle,
-  settleUnit,
-  settleUtc,
-} from './ambiguities';
-import type {Choices, Question} from './choices';
-import {findColumns, type Columns, type CompleteColumns} from './columns';
-import type {DateOrder} from './dateCells';
-import {askColumn} from './questions';
-import type {Table} from './table';
-import type {FileUnit} from './vocabulary';
+import type {DateOrder} from './cells/dateCells';
+import type {FileUnit} from './cells/vocabulary';
+import {findColumns, type Columns} from './columns/columns';
+import type {Choices, Question, Sheet} from './questions/choices';
+import {askClock, askDateOrder} from './questions/dates';
+import {askPerson} from './questions/people';
+import {areMarkedAlike, askStoneStyle, askUnit} from './questions/units';
+import {askYear, yearsOf} from './questions/years';
+import {entriesOf, isWeighIn, type Entry} from './rows/entries';
+import type {Table} from './table/table';
 
-/** Everything needed to read the rows, with no doubt left. */
-export type ParseOptions = {
-  /** Narrowed to the chosen person's rows. */
-  table: Table;
-  columns: CompleteColumns;
-  dateOrder: DateOrder;
-  /** For a weight whose own cell and row name none. */
-  unit: FileUnit | null;
+/** Everything needed to read the chosen person's entries, with every question answered. */
+export type ParseOptions = Sheet & {
+  unitOf: (entry: Entry) => FileUnit | undefined;
   poundsFollowPoint: boolean;
+  dateOrder: DateOrder;
+  /** For the dates that give none. */
+  years?: Map<Entry, number>;
   timesAreUtc: boolean;
 };
 
 export type Layout = {
   columns: Columns;
-  /** Every question that the file raises, answered or not. */
+  /** Every choice that the file calls for, answered or not. */
   questions: Question[];
-  /** Null until every question is answered. */
+  /** Null until the date and weight have columns and every question is answered. */
   parseOptions: ParseOptions | null;
 };
 
-const settleRest = (
-  table: Table,
-  columns: CompleteColumns,
-  choices: Choices,
-): {parseOptions: ParseOptions; questions: Question[]} => {
-  const person = settlePerson(table, columns, choices);
-  const unit = settleUnit(table, columns, choices);
-  const stone = settleStoneStyle(table, columns, choices, unit.value);
-  const order = settleDateOrder(table, columns, choices);
-  const utc = settleUtc(table, columns, choices);
-  return {
-    parseOptions: {
-      table: person.value,
-      columns,
-      dateOrder: order.value,
-      unit: unit.value,
-      poundsFollowPoint: stone.value,
-      timesAreUtc: utc.value,
-    },
-    questions: [person, unit, stone, order, utc].flatMap(
-      ({question}) => question ?? [],
-    ),
-  };
+const settle = (whole: Sheet, choices: Choices): Layout => {
+  const person = askPerson(whole, choices);
+  const isTheirs = (entry: Entry): boolean => entry.person === person?.answer;
+  const entries =
+    person?.answer === undefined
+      ? whole.entries
+      : whole.entries.filter(isTheirs);
+  const sheet = {...whole, entries: entries.filter(isWeighIn)};
+  const unit = askUnit(sheet, choices);
+  const hasOneUnit = areMarkedAlike(sheet.entries);
+  const unitOf = ({amount}: Entry): FileUnit | undefined =>
+    hasOneUnit ? unit?.answer : (amount?.unit ?? unit?.answer);
+  const inStone = sheet.entries.filter(entry => unitOf(entry) === 'st');
+  const stone = askStoneStyle({...sheet, entries: inStone}, choices);
+  const order = askDateOrder(sheet, choices);
+  const dateOrder = order?.answer ?? 'dmy';
+  const year = askYear(sheet, {...choices, dateOrder});
+  const clock = askClock(sheet, choices);
+
+  const questions = [person, unit, stone, order, year, clock].filter(
+    question => question !== undefined,
+  );
+  const parseOptions = questions.some(({answer}) => answer === undefined)
+    ? null
+    : {
+        ...whole,
+        entries,
+        unitOf,
+        poundsFollowPoint: stone?.answer === 'pounds',
+        dateOrder,
+        years: year && yearsOf(sheet, dateOrder, year.answer),
+        timesAreUtc: (clock?.answer ?? choices.clock) === 'utc',
+      };
+  return {columns: whole.columns, questions, parseOptions};
 };
 
 /** How a table will be read, given what the user has chosen so far. */
 export const layoutOf = (table: Table, choices: Choices): Layout => {
-  const found = findColumns(table, {});
-  const columns = choices.columns ? findColumns(table, choices.columns) : found;
-  const columnQuestions = (['date', 'weight'] as const)
-    .filter(role => found[role] === null || columns[role] === null)
-    .map(role => askColumn(choices, table, role));
-  const {date, weight} = columns;
-  if (date === null || weight === null) {
-    return {columns, questions: columnQuestions, parseOptions: null};
+  const found = findColumns(table, choices.columns ?? {});
+  if (found.date === null || found.weight === null) {
+    return {columns: found, questions: [], parseOptions: null};
   }
-
-  const rest = settleRest(table, {...columns, date, weight}, choices);
-  const questions = [...columnQuestions, ...rest.questions];
-  const isSettled = questions.every(question => question.answered);
-  return {
-    columns,
-    questions,
-    parseOptions: isSettled ? rest.parseOptions : null,
-  };
+  const columns = {...found, weight: found.weight};
+  return settle({table, columns, entries: entriesOf(table, columns)}, choices);
 };

@@ -1,62 +1,67 @@
 import {UserFacingError} from '../errors';
 import {textOfBytes} from '../utf8';
-import {findTable} from './findTable';
-import {splitRows} from './splitRows';
-import type {Table} from './table';
-import {onlyWeightRows, possibleWeightColumns} from './weightColumns';
+import {isPlainlyDate} from './cells/dateCells';
+import {says} from './cells/vocabulary';
+import {checkKindAndSize, checkLines, ONE_A_ROW, refuseIf} from './checkFile';
+import {findDate} from './columns/dateColumns';
+import {possibleWeightColumns} from './columns/weightColumns';
+import {findTable} from './table/findTable';
+import {onlyWeightRows} from './table/onlyWeightRows';
+import {splitRows} from './table/splitRows';
+import {cellAt, cellsOf, holdingMostly, type Table} from './table/table';
 
-const LARGEST_FILE_BYTES = 5 * 1024 * 1024;
-const MOST_ROWS = 100_000;
+const NOT_UTF8 =
+  'This file’s encoding isn’t UTF-8. Open it in a spreadsheet, save it as “CSV UTF-8” and choose that file.';
+const EMPTY = 'This file is empty. Export your weights again and choose that.';
 
-/** How a zip (so also .xlsx, .ods and .numbers) and an older .xls begin. */
-const ARCHIVE_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06', '\xD0\xCF\x11\xE0'];
+const NUMBERED_PERIOD = /^(?:day|week|wk|month) ?\d+\b/i;
+const WEEKDAY_INITIALS = /\bmo?,tu?,we?\b/i;
+const OPENING_ROWS = 7;
 
-const SPLIT_IT = 'Split it into smaller files and import them one at a time.';
+const namesPeriod = (text: string): boolean =>
+  says(text, 'period') || NUMBERED_PERIOD.test(text) || isPlainlyDate(text);
 
-const REFUSALS = {
-  tooLarge: `This file is over 5 MB. ${SPLIT_IT}`,
-  tooManyRows: `This file has over 100,000 rows. ${SPLIT_IT}`,
-  archive:
-    'This is a workbook or a zip file. Save the sheet as “CSV UTF-8”, or unzip the file and choose the CSV of weights inside it.',
-  encoding:
-    'This file’s encoding isn’t UTF-8. Open it in a spreadsheet, save it as “CSV UTF-8” and choose that file.',
-  empty:
-    'This file is empty. Export your weights again and choose the new file.',
-  noWeights:
-    'No weights were found in this file. Choose a CSV file with a date and a weight on each row, separated by commas, semicolons or tabs.',
+/** Any one column of a grid would put its weights on the wrong days. */
+const refuseGrid = (headings: string[]): void => {
+  const initials = WEEKDAY_INITIALS.exec(headings.join())?.[0].split(',');
+  const [first, second] = initials ?? headings.filter(namesPeriod);
+  refuseIf(
+    second !== undefined,
+    `This sheet has a column for each weekday, date, week or month (“${first}”, “${second}”). ${ONE_A_ROW}`,
+  );
 };
 
-export const checkFileSize = (bytes: number): void => {
-  if (bytes > LARGEST_FILE_BYTES) {
-    throw new UserFacingError(REFUSALS.tooLarge);
-  }
-};
-
-const tableOfText = (text: string): Table => {
-  const found = findTable(splitRows(text));
-  if (found && found.rows.length > MOST_ROWS) {
-    throw new UserFacingError(REFUSALS.tooManyRows);
-  }
-  const table = found && onlyWeightRows(found);
-  if (!table || possibleWeightColumns(table).length === 0) {
-    throw new UserFacingError(REFUSALS.noWeights);
-  }
-  return table;
+/** With far more weekdays than dates, each date is a whole week's. */
+const refuseWeekDates = ({columns, rows}: Table): void => {
+  const weekday = columns.find(holdingMostly(cell => says(cell, 'weekday')));
+  const opening = rows.slice(0, OPENING_ROWS);
+  const variety = (index = -1): number =>
+    new Set(opening.map(row => cellAt(row, index)).filter(Boolean)).size;
+  const dates = weekday ? variety(findDate(columns, [])?.index) : 0;
+  refuseIf(
+    dates > 0 && variety(weekday?.index) >= dates * 1.5,
+    `This sheet has a row for each weekday, but not a date for each. ${ONE_A_ROW}`,
+  );
 };
 
 /** `bytes` is a binary string, one character a byte. Throws a `UserFacingError` that names what is wrong. */
 export const openTable = (bytes: string): Table => {
-  checkFileSize(bytes.length);
-  if (ARCHIVE_SIGNATURES.some(signature => bytes.startsWith(signature))) {
-    throw new UserFacingError(REFUSALS.archive);
-  }
+  checkKindAndSize(bytes, bytes.length);
+  checkLines(bytes);
   const text = textOfBytes(bytes);
   // UTF-16 with no byte-order mark passes as UTF-8 with a NUL beside each letter.
-  if (text === null || text.includes('\n\0')) {
-    throw new UserFacingError(REFUSALS.encoding);
+  refuseIf(text === null || text.includes('\n\0'), NOT_UTF8);
+  const rows = splitRows(text ?? '');
+  refuseIf(rows.length === 0, EMPTY);
+  const found = findTable(rows);
+  const headers = found
+    ? [found.columns.map(({heading}) => heading)]
+    : rows.slice(0, OPENING_ROWS).map(cellsOf);
+  headers.forEach(refuseGrid);
+  const table = found && onlyWeightRows(found);
+  if (!table || possibleWeightColumns(table.columns).length === 0) {
+    throw new UserFacingError(`No weights were found. ${ONE_A_ROW}`);
   }
-  if (!text.trim()) {
-    throw new UserFacingError(REFUSALS.empty);
-  }
-  return tableOfText(text);
+  refuseWeekDates(table);
+  return table;
 };

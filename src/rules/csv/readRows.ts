@@ -1,148 +1,80 @@
 import {LONGEST_NOTE} from '../records/records';
 import {cachedZone} from '../time/cachedZone';
-import type {Day, Moment, Zone} from '../time/days';
-import {readDate} from './dateCells';
+import type {Moment, Zone} from '../time/days';
+import {readNote, shortenNote} from './cells/noteCells';
 import type {ParseOptions} from './layout';
-import {readNote, shortenNote} from './noteCells';
-import type {Fault, UnusableRow} from './problems';
-import {dateOfRow, momentOfRow} from './rowMoment';
-import {weightOfRow} from './rowWeight';
-import {cellAt, isFilled, type Row} from './table';
-import {isPlainlyTime} from './timeCells';
+import type {Entry} from './rows/entries';
+import {dateOfEntry, momentOfEntry} from './rows/entryMoment';
+import {kgOfEntry} from './rows/entryWeight';
+import type {Fault, UnusableRow} from './rows/problems';
+import {cellAt} from './table/table';
 
-export type ParsedWeighIn = Moment & {
-  weightKg: number;
-  note: string;
-  /** If not, it was put at the start of its local day. */
-  hasTime: boolean;
-};
+/** One that the file gives no time is at the start of its local day. */
+export type ParsedWeighIn = Moment & {weightKg: number; note: string};
 
 export type RowsRead = {
   /** In the file's order. */
   weighIns: ParsedWeighIn[];
   unusable: UnusableRow[];
-  /** Lines whose reading was kept with its note cut to fit. */
+  /** Lines whose weigh-in was kept with its note cut to fit. */
   shortenedNotes: number[];
 };
 
-/** One pass down the rows. */
-type Pass = {
-  parseOptions: ParseOptions;
-  zone: Zone;
-  now: number;
-  /** From a date on a row of its own, until a row brings another. */
-  dayAbove: Day | null;
-  /** If so, a date with no weight is a skipped day, and no heading for what follows. */
-  rowsHaveOwnDates: boolean;
-  result: RowsRead;
-};
-
 const ROWS_PER_SLICE = 1000;
+/** A yes, or the date on which the row was deleted. */
+const DELETED = /^(?:1|y|yes|x|t|true|wahr|vrai|deleted|removed|.*\d{4}.*)$/i;
 
-const noteOfRow = (row: Row, {columns, table}: ParseOptions): string => {
-  if (columns.note === null || !row.cells[columns.note]) {
-    return '';
+const weighInOf = (
+  entry: Entry,
+  options: ParseOptions,
+  zone: Zone,
+  now: number,
+): ParsedWeighIn | Fault => {
+  const mark = cellAt(entry.row, options.columns.deleted);
+  if (mark && DELETED.test(mark)) {
+    return {problem: 'deleted', text: mark};
   }
-  // Unquoted commas split a note in the last column over further cells.
-  const isLast = columns.note === table.headings.length - 1;
-  return readNote(
-    isLast
-      ? row.cells.slice(columns.note).filter(Boolean).join(',')
-      : row.cells[columns.note],
-  );
-};
-
-const readingOf = (row: Row, pass: Pass): ParsedWeighIn | Fault | null => {
-  const {parseOptions} = pass;
-  const weightKg = weightOfRow(row, parseOptions);
+  const weightKg = kgOfEntry(entry, options);
   if (typeof weightKg !== 'number') {
     return weightKg;
   }
-  const date = dateOfRow(row, parseOptions, pass.dayAbove);
+  const date = dateOfEntry(entry, options);
   if ('problem' in date) {
     return date;
   }
-  const {takenAt, utcOffsetMinutes} = momentOfRow(
-    row,
-    parseOptions,
-    date,
-    pass.zone,
-  );
-  if (takenAt > pass.now) {
-    const {date: dateColumn, time} = parseOptions.columns;
-    const text = `${cellAt(row, dateColumn)} ${cellAt(row, time)}`.trim();
-    return {problem: 'future', text};
-  }
-  const note = noteOfRow(row, parseOptions);
-  return {
-    takenAt,
-    utcOffsetMinutes,
-    weightKg,
-    note,
-    hasTime: date.time !== null,
-  };
-};
-
-/**
- * Follows dates on rows of their own. Any other text in the date column ends a
- * date's run, so that no row takes a wrong day.
- */
-const followDates = (row: Row, pass: Pass): void => {
-  const {columns, dateOrder} = pass.parseOptions;
-  const cell = cellAt(row, columns.date);
-  if (!cell || isPlainlyTime(cell)) {
-    return;
-  }
-  const day = readDate(cell, dateOrder)?.day ?? null;
-  pass.rowsHaveOwnDates = day !== null && isFilled(cellAt(row, columns.weight));
-  pass.dayAbove = pass.rowsHaveOwnDates ? null : day;
-};
-
-const takeRow = (row: Row, pass: Pass): void => {
-  const outcome = readingOf(row, pass);
-  if (!pass.rowsHaveOwnDates) {
-    followDates(row, pass);
-  }
-  if (!outcome) {
-    return;
-  }
-  if ('problem' in outcome) {
-    pass.result.unusable.push({line: row.line, ...outcome});
-    return;
-  }
-  if (outcome.note.length > LONGEST_NOTE) {
-    outcome.note = shortenNote(outcome.note);
-    pass.result.shortenedNotes.push(row.line);
-  }
-  pass.result.weighIns.push(outcome);
+  const {takenAt, utcOffsetMinutes} = momentOfEntry(entry, options, date, zone);
+  return takenAt > now
+    ? {problem: 'future', text: `${entry.date} ${entry.time}`.trim()}
+    : {takenAt, utcOffsetMinutes, weightKg, note: readNote(entry.note)};
 };
 
 /** Pauses before each slice of rows with the share done so far, from 0 to 1. */
 export function* readInSlices(
-  parseOptions: ParseOptions,
-  zone: Zone,
+  options: ParseOptions,
+  phoneZone: Zone,
   now: number,
 ): Generator<number, RowsRead, void> {
-  const {rows, otherHeaders} = parseOptions.table;
-  const unusable = otherHeaders.map(({line}): UnusableRow => ({
-    line,
-    problem: 'otherTable',
-    text: '',
-  }));
-  const result: RowsRead = {weighIns: [], unusable, shortenedNotes: []};
-  const pass: Pass = {
-    parseOptions,
-    zone: cachedZone(zone),
-    now,
-    dayAbove: null,
-    rowsHaveOwnDates: false,
-    result,
+  const {table, entries} = options;
+  const zone = cachedZone(phoneZone);
+  const result: RowsRead = {weighIns: [], unusable: [], shortenedNotes: []};
+  const take = (entry: Entry): void => {
+    const {line} = entry.row;
+    const outcome = weighInOf(entry, options, zone, now);
+    if ('problem' in outcome) {
+      result.unusable.push({line, ...outcome});
+    } else if (outcome.note.length > LONGEST_NOTE) {
+      result.weighIns.push({...outcome, note: shortenNote(outcome.note)});
+      result.shortenedNotes.push(line);
+    } else {
+      result.weighIns.push(outcome);
+    }
   };
-  for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
-    yield start / rows.length;
-    rows
-      .slice(start, start + ROWS_PER_SLICE)
-      .forEach(row => takeRow(row, pass));
+  for (let start = 0; start < entries.length; start += ROWS_PER_SLICE) {
+    yield start / entries.length;
+    entries.slice(start, start + ROWS_PER_SLICE).forEach(take);
   }
+  table.otherHeaders.forEach(({line}) =>
+    result.unusable.push({line, problem: 'otherTable', text: ''}),
+  );
   return result;
 }

@@ -1,38 +1,37 @@
 import {LONGEST_NOTE} from '../records/records';
-import {fullDate} from '../time/dateText';
-import {dayOf} from '../time/days';
+import {splitNewRows, TwinIndex, type KnownWeighIns} from '../weighIns/twins';
 import {counted} from '../words';
 import type {ParsedWeighIn, RowsRead} from './readRows';
 
-const datesText = (weighIns: ParsedWeighIn[]): string => {
-  const days = weighIns.map(dayOf);
-  const first = days.reduce((a, b) => Math.min(a, b));
-  const last = days.reduce((a, b) => Math.max(a, b));
-  return first === last
-    ? `${fullDate(first)}.`
-    : `${fullDate(first)} to ${fullDate(last)}.`;
-};
+/** What an import would add, and a sentence for each thing that it would leave out or cut. */
+export type Summary = {fresh: ParsedWeighIn[]; remarks: string[]};
 
-/** What an import would add, and what it would leave out. */
-export const importSummary = (
-  {weighIns, shortenedNotes}: RowsRead,
-  fresh: ParsedWeighIn[],
-): {title: string; message: string} => {
-  const repeats = weighIns.length - fresh.length;
-  const sentences = [
-    fresh.length > 0 && datesText(fresh),
-    weighIns.length === 0 &&
-      'No row has a usable date and weight. Try other columns.',
-    repeats > 0 &&
-      `Leaving out ${counted(repeats, 'weigh-in')} that you already have.`,
-    shortenedNotes.length > 0 &&
-      `${counted(shortenedNotes.length, 'note')} will be cut to ${LONGEST_NOTE} characters, starting on line ${shortenedNotes[0]}.`,
+const leavingOut = (count: number, why: string, noun = 'weigh-in'): string[] =>
+  count > 0 ? [`Leaving out ${counted(count, noun)} ${why}.`] : [];
+
+const notIn = (index: TwinIndex, rows: ParsedWeighIn[]): ParsedWeighIn[] =>
+  rows.filter(row => !index.hasTwinOf({...row, source: 'import'}));
+
+/** `own` are those of the rows that the user wants. */
+export const summaryOf = (
+  {weighIns, unusable, shortenedNotes}: RowsRead,
+  own: ParsedWeighIn[],
+  known: KnownWeighIns,
+): Summary => {
+  const {fresh, repeats} = splitNewRows(own, known);
+  const gone = notIn(
+    new TwinIndex(known.weighIns, known.heldWeighIns),
+    repeats,
+  );
+  const twins = notIn(new TwinIndex(known.tombstones), gone);
+  const cut = `${counted(shortenedNotes.length, 'note')} will be cut to ${LONGEST_NOTE} characters, starting on line ${shortenedNotes[0]}.`;
+  const remarks = [
+    ...leavingOut(weighIns.length - own.length, 'far from your weight'),
+    ...leavingOut(repeats.length - gone.length, 'that you already have'),
+    ...leavingOut(gone.length - twins.length, 'that you corrected or deleted'),
+    ...leavingOut(twins.length, 'that the file repeats'),
+    ...leavingOut(unusable.length, 'listed below', 'row'),
+    ...(shortenedNotes.length > 0 ? [cut] : []),
   ];
-  return {
-    title:
-      fresh.length > 0
-        ? counted(fresh.length, 'new weigh-in')
-        : 'Nothing new to import',
-    message: sentences.filter(Boolean).join(' '),
-  };
+  return {fresh, remarks};
 };

@@ -1,22 +1,48 @@
 import {useMemo} from 'react';
 import Notice from '../../components/feedback/Notice';
 import WeighInCard from '../../components/WeighInCard';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
-import type {ParsedWeighIn, RowsRead} from '../../rules/csv/readRows';
-import {importSummary} from '../../rules/csv/summary';
+import type {ParsedWeighIn} from '../../rules/csv/readRows';
+import type {Summary} from '../../rules/csv/summary';
+import {lastOf} from '../../rules/lists';
+import type {WeighIn} from '../../rules/records/records';
+import {compareWeighIns} from '../../rules/weighIns/weighIns';
+import ImportChart from './ImportChart';
 
-type ImportPreviewProps = {rows: RowsRead; fresh: ParsedWeighIn[]};
+type ImportPreviewProps = {summary: Summary};
 
-const ROWS_SHOWN = 3;
+const asWeighIn = (row: ParsedWeighIn, index: number): WeighIn => ({
+  ...row,
+  id: String(index),
+  source: 'import',
+  healthSampleId: null,
+  writtenToHealth: false,
+  enteredAt: index,
+});
 
-const ImportPreview = ({rows, fresh}: ImportPreviewProps) => {
-  const summary = useMemo(() => importSummary(rows, fresh), [rows, fresh]);
-  useAnnouncement(summary.title);
+/** The chart of what will come in, and its first and last weigh-ins. */
+const ImportPreview = ({summary: {fresh, remarks}}: ImportPreviewProps) => {
+  const weighIns = useMemo(
+    () => fresh.map(asWeighIn).sort(compareWeighIns),
+    [fresh],
+  );
+  if (weighIns.length === 0) {
+    return (
+      <Notice
+        icon="document-text"
+        tone="caution"
+        title="Nothing new to import"
+        message={
+          remarks.join(' ') ||
+          'No row has a usable date and weight. Try other choices.'
+        }
+      />
+    );
+  }
   return (
     <>
-      <Notice icon="document-text" {...summary} />
-      {fresh.slice(0, ROWS_SHOWN).map((weighIn, index) => (
-        <WeighInCard key={index} weighIn={weighIn} />
+      <ImportChart weighIns={weighIns} remarks={remarks} />
+      {[...new Set([weighIns[0], lastOf(weighIns)])].map(weighIn => (
+        <WeighInCard key={weighIn.id} weighIn={weighIn} />
       ))}
     </>
   );

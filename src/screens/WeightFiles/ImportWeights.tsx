@@ -1,54 +1,48 @@
 import JobStatus from '../../components/feedback/JobStatus';
+import Notice from '../../components/feedback/Notice';
 import Footnote from '../../components/Footnote';
 import Button from '../../components/forms/Button';
-import OptionPills from '../../components/forms/OptionPills';
 import Page from '../../components/layout/Page';
 import ScrollBody from '../../components/layout/ScrollBody';
 import SheetHeader from '../../components/layout/SheetHeader';
-import {useShowToast} from '../../contexts/ToastContext';
 import {useJob} from '../../hooks/useJob';
+import {useUndoable} from '../../hooks/useUndoable';
 import type {ScreenProps} from '../../routes';
 import {counted} from '../../rules/words';
-import {useAppDispatch} from '../../store/hooks';
-import {importWeighIns} from '../../tasks/weightFiles';
+import {importWeighIns} from '../../tasks/importWeighIns';
 import ColumnPickers from './ColumnPickers';
 import ImportPreview from './ImportPreview';
+import LastImport from './LastImport';
 import LeftOutRows from './LeftOutRows';
+import QuestionPills from './QuestionPills';
 import {useImportDraft} from './useImportDraft';
+import {useImportSummary} from './useImportSummary';
 
 const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
-  const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const runUndoable = useUndoable();
   const runner = useJob();
-  const {draft, fresh, chooseFile, answer} = useImportDraft(runner.run);
+  const {draft, isBackup, chooseFile, choose} = useImportDraft(runner.run);
+  const {whose, summary} = useImportSummary(draft);
+  const fresh = summary?.fresh ?? [];
+  const count = counted(fresh.length, 'weigh-in');
+  const isReading = runner.percent !== null;
 
-  const importFresh = (): void => {
-    const {isSaved, undo} = dispatch(importWeighIns(fresh));
-    if (isSaved) {
-      showToast({
-        title: `Imported ${counted(fresh.length, 'weigh-in')}`,
-        onUndo: () => dispatch(undo),
-      });
+  const importFrom = (fileName: string): void => {
+    if (
+      runUndoable(importWeighIns(fresh, fileName), {title: `Imported ${count}`})
+    ) {
       navigation.goBack();
     }
   };
 
   const mainButton = draft ? (
     <Button
-      label={
-        fresh.length > 0
-          ? `Import ${counted(fresh.length, 'weigh-in')}`
-          : 'Import'
-      }
+      label={fresh.length > 0 ? `Import ${count}` : 'Import'}
       disabled={fresh.length === 0}
-      onPress={importFresh}
+      onPress={() => importFrom(draft.file.name)}
     />
   ) : (
-    <Button
-      label="Choose a file"
-      disabled={runner.percent !== null}
-      onPress={chooseFile}
-    />
+    <Button label="Choose a file" disabled={isReading} onPress={chooseFile} />
   );
 
   return (
@@ -58,13 +52,12 @@ const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
       }
       footer={mainButton}>
       <ScrollBody>
-        {draft?.layout.questions.map(({topic, prompt, options}) => (
-          <OptionPills
-            key={topic}
-            label={prompt}
-            options={options.map(({label}, value) => ({label, value}))}
-            chosen={options.findIndex(({chosen}) => chosen)}
-            onChoose={index => answer(options[index].choices)}
+        {draft && <ColumnPickers draft={draft} onChoose={choose} />}
+        {draft?.layout.questions.concat(whose ?? []).map(question => (
+          <QuestionPills
+            key={question.topic}
+            question={question}
+            onChoose={choose}
           />
         ))}
         <JobStatus
@@ -72,23 +65,40 @@ const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
           activity="Reading the file"
           failure="This file can’t be imported"
         />
-        {draft?.rows && <ImportPreview rows={draft.rows} fresh={fresh} />}
+        {isBackup && (
+          <Notice
+            icon="archive"
+            tone="caution"
+            title="This is a Weighstone backup"
+            message="Choose it in Restore, which shows what it holds before it replaces anything."
+            choices={[
+              {label: 'Restore', onPress: () => navigation.replace('Restore')},
+            ]}
+          />
+        )}
+        {draft && !summary && !isReading && (
+          <Notice
+            icon="help-circle"
+            title="The file leaves something open"
+            message="Choose above, and you will see what comes in."
+          />
+        )}
+        {summary && <ImportPreview summary={summary} />}
         {draft?.rows && <LeftOutRows rows={draft.rows.unusable} />}
         {draft ? (
-          <>
-            <ColumnPickers draft={draft} onChange={answer} />
-            <Button
-              look="link"
-              label="Choose another file"
-              onPress={chooseFile}
-            />
-          </>
+          <Button
+            look="link"
+            label="Choose another file"
+            disabled={isReading}
+            onPress={chooseFile}
+          />
         ) : (
           <Footnote>
-            Any CSV file with dates and weights will do. You see what it holds
-            before anything is saved.
+            Any CSV file or typed list of dates and weights will do. You see how
+            it is read before anything is saved.
           </Footnote>
         )}
+        <LastImport />
       </ScrollBody>
     </Page>
   );

@@ -3,7 +3,7 @@ import Button from '../../components/forms/Button';
 import IconLabel from '../../components/IconLabel';
 import RowGroup from '../../components/layout/RowGroup';
 import {useNotation} from '../../hooks/useNotation';
-import {reasonText, type UnusableRow} from '../../rules/csv/problems';
+import {reasonText, type UnusableRow} from '../../rules/csv/rows/problems';
 import {counted} from '../../rules/words';
 
 type LeftOutRowsProps = {rows: UnusableRow[]};
@@ -16,7 +16,7 @@ const LeftOutRows = ({rows}: LeftOutRowsProps) => {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (
     rows.length > 0 && (
-      <RowGroup title={`${counted(rows.length, 'row')} can’t be used`}>
+      <RowGroup title={`${counted(rows.length, 'row')} left out`}>
         {rows.slice(0, shown).map(row => (
           <IconLabel
             key={row.line}

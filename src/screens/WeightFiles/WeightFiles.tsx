@@ -13,6 +13,7 @@ import {counted} from '../../rules/words';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {Destination} from '../../tasks/exportFile';
 import {exportWeights} from '../../tasks/weightFiles';
+import LastImport from './LastImport';
 
 const WeightFiles = ({navigation}: ScreenProps<'WeightFiles'>) => {
   const dispatch = useAppDispatch();
@@ -55,10 +56,11 @@ const WeightFiles = ({navigation}: ScreenProps<'WeightFiles'>) => {
           <LinkRow
             icon="document-text"
             label="Import a CSV file"
-            caption="From another tracker, a scale’s app or a spreadsheet"
+            caption="From an app, a sheet or a typed list"
             onPress={() => navigation.navigate('ImportWeights')}
           />
         </RowGroup>
+        <LastImport />
         {runner.percent === null && (
           <RowGroup title="Export">{exportRows}</RowGroup>
         )}

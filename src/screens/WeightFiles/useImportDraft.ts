@@ -1,19 +1,20 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import type {JobRunner} from '../../hooks/useJob';
-import type {Choices} from '../../rules/csv/choices';
+import {BackupFileError} from '../../rules/csv/checkFile';
 import {layoutOf, type Layout} from '../../rules/csv/layout';
-import type {ParsedWeighIn, RowsRead} from '../../rules/csv/readRows';
-import {splitRepeats} from '../../rules/csv/repeats';
-import type {Table} from '../../rules/csv/table';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectWeighIns} from '../../store/slices/weighIns';
+import type {Choices} from '../../rules/csv/questions/choices';
+import type {RowsRead} from '../../rules/csv/readRows';
+import type {Table} from '../../rules/csv/table/table';
+import {useAppDispatch} from '../../store/hooks';
 import type {Job} from '../../tasks/Job';
 import {pickDocument} from '../../tasks/pickDocument';
 import {openWeightFile, readWeightRows} from '../../tasks/weightFiles';
 
+type OpenFile = {name: string; table: Table};
+
 /** A file on its way in. Its rows are read once every question is answered. */
 export type ImportDraft = {
-  table: Table;
+  file: OpenFile;
   choices: Choices;
   layout: Layout;
   rows?: RowsRead;
@@ -21,25 +22,26 @@ export type ImportDraft = {
 
 type Importing = {
   draft: ImportDraft | undefined;
-  /** The weighIns that aren't in the app already. */
-  fresh: ParsedWeighIn[];
+  /** Whether the file that was picked is one of our backups. */
+  isBackup: boolean;
   chooseFile: () => void;
-  answer: (choices: Choices) => void;
+  /** Adds to the choices made so far. */
+  choose: (change: Choices) => void;
 };
 
-/** Opens the file picker at once, and reads the file again after each answer. */
+/** Opens the file picker at once, and reads the file again after each choice. */
 export const useImportDraft = (run: JobRunner['run']): Importing => {
   const dispatch = useAppDispatch();
-  const stored = useAppSelector(selectWeighIns);
   const [draft, setDraft] = useState<ImportDraft>();
+  const [isBackup, setIsBackup] = useState(false);
 
   const read = useCallback(
-    async (table: Table, choices: Choices, job: Job) => {
-      const layout = layoutOf(table, choices);
-      setDraft({table, choices, layout});
+    async (file: OpenFile, choices: Choices, job: Job) => {
+      const layout = layoutOf(file.table, choices);
+      setDraft({file, choices, layout});
       if (layout.parseOptions) {
         const rows = await dispatch(readWeightRows(layout.parseOptions, job));
-        setDraft({table, choices, layout, rows});
+        setDraft({file, choices, layout, rows});
       }
     },
     [dispatch],
@@ -48,23 +50,32 @@ export const useImportDraft = (run: JobRunner['run']): Importing => {
   const chooseFile = useCallback(() => {
     run(async job => {
       const document = await dispatch(pickDocument());
-      if (document) {
-        setDraft(undefined);
-        job.onProgress(0);
-        await read(await dispatch(openWeightFile(document)), {}, job);
+      if (!document) {
+        return;
+      }
+      setDraft(undefined);
+      setIsBackup(false);
+      job.onProgress(0);
+      try {
+        const table = await dispatch(openWeightFile(document));
+        await read({name: document.name, table}, {}, job);
+      } catch (error) {
+        if (!(error instanceof BackupFileError)) {
+          throw error;
+        }
+        setIsBackup(true);
       }
     });
   }, [dispatch, read, run]);
   useEffect(chooseFile, [chooseFile]);
 
-  const weighIns = draft?.rows?.weighIns;
-  return {
-    draft,
-    fresh: useMemo(
-      () => (weighIns ? splitRepeats(weighIns, stored).fresh : []),
-      [weighIns, stored],
-    ),
-    chooseFile,
-    answer: choices => draft && run(job => read(draft.table, choices, job)),
+  const choose = (change: Choices): void => {
+    // Any other choice can change the weights, so whose they are is asked afresh.
+    const choices = {...draft?.choices, near: undefined, ...change};
+    if (draft) {
+      run(job => read(draft.file, choices, job));
+    }
   };
+
+  return {draft, isBackup, chooseFile, choose};
 };

@@ -32,6 +32,20 @@ test.each(['=1+1', '+2 kg', '-1\nkg', '@home'])(
   },
 );
 
+test.each([
+  'Started on\nMar 3, 2020, at the gym',
+  'Old log:\n2020-03-03,07:00,90.1,kg,manual,tea',
+  'one\r\ntwo',
+  'she said, "well done"',
+  'deleted',
+  `Before:${'\n3/3/2020 90.1'.repeat(9)}`,
+  `Before:${'\n3/3/2020;90.1'.repeat(9)}`,
+])('the note %j comes back unchanged', note => {
+  const {weighIns} = read(exportText([aWeighIn({note})], 'kg'));
+
+  expect(weighIns[0].note).toBe(note);
+});
+
 const anyWeighIn = fc.record({
   takenAt: fc.integer({min: 0, max: NOW}),
   utcOffsetMinutes: fc.constantFrom(-720, -210, 0, 60, 345, 840),
@@ -41,7 +55,13 @@ const anyWeighIn = fc.record({
     fc.double({min: 20, max: 400, noNaN: true}),
   ),
   note: fc.string({
-    unit: fc.constantFrom(...'=+-@\'",;\t\n é🙂4', 'weight', '3/4/26'),
+    unit: fc.constantFrom(
+      ...'=+-@\'",;\t\n é🙂4',
+      'weight',
+      '3/4/26',
+      'Mar 3, 2020',
+      '82.4',
+    ),
   }),
 });
 
@@ -56,7 +76,6 @@ test.each(UNITS)(
           weighIns.map(weighIn => ({
             ...weighIn,
             weightKg: expect.closeTo(weighIn.weightKg, 8),
-            hasTime: true,
           })),
         );
       }),

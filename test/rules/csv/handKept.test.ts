@@ -1,6 +1,13 @@
-import {csv, layout, open, read, shown} from '../../support/csv';
+import {
+  csv,
+  faults,
+  open,
+  read,
+  sample,
+  shown,
+  topics,
+} from '../../support/csv';
 
-const asked = text => layout(text).questions.map(({topic}) => topic);
 const linesLeftOut = text => read(text).unusable.map(({line}) => line);
 
 test('labels at the side don’t end the table', () => {
@@ -22,7 +29,11 @@ test.each([
     ',Waist cm,Time',
     '2026-03-01,95,07:00',
   ],
-  ['a row with spaces for its separator', '2026-03-02   82.2', '2026-03-03,82'],
+  [
+    'a row with words for its separator',
+    '2026-03-02 was 82.2',
+    '2026-03-03,82',
+  ],
 ])('%s is listed as left out', (_, ...rows) => {
   expect(linesLeftOut(csv('Date,kg', '2026-03-01,82.4', ...rows))).toEqual([3]);
 });
@@ -55,7 +66,7 @@ test.each([
     'Date,Participant,kg\n2026-03-14,A,62\n2026-03-14,B,92',
   ],
 ])('%s raises the question of the %s', (_, topic, text) => {
-  expect(asked(text)).toEqual([topic]);
+  expect(topics(text)).toEqual([topic]);
 });
 
 test.each([
@@ -88,11 +99,83 @@ test('a name that differs on every row is no person', () => {
     (_, day) => `Day ${day},2026-03-${10 + day},80`,
   );
 
-  expect(asked(csv('Name,Date,kg', ...rows))).toEqual([]);
+  expect(topics(csv('Name,Date,kg', ...rows))).toEqual([]);
 });
 
 test('ditto marks that would swallow a row are named', () => {
   const text = csv('Date,kg,Note', '2026-03-14,82.4,"', '2026-03-15,82.1,"');
 
   expect(() => open(text)).toThrow(/quotation mark on line 2/);
+});
+
+const UNTIMED = [
+  '2026-03-14 00:00 82.4',
+  '2026-03-15 00:00 82.1',
+  '2026-03-17 00:00 81.6',
+];
+
+describe.each([
+  ['unit-in-title.csv', {unit: 'kg'}, UNTIMED, []],
+  ['typed-list.txt', {}, UNTIMED, []],
+  ['tabs-and-spaces.txt', {unit: 'kg'}, UNTIMED, []],
+  ['lose-it.csv', {unit: 'lb'}, [UNTIMED[0], UNTIMED[2]], ['3 deleted']],
+  [
+    'trale.txt',
+    {},
+    ['2026-03-14 07:05 82.4', '2026-03-15 19:30 82.1', '2026-03-17 06:50 81.6'],
+    [],
+  ],
+  [
+    'stone-dot-pounds.csv',
+    {stoneStyle: 'pounds'},
+    [
+      '2026-03-07 00:00 83.0',
+      '2026-03-14 00:00 82.1',
+      '2026-03-21 00:00 81.2',
+      '2026-04-04 00:00 79.8',
+    ],
+    ['5 badWeight'],
+  ],
+  [
+    'date-slip.csv',
+    {dateOrder: 'dmy'},
+    [
+      '2026-03-01 00:00 82.4',
+      '2026-03-02 00:00 82.3',
+      '2026-03-04 00:00 82.1',
+      '2026-03-05 00:00 81.6',
+    ],
+    ['4 otherOrder'],
+  ],
+  [
+    'no-year.csv',
+    {year: 2026},
+    ['2025-12-21 00:00 82.4', '2025-12-28 00:00 82.1', '2026-01-04 00:00 81.6'],
+    [],
+  ],
+  [
+    'twice-a-day.csv',
+    {},
+    [
+      '2026-03-15 19:00 83.0',
+      '2026-03-15 07:00 82.1',
+      '2026-03-14 19:00 83.2',
+      '2026-03-14 07:00 82.4',
+    ],
+    [],
+  ],
+])('%s', (name, answers, weighIns, leftOut) => {
+  const text = sample(`hand-kept/${name}`);
+
+  test('asks only what the file leaves open', () => {
+    expect(topics(text)).toEqual(Object.keys(answers));
+  });
+
+  test('gives its weigh-ins', () => {
+    expect(shown(text, answers)).toEqual(weighIns);
+  });
+
+  test('lists what it leaves out', () => {
+    expect(faults(text, answers)).toEqual(leftOut);
+  });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {layoutOf} from '../../../src/rules/csv/layout';
-import {checkFileSize, openTable} from '../../../src/rules/csv/openTable';
+import {openTable} from '../../../src/rules/csv/openTable';
 import {UserFacingError} from '../../../src/rules/errors';
 import {csv, faults, open, shown} from '../../support/csv';
 
@@ -32,16 +32,21 @@ test.each([
   expect(() => openTable(bytes)).toThrow(cause);
 });
 
-test('the size limit is 5 MB', () => {
-  expect(() => checkFileSize(5 * 1024 * 1024)).not.toThrow();
-  expect(() => checkFileSize(5 * 1024 * 1024 + 1)).toThrow(/5 MB/);
+test.each([
+  ['weekdays', 'Week,Mon,Tue,Wed\n2026-03-02,,,82.1'],
+  ['weekdays with units', 'Date,Monday (kg),Friday (kg)\n2026-03-02,82,81'],
+  ['the initials of weekdays', 'Week,M,T,W,T,F\n2026-03-02,82,82,81,,'],
+  ['months', 'Day,Jan,Feb\n1,82.4,82.1'],
+  ['dates', 'Date,2026-03-14,2026-03-15\nWeight,82.4,82.1'],
+  ['weeks', 'Start date,Week 1,Week 2\n2026-03-02,82.4,82.1'],
+])('a sheet with %s across the top is refused as such', (_, text) => {
+  expect(() => open(text)).toThrow(/a column for each weekday/);
 });
 
-test('the row limit is 100,000', () => {
-  const fileOf = rows => `Date,kg${'\n2026-03-14,82'.repeat(rows)}`;
+test('a sheet whose weekdays share their week’s date is refused as such', () => {
+  const text = csv('Week,Day,kg', '2026-03-02,Mon,82.4', ',Wed,82.2');
 
-  expect(() => open(fileOf(100_000))).not.toThrow();
-  expect(() => open(fileOf(100_001))).toThrow(/100,000 rows/);
+  expect(() => open(text)).toThrow(/a row for each weekday/);
 });
 
 test('tables of other things before and after the weights are passed over', () => {
@@ -68,14 +73,16 @@ test('a second table of weights with other columns is reported', () => {
   expect(faults(text)).toEqual(['3 otherTable']);
 });
 
-test('any jumble of cells gives a refusal, parse options or a question with options', () => {
+test('any jumble of cells gives a refusal, parse options or something to answer', () => {
   const cell = fc.constantFrom(
     ...'|Date|Weight|st|lb|Name|Type|"|82.4|12|0|7:05|3/4/26|2026-03-14'.split(
       '|',
     ),
   );
-  const isAnswerable = ({questions, parseOptions}) =>
-    parseOptions !== null || questions.every(({options}) => options.length > 0);
+  const isAnswerable = ({questions}) =>
+    questions.every(
+      ({topic, options}) => topic === 'year' || options.length > 0,
+    );
 
   const isRefusedOrAnswerable = text => {
     try {

@@ -1,10 +1,5 @@
-import {readFileSync} from 'node:fs';
-import {join} from 'node:path';
 import Papa from 'papaparse';
-import {read, shown, topics} from '../../support/csv';
-
-const sample = name =>
-  readFileSync(join(__dirname, '../../fixtures/csv', name), 'utf8');
+import {read, sample, shown, topics} from '../../support/csv';
 
 const TIMED = [
   '2026-03-14 07:05 82.4',
@@ -82,5 +77,5 @@ test.each([
 ])('%s gives its notes', (name, note) => {
   const {weighIns} = read(sample(name));
 
-  expect(weighIns.map(reading => reading.note)).toEqual(['', note, '']);
+  expect(weighIns.map(weighIn => weighIn.note)).toEqual(['', note, '']);
 });

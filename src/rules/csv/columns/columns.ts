@@ -1,0 +1,95 @@
+import {readOffset, readPartOfDay} from '../cells/timeCells';
+import {says, unitOfWord} from '../cells/vocabulary';
+import {isAmount} from '../cells/weightCells';
+import {cellAt, holding, holdingMostly, named, notNamed} from '../table/table';
+import type {Column, Finder, Row, Table} from '../table/table';
+import {findDate, findTime} from './dateColumns';
+import {findMinor, findWeight, isWeightHeading} from './weightColumns';
+
+/** The columns that the user can pick. No weigh-in can do without the needed ones. */
+export const NEEDED_ROLES = ['date', 'weight'] as const;
+export const OPTIONAL_ROLES = ['time', 'unit', 'note', 'person'] as const;
+export const ROLES = [...NEEDED_ROLES, ...OPTIONAL_ROLES];
+export type Role = (typeof ROLES)[number];
+
+/** `minor` has the pounds after stone, or the ounces after pounds. */
+type Extra = 'minor' | 'year' | 'offset' | 'deleted';
+/** Null where the file has no such column. */
+type Index = number | null;
+export type Columns = Record<Role | Extra, Index>;
+
+const MOST_PEOPLE = 8;
+
+const findDeleted: Finder = free =>
+  named(free, 'deleted')[0] ??
+  notNamed(free, 'note').find(holding(cell => says(cell, 'deleted')));
+
+const findYear: Finder = (free, unexplained) =>
+  named(free, 'year')[0] ??
+  unexplained.find(holdingMostly(cell => /^20[12]\d$/.test(cell)));
+
+const findUnit: Finder = free =>
+  notNamed(free, 'otherMeasure').find(holdingMostly(unitOfWord)) ??
+  named(free, 'unit')[0];
+
+const isProse = (cell: string): boolean =>
+  /[^-+\d\s.,:/%]/.test(cell) &&
+  !(isAmount(cell) || readPartOfDay(cell) || says(cell, 'weekday'));
+
+const findNote: Finder = (free, unexplained) =>
+  named(free, 'note')[0] ?? unexplained.find(holdingMostly(isProse));
+
+/** Names are few. With no heading, they must also come round again and be on nearly every row. */
+const holdsNames = (rows: Row[]) => (column: Column) => {
+  const cells = rows.map(row => cellAt(row, column.index)).filter(Boolean);
+  const names = new Set(cells).size;
+  return says(column.heading, 'person')
+    ? names <= Math.max(MOST_PEOPLE, rows.length / 2)
+    : names <= Math.min(MOST_PEOPLE, cells.length - 1) &&
+        cells.length >= rows.length * 0.8 &&
+        holdingMostly(isProse)(column) &&
+        !says(column.heading, 'note');
+};
+
+/** Gives each role the column that the user picked, or else the best one still free. */
+export const findColumns = (
+  table: Table,
+  picked: Partial<Columns>,
+): Columns => {
+  const {columns, rows} = table;
+  // Where the headings are understood, one that isn't is some other fact.
+  const isUnderstood =
+    columns.some(({heading}) => isWeightHeading(heading)) &&
+    named(columns, 'date').length > 0;
+  const taken = new Set<Index | undefined>(Object.values(picked));
+  const take = (find: Finder, pick?: Index): Index => {
+    const free = columns.filter(({index}) => !taken.has(index));
+    const unexplained = free.filter(({heading}) => !isUnderstood || !heading);
+    const index = pick === undefined ? find(free, unexplained)?.index : pick;
+    taken.add(index);
+    return index ?? null;
+  };
+  const findPerson: Finder = (free, unexplained) =>
+    [...named(free, 'person'), ...unexplained].find(holdsNames(rows));
+  const weight = take(free => findWeight(free, rows), picked.weight);
+  return {
+    weight,
+    minor: weight === null ? null : take(() => findMinor(columns, weight)),
+    deleted: take(findDeleted),
+    date: take(findDate, picked.date),
+    year: take(findYear),
+    time: take(findTime, picked.time),
+    offset: take(free => named(free, 'offset').find(holding(readOffset))),
+    unit: take(findUnit, picked.unit),
+    person: take(findPerson, picked.person),
+    note: take(findNote, picked.note),
+  };
+};
+
+/** A name for each column that tells it from the rest: "Weight", "Column 2 (82.4)". */
+export const columnNames = ({columns}: Table): string[] =>
+  columns.map(({index, heading, sample}) =>
+    heading && columns.filter(other => other.heading === heading).length === 1
+      ? heading.replace(/^#\s*(?=\S)/, '')
+      : `Column ${index + 1} (${heading || (sample[0] ?? 'empty')})`,
+  );
