@@ -1,10 +1,15 @@
 import {readFileSync} from 'node:fs';
+import {FORMAT_VERSION} from '../../../src/store/persistence/migrations';
 import {saveSettings} from '../../../src/tasks/save';
 import {dataOn, restoreOn} from '../../support/backups';
 import {aPhone, openStore, storedOn} from '../../support/phone';
 
 // Each fixture is what that version wrote. Never edit one.
-const VERSIONS = [5];
+const FIRST_RELEASED = 5;
+const VERSIONS = Array.from(
+  {length: FORMAT_VERSION - FIRST_RELEASED + 1},
+  (_, index) => FIRST_RELEASED + index,
+);
 const DAY_WRITTEN = 8;
 
 /** Fields that a later version holds in another form. Each has a test of its own. */
