@@ -15,7 +15,7 @@ export type ParseOptions = Sheet & {
   poundsFollowPoint: boolean;
   dateOrder: DateOrder;
   /** For the dates that give none. */
-  years?: Map<Entry, number>;
+  years: Map<Entry, number>;
   timesAreUtc: boolean;
 };
 
@@ -29,11 +29,10 @@ export type Layout = {
 
 const settle = (whole: Sheet, choices: Choices): Layout => {
   const person = askPerson(whole, choices);
-  const isTheirs = (entry: Entry): boolean => entry.person === person?.answer;
-  const entries =
-    person?.answer === undefined
-      ? whole.entries
-      : whole.entries.filter(isTheirs);
+  const name = person?.answer;
+  const entries = whole.entries.filter(
+    entry => name === undefined || entry.person === name,
+  );
   const sheet = {...whole, entries: entries.filter(isWeighIn)};
   const unit = askUnit(sheet, choices);
   const hasOneUnit = areMarkedAlike(sheet.entries);
@@ -45,22 +44,20 @@ const settle = (whole: Sheet, choices: Choices): Layout => {
   const dateOrder = order?.answer ?? 'dmy';
   const year = askYear(sheet, {...choices, dateOrder});
   const clock = askClock(sheet, choices);
-
   const questions = [person, unit, stone, order, year, clock].filter(
     question => question !== undefined,
   );
-  const parseOptions = questions.some(({answer}) => answer === undefined)
-    ? null
-    : {
-        ...whole,
-        entries,
-        unitOf,
-        poundsFollowPoint: stone?.answer === 'pounds',
-        dateOrder,
-        years: year && yearsOf(sheet, dateOrder, year.answer),
-        timesAreUtc: (clock?.answer ?? choices.clock) === 'utc',
-      };
-  return {columns: whole.columns, questions, parseOptions};
+  const options = {
+    ...whole,
+    entries,
+    unitOf,
+    poundsFollowPoint: stone?.answer === 'pounds',
+    dateOrder,
+    years: yearsOf(sheet, dateOrder, year?.answer),
+    timesAreUtc: (clock?.answer ?? choices.clock) === 'utc',
+  };
+  const isOpen = questions.some(({answer}) => answer === undefined);
+  return {...whole, questions, parseOptions: isOpen ? null : options};
 };
 
 /** How a table will be read, given what the user has chosen so far. */

@@ -3,10 +3,10 @@ import {textOfBytes} from '../utf8';
 import {isPlainlyDate} from './cells/dateCells';
 import {says} from './cells/vocabulary';
 import {checkKindAndSize, checkLines, ONE_A_ROW, refuseIf} from './checkFile';
-import {findDate} from './columns/dateColumns';
+import {findDate} from './columns/columns';
 import {possibleWeightColumns} from './columns/weightColumns';
 import {findTable} from './table/findTable';
-import {onlyWeightRows} from './table/onlyWeightRows';
+import {labelsOf} from './table/rowKinds';
 import {splitRows} from './table/splitRows';
 import {cellAt, cellsOf, holdingMostly, type Table} from './table/table';
 
@@ -53,12 +53,12 @@ export const openTable = (bytes: string): Table => {
   refuseIf(text === null || text.includes('\n\0'), NOT_UTF8);
   const rows = splitRows(text ?? '');
   refuseIf(rows.length === 0, EMPTY);
-  const found = findTable(rows);
-  const headers = found
-    ? [found.columns.map(({heading}) => heading)]
-    : rows.slice(0, OPENING_ROWS).map(cellsOf);
-  headers.forEach(refuseGrid);
-  const table = found && onlyWeightRows(found);
+  const table = findTable(rows);
+  const isWords = holdingMostly(cell => !/\d/.test(cell));
+  const figures = table?.columns.filter(column => !isWords(column)) ?? [];
+  refuseGrid(figures.map(({heading}) => heading));
+  const opening = rows.slice(0, OPENING_ROWS).map(cellsOf);
+  (table ? [labelsOf(table.rows[0])] : opening).forEach(refuseGrid);
   if (!table || possibleWeightColumns(table.columns).length === 0) {
     throw new UserFacingError(`No weights were found. ${ONE_A_ROW}`);
   }

@@ -51,8 +51,8 @@ const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
         <SheetHeader title="Import weights" onClose={navigation.goBack} />
       }
       footer={mainButton}>
-      <ScrollBody>
-        {draft && <ColumnPickers draft={draft} onChoose={choose} />}
+      {/* A new file starts at the top, where its choices are. */}
+      <ScrollBody key={draft ? 'file' : 'none'}>
         {draft?.layout.questions.concat(whose ?? []).map(question => (
           <QuestionPills
             key={question.topic}
@@ -60,6 +60,7 @@ const ImportWeights = ({navigation}: ScreenProps<'ImportWeights'>) => {
             onChoose={choose}
           />
         ))}
+        {draft && <ColumnPickers draft={draft} onChoose={choose} />}
         <JobStatus
           job={runner}
           activity="Reading the file"

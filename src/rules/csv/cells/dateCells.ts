@@ -25,8 +25,8 @@ const form = (source: string, order?: DateOrder): Form => ({
 const FORMS = [
   // 2026-03-14, 2026/3/14, 2026-Mar-14
   form(`(\\d{4})[-/. ] ?(\\d\\d?|${MONTH})[-/. ] ?(\\d\\d?)(?!\\d)`, 'ymd'),
-  // 14.03.2026, 3/14/26
-  form(`(\\d\\d?)[-/. ] ?(\\d\\d?)[-/. ] ?${YEAR}`),
+  // 14.03.2026, 3/14/26, but not the date and stone "14/3 12"
+  form(`(?!\\d+/\\d+ \\d\\d\\b)(\\d\\d?)[-/. ] ?(\\d\\d?)[-/. ] ?${YEAR}`),
   // March 14, 2026
   form(`(${MONTH})[-/.\\s]*${DAY}[-/,\\s]+${YEAR}`, 'mdy'),
   // 14th March 2026, 14-Mar-26
@@ -60,7 +60,7 @@ const SERIAL_ZERO = calendarDay(1899, 12, 30);
 const UNIX_TIME = /^[12]\d{9}(?:\d{3})?$/;
 
 const SMALL_NUMBER = /^\d{1,5}(?:[.,]\d+)?$/;
-const A_LEAP_YEAR = 2000;
+export const A_LEAP_YEAR = 2000;
 
 /** The date that a text starts with. If `follows` is given, the rest must match it. */
 export const splitDate = (

@@ -66,7 +66,7 @@ const MEANINGS = {
   deleted: onlyOf('(?:is )?(?:deleted|removed)(?: at| on)?'),
   /** "Mon", "Tuesday (kg)" or "Jan weight". */
   period: onlyOf(
-    `(?:weight )?(?:${WEEKDAY}|${MONTH})(?: weight| kg| lbs?| st| [ap]m)*`,
+    `(?:weight )?(?:${WEEKDAY}|${MONTH})(?: (?:${WEIGHT}|kg|lbs?|st|[ap]m))*`,
   ),
   unit: onlyOf('(?:weight )?unit|unit of measure|uom|einheit'),
   kind: anyOf('type|metric|measure|measurement|parameter|key'),

@@ -1,9 +1,23 @@
-import {readOffset, readPartOfDay} from '../cells/timeCells';
+import {isPlainlyDate, readDateInAnyOrder} from '../cells/dateCells';
+import {
+  isPlainlyTime,
+  readOffset,
+  readPartOfDay,
+  readTime,
+} from '../cells/timeCells';
 import {says, unitOfWord} from '../cells/vocabulary';
 import {isAmount} from '../cells/weightCells';
-import {cellAt, holding, holdingMostly, named, notNamed} from '../table/table';
-import type {Column, Finder, Row, Table} from '../table/table';
-import {findDate, findTime} from './dateColumns';
+import {
+  cellAt,
+  holding,
+  holdingMostly,
+  named,
+  notNamed,
+  type Column,
+  type Finder,
+  type Row,
+  type Table,
+} from '../table/table';
 import {findMinor, findWeight, isWeightHeading} from './weightColumns';
 
 /** The columns that the user can pick. No weigh-in can do without the needed ones. */
@@ -20,13 +34,39 @@ export type Columns = Record<Role | Extra, Index>;
 
 const MOST_PEOPLE = 8;
 
+/** Whether columns of dates differ by more than a time zone explains. */
+const disagree = (columns: Column[]): boolean => {
+  const days = columns.flatMap(
+    ({sample}) => readDateInAnyOrder(sample[0])?.day ?? [],
+  );
+  return Math.max(...days) - Math.min(...days) > 1;
+};
+
+/** Undefined where none fits or several disagree, so that the user is asked. */
+export const findDate: Finder = free => {
+  const byName = named(notNamed(free, 'otherDate'), 'date');
+  const best = byName.filter(holding(isPlainlyDate));
+  const byContents = free.filter(holding(isPlainlyDate));
+  const found =
+    best.find(holding(cell => readDateInAnyOrder(cell)?.time)) ??
+    best[0] ??
+    byName.find(holding(readDateInAnyOrder)) ??
+    notNamed(byContents, 'otherDate')[0] ??
+    named(byName, 'dateAlone')[0];
+  return disagree(best) ? undefined : found;
+};
+
+const findTime: Finder = (free, unexplained) =>
+  named(named(free, 'time'), 'timeAlone').find(holding(readTime)) ??
+  unexplained.find(holdingMostly(isPlainlyTime)) ??
+  notNamed(free, 'note')
+    .filter(holdingMostly(readPartOfDay))
+    // With no heading, "morning" among other words is a note.
+    .find(({heading, sample}) => heading || sample.every(readPartOfDay));
+
 const findDeleted: Finder = free =>
   named(free, 'deleted')[0] ??
   notNamed(free, 'note').find(holding(cell => says(cell, 'deleted')));
-
-const findYear: Finder = (free, unexplained) =>
-  named(free, 'year')[0] ??
-  unexplained.find(holdingMostly(cell => /^20[12]\d$/.test(cell)));
 
 const findUnit: Finder = free =>
   notNamed(free, 'otherMeasure').find(holdingMostly(unitOfWord)) ??
@@ -77,7 +117,7 @@ export const findColumns = (
     minor: weight === null ? null : take(() => findMinor(columns, weight)),
     deleted: take(findDeleted),
     date: take(findDate, picked.date),
-    year: take(findYear),
+    year: take(free => named(free, 'year')[0]),
     time: take(findTime, picked.time),
     offset: take(free => named(free, 'offset').find(holding(readOffset))),
     unit: take(findUnit, picked.unit),

@@ -1,4 +1,4 @@
-import {kgOfStone, POUNDS_PER_STONE, UNITS} from '../../weights/weights';
+import {POUNDS_PER_STONE, UNITS} from '../../weights/weights';
 import {
   namesBodyWeight,
   namesWeightAlone,
@@ -6,9 +6,16 @@ import {
   unitOfWord,
   unitsNamedIn,
 } from '../cells/vocabulary';
-import {couldBeWeight, kgOfAmount, readAmount} from '../cells/weightCells';
-import {cellAt, holding, holdingMostly, notNamed} from '../table/table';
-import type {Column, Row} from '../table/table';
+import {couldBeWeight} from '../cells/weightCells';
+import {
+  cellAt,
+  holding,
+  holdingMostly,
+  named,
+  notNamed,
+  type Column,
+  type Row,
+} from '../table/table';
 
 /** Ways in which a heading can name the weight, the surest first. */
 const WEIGHT_NAMES: ((heading: string) => boolean)[] = [
@@ -37,19 +44,12 @@ export const possibleWeightColumns = (columns: Column[]): Column[] => {
 
 /** Whether columns are one weight in several units, filled on the same rows. */
 const areConversions = (columns: Column[], rows: Row[]): boolean => {
-  const units = columns.map(({heading}) => unitsNamedIn(heading)[0]);
-  const kgs = columns.map(({sample}, at) => {
-    const amount = readAmount(sample[0]);
-    return amount && units[at] ? kgOfAmount(amount, units[at]) : NaN;
-  });
+  const units = named(columns, 'weightAlone').flatMap(
+    ({heading}) => unitsNamedIn(heading)[0] ?? [],
+  );
   const lacksFirst = (row: Row): boolean =>
     columns.findIndex(({index}) => cellAt(row, index)) > 0;
-  return (
-    // A column of whole stone can be up to a stone short.
-    Math.max(...kgs) - Math.min(...kgs) < kgOfStone(1, 0) &&
-    new Set(units).size === columns.length &&
-    !rows.some(lacksFirst)
-  );
+  return new Set(units).size === columns.length && !rows.some(lacksFirst);
 };
 
 /** Undefined where several fit, so that the user is asked. */
@@ -60,7 +60,7 @@ export const findWeight = (free: Column[], rows: Row[]): Column | undefined => {
 };
 
 const holdsWholeStone = holdingMostly(
-  cell => parseFloat(cell) % 1 === 0 && couldBeWeight(cell, ['st']),
+  cell => /^\d+(?:[.,]0+)?\D*$/.test(cell) && couldBeWeight(cell, ['st']),
 );
 
 /** The column of odd pounds beside whole stone, or of ounces after pounds. */

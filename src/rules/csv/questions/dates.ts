@@ -1,5 +1,10 @@
-import {dayOfWritten, readDateInAnyOrder} from '../cells/dateCells';
-import type {DateOrder, WrittenDate} from '../cells/dateCells';
+import {sum} from '../../numbers';
+import {
+  dayOfWritten,
+  readDateInAnyOrder,
+  type DateOrder,
+  type WrittenDate,
+} from '../cells/dateCells';
 import {readOffset, readTime} from '../cells/timeCells';
 import type {Entry} from '../rows/entries';
 import {cellAt, named} from '../table/table';
@@ -23,13 +28,12 @@ const yearMayComeFirst = (dates: WrittenDate[]): boolean => {
 /** The days from each date to the next, added up. The wrong order makes them leap about. */
 const travel = (dates: WrittenDate[], order: DateOrder): number => {
   const days = dates.flatMap(date => dayOfWritten(date, order) ?? []);
-  const steps = days.slice(1).map((day, at) => Math.abs(day - days[at]));
-  return steps.reduce((sum, step) => sum + step, 0);
+  return sum(days.slice(1).map((day, at) => Math.abs(day - days[at])));
 };
 
 /**
  * A day over 12 shows the order. Such dates prove it if they all agree and are
- * most of the file, or if the rest lie closer together that way, as after a slip they don't.
+ * most of the file, or if all lie far closer together that way, as after a slip they don't.
  */
 const provenOrder = (dates: WrittenDate[]): DateOrder | undefined => {
   const [dmy, mdy, either]: WrittenDate[][] = [[], [], []];
@@ -46,7 +50,7 @@ const provenOrder = (dates: WrittenDate[]): DateOrder | undefined => {
   const [order, rival]: DateOrder[] = mdy[0] ? ['mdy', 'dmy'] : ['dmy', 'mdy'];
   const isProven =
     either.length < Math.max(proofs, 1) ||
-    (proofs > 0 && travel(either, order) < travel(either, rival));
+    (proofs > 0 && 2 * travel(dates, order) < travel(either, rival));
   const isContested = (dmy[0] && mdy[0]) || yearMayComeFirst(dates);
   return isProven && !isContested ? order : undefined;
 };

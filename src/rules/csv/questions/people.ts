@@ -1,4 +1,4 @@
-import {groupByPerson, splitTwoPeople} from '../../weighIns/people';
+import {groupByPerson, shareApart, splitTwoPeople} from '../../weighIns/people';
 import {weightText, type Notation} from '../../weights/weightText';
 import type {ParsedWeighIn} from '../readRows';
 import {isWeighIn} from '../rows/entries';
@@ -18,12 +18,9 @@ export const askPerson: Ask<'person'> = ({columns, entries}, {person}) => {
 const peopleIn = (weighIns: ParsedWeighIn[]): ParsedWeighIn[][] =>
   splitTwoPeople(weighIns)?.flatMap(({rows}) => peopleIn(rows)) ?? [weighIns];
 
-/** Whether a weight is to the one above it as pounds are to kilograms. */
-const changesUnit = (weighIns: ParsedWeighIn[]): boolean =>
-  weighIns.some(({weightKg}, at) => {
-    const ratio = weightKg / weighIns[Math.max(at - 1, 0)].weightKg;
-    return Math.abs(Math.max(ratio, 1 / ratio) - 2.2) < 0.15;
-  });
+/** Whether a weight is so far from the one above that it is a typo, a guest's or in another unit. */
+const hasLeap = (weighIns: ParsedWeighIn[]): boolean =>
+  weighIns.some((row, at) => at && shareApart(weighIns[at - 1], row) > 0.25);
 
 const latestKg = (weighIns: ParsedWeighIn[]): number =>
   weighIns.reduce((a, b) => (a.takenAt > b.takenAt ? a : b)).weightKg;
@@ -36,7 +33,7 @@ export const settleOwnWeights = (
 ): {question?: Question<'near'>; own: ParsedWeighIn[]} => {
   const people = peopleIn(weighIns);
   const isShared = people.length > 1;
-  const isSplit = !isShared && (near || changesUnit(weighIns));
+  const isSplit = !isShared && (near || hasLeap(weighIns));
   const groups = isSplit ? groupByPerson(weighIns) : people;
   if (groups.length < 2) {
     return {own: weighIns};
@@ -46,7 +43,7 @@ export const settleOwnWeights = (
   const nearest = gaps.indexOf(Math.min(...gaps));
   const prompt = isShared
     ? 'These look like the weights of more than one person. Which are yours?'
-    : 'Some weights seem to be in another unit. Which are right?';
+    : 'Some weights are far from the rest, or in another unit. Which are right?';
   const options = [
     ...kgs.map(kg => ({value: kg, label: `Near ${weightText(kg, notation)}`})),
     {value: 'both', label: kgs.length > 2 ? 'All' : 'Both'},

@@ -1,9 +1,7 @@
 import {listed} from '../../words';
 import {says, unitsNamedIn, type FileUnit} from '../cells/vocabulary';
-import {couldBeWeight} from '../cells/weightCells';
 import {isWeightHeading} from '../columns/weightColumns';
 import type {Entry} from '../rows/entries';
-import {holdingMostly} from '../table/table';
 import {optionsOf, type Ask, type Sheet} from './choices';
 
 const UNIT_LABELS = {kg: 'kg', lb: 'lb', st: 'st'};
@@ -12,24 +10,20 @@ const BRACKETS = /[([][^()[\]]*[)\]]/g;
 /** 12.75, but not 12.13, nor 12.50, which may be a spreadsheet's padding of 12.5. */
 const ONLY_DECIMAL = /[.,](?:1[4-9]|[2-9][1-9]|\d\d[1-9])/;
 
-/** The part of a text that can state a unit: all of "Weight in kg", or else what is in brackets. */
+/** What states a unit: all of "Weight in kg", or a bracket that says no more than that. */
 const statementIn = (text: string): string =>
-  says(text, 'unitStatement') ? text : (text.match(BRACKETS)?.join() ?? '');
+  [text, ...(text.match(BRACKETS) ?? [])]
+    .filter(part => says(part, 'unitStatement'))
+    .join();
 
 /** The one unit that the weight's heading states, or else a line above the table. */
 const statedUnit = ({table, columns}: Sheet): FileUnit | undefined => {
-  const column = table.columns[columns.weight];
-  const {heading} = column;
-  const own = unitsNamedIn(
-    isWeightHeading(heading) ? heading : statementIn(heading),
-  );
+  const {heading} = table.columns[columns.weight];
+  const own = isWeightHeading(heading) ? heading : statementIn(heading);
   const titles = table.titles.filter(title => !says(title, 'otherMeasure'));
-  const units = own[0] ? own : titles.map(statementIn).flatMap(unitsNamedIn);
-  const fits = (unit: FileUnit): boolean =>
-    own.length === 1 ||
-    holdingMostly(cell => couldBeWeight(cell, [unit]))(column);
-  const fitting = [...new Set(units)].filter(fits);
-  return fitting.length === 1 ? fitting[0] : undefined;
+  const texts = unitsNamedIn(own)[0] ? [own] : titles.map(statementIn);
+  const units = [...new Set(texts.flatMap(unitsNamedIn))];
+  return units.length === 1 || units.join() === 'st,lb' ? units[0] : undefined;
 };
 
 /** Whether one unit can stand for every row's, as it can't for a mix or for "12 st 3 lb". */

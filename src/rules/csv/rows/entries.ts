@@ -1,6 +1,6 @@
 import {splitDate, type WrittenDate} from '../cells/dateCells';
 import {isPlainlyTime, readPartOfDay} from '../cells/timeCells';
-import {says} from '../cells/vocabulary';
+import {MONTH, says} from '../cells/vocabulary';
 import {isAmount, readAmount, type Amount} from '../cells/weightCells';
 import type {Columns} from '../columns/columns';
 import {isDateOrTime} from '../table/rowKinds';
@@ -21,6 +21,7 @@ export type Entry = {
 };
 
 const HALF_DAY = /\d[ap]m$/i;
+const YEAR_LINE = new RegExp(`^(?:(?:${MONTH}) )?(20\\d\\d)$`, 'i');
 const FIGURE = /\b\d{2,3}(?!\d)/;
 
 /** With any "AM" or "PM" from the next column. */
@@ -54,7 +55,11 @@ const strayCells = (row: Row, columns: Columns): string[] | null => {
   return typed ?? (hasFigure ? [textOf(row), textOf(row), ''] : null);
 };
 
-const entryOf = (row: Row, columns: Columns, width: number): Entry => {
+export const lacksYear = ({written}: Entry): boolean =>
+  written?.fields.length === 2;
+
+const entryOf = (table: Table, at: number, columns: Columns): Entry => {
+  const row = table.rows[at];
   const text = cellAt(row, columns.weight);
   const cell = Number(text) || isFilled(text) ? text : '';
   const stray = cell ? null : strayCells(row, columns);
@@ -64,8 +69,10 @@ const entryOf = (row: Row, columns: Columns, width: number): Entry => {
   const weight = stray?.[1] ?? (needsUnit ? `${cell} ${unit}` : cell);
   const person = cellAt(row, columns.person);
   const written = splitDate(date);
-  if (written?.fields.length === 2 && Number(cellAt(row, columns.year))) {
-    written.fields.push(cellAt(row, columns.year));
+  if (written?.fields.length === 2) {
+    const above = at > 0 ? textOf(table.rows[at - 1]) : table.titles.at(-1);
+    const year = cellAt(row, columns.year) || YEAR_LINE.exec(above ?? '')?.[1];
+    written.fields.push(...(Number(year) ? [String(year)] : []));
   }
   return {
     row,
@@ -76,17 +83,16 @@ const entryOf = (row: Row, columns: Columns, width: number): Entry => {
     amount: readAmount(weight),
     // A no-break or doubled space would make two people of one.
     person: person && person.replace(/\s+/g, ' '),
-    note: stray?.[2] || noteOf(row, columns, width),
+    note: stray?.[2] || noteOf(row, columns, table.columns.length),
   };
 };
 
-/** Averages and forgotten dates leave a blank too, but on few rows or only at the foot. */
+/** Weighing twice a day blanks about every other date. Averages blank fewer, and dating only Mondays more. */
 const blanksAreHabit = (entries: Entry[]): boolean => {
-  const blanks = entries.filter(({date, weight}) => weight && !date);
-  return (
-    blanks.length * 4 >= entries.length &&
-    entries.some(({date, row}) => date && row.line > blanks[0].row.line)
-  );
+  const blanks = entries.filter(({date, weight}) => weight && !date).length;
+  const share = blanks / entries.length;
+  const datesStandAlone = entries.every(({date, weight}) => !date || !weight);
+  return datesStandAlone || (blanks > 1 && share > 0.3 && share <= 0.5);
 };
 
 const isOnlyTime = (cell: string): boolean =>
@@ -107,8 +113,7 @@ const repeatDates = (entries: Entry[]): Entry[] => {
     }
     const time = date || entry.time;
     const repeats =
-      (time || isHabit || entry.person) &&
-      (date || !says(textOf(row), 'summary'));
+      time || ((isHabit || entry.person) && !says(textOf(row), 'summary'));
     const source = repeats ? above : undefined;
     const written = source?.written ? {...source.written, rest: ''} : null;
     return {...entry, date: source?.date ?? '', written, time};
@@ -121,8 +126,7 @@ export const isWeighIn = ({amount, written, date}: Entry): boolean =>
 
 /** Empty and zero weights are passed over. */
 export const entriesOf = (table: Table, columns: Columns): Entry[] => {
-  const width = table.columns.length;
-  const all = table.rows.map(row => entryOf(row, columns, width));
+  const all = table.rows.map((_, at) => entryOf(table, at, columns));
   const dated = all.every(entry => entry.written) ? all : repeatDates(all);
   return dated.filter(({weight, amount}) => weight && amount?.value !== 0);
 };

@@ -1,5 +1,5 @@
 import {splitDate} from '../cells/dateCells';
-import {says} from '../cells/vocabulary';
+import {namesBodyWeight, namesWeightAlone, says} from '../cells/vocabulary';
 import {
   isDateOrTime,
   isHeaderOfWeights,
@@ -7,8 +7,17 @@ import {
   labelsOf,
   looksLikeWeighIn,
 } from './rowKinds';
-import {cellAt, cellsOf, columnsOf, textOf} from './table';
-import type {Row, Table} from './table';
+import {
+  cellAt,
+  cellsOf,
+  columnsOf,
+  holdingMostly,
+  named,
+  notNamed,
+  textOf,
+  type Row,
+  type Table,
+} from './table';
 import {bodyUnder} from './tableBody';
 
 /** Rows before `titleEnd` are titles, and those from `bodyStart` on are the body. */
@@ -67,6 +76,30 @@ const headByContents = (rows: Row[]): Head | null => {
   return {headings: Array(width).fill(''), titleEnd: bodyStart, bodyStart};
 };
 
+const namesMeasure = (label: string): boolean =>
+  says(label, 'weight') || says(label, 'otherMeasure');
+
+/** Narrows a table with a row for each measurement (weight, pulse, fat) to its weights. */
+const onlyWeightRows = (table: Table): Table => {
+  const headings = table.columns.map(({heading}) => heading);
+  const labelsAt = (index: number): string[] =>
+    Array.from(new Set(table.rows.map(row => cellAt(row, index))));
+  const candidates = headings.some(namesBodyWeight) ? [] : table.columns;
+  const kind = [...named(candidates, 'kind'), ...notNamed(candidates, 'note')]
+    .filter(holdingMostly(cell => !/\d/.test(cell)))
+    .find(({heading, index}) =>
+      labelsAt(index).some(
+        says(heading, 'kind') ? namesMeasure : namesWeightAlone,
+      ),
+    );
+  if (!kind) {
+    return table;
+  }
+  const kinds = new Set(labelsAt(kind.index).filter(namesBodyWeight));
+  const rows = table.rows.filter(row => kinds.has(cellAt(row, kind.index)));
+  return {...table, rows, columns: columnsOf(headings, rows)};
+};
+
 /** The table of weights among a file's titles, comments and other tables. */
 export const findTable = (rows: Row[]): Table | null => {
   const opening = rows.slice(0, OPENING_ROWS);
@@ -76,5 +109,6 @@ export const findTable = (rows: Row[]): Table | null => {
   }
   const body = bodyUnder(rows[head.titleEnd], rows.slice(head.bodyStart));
   const titles = rows.slice(0, head.titleEnd).map(textOf);
-  return {...body, titles, columns: columnsOf(head.headings, body.rows)};
+  const columns = columnsOf(head.headings, body.rows);
+  return onlyWeightRows({...body, titles, columns});
 };

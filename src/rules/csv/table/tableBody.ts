@@ -3,6 +3,8 @@ import {cellAt, cellsOf, textOf, type Row, type Table} from './table';
 
 type Block = {header: Row; rows: Row[]};
 
+const OTHER_LIST = /^(?:waist|hip|chest|goal|target)s?(?::| \(.*)?$/i;
+
 /** Such as "April", "Waist" or someone's name. */
 const isCaption = (row: Row): boolean => textOf(row) === cellAt(row, 0);
 
@@ -57,7 +59,8 @@ export const bodyUnder = (
   blocks.forEach(block => {
     const clashes = block.rows.filter(contradicts).length;
     const isRepeat = textOf(block.header) === headerText && clashes === 0;
-    if (!isRepeat && !(isCaption(block.header) && clashes < 2)) {
+    const goesOn = clashes < 2 && !OTHER_LIST.test(textOf(block.header));
+    if (!isRepeat && !(isCaption(block.header) && goesOn)) {
       otherHeaders.push(block.header);
       return;
     }

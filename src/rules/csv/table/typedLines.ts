@@ -19,9 +19,9 @@ const NUMBER = '\\d+(?:[.,]\\d+)?';
 /** "12st 13lb", "180 lb 15 oz", "82,4 kg" or a bare number. */
 const AMOUNT =
   `(\\d+ ?st(?:ones?)?[.,]? ?${NUMBER}(?: ?lbs?| ?pounds?)?|\\d+ ?lbs? ?\\d+ ?oz|` +
-  `${NUMBER}(?:\\s*(?:${UNIT})s?)?)` +
+  `${NUMBER}(?:\\s*(?!st[a-z]* ?\\d)(?:${UNIT})s?)?)` +
   // It isn't the start of a longer figure, or a measure of something else.
-  "(?![a-z\\d]|[.,:/·’']\\d| ?(?:[%¼½¾]|\\d/\\d|(?:mins?|km|cm|st|stone)\\b))";
+  "(?![a-z\\d]|[-.,:/·’']\\d|\\. \\d ?kg| ?(?:[%¼½¾]|\\.\\d|\\d/\\d|(?:mins?|minutes|miles|km|cm|st|stone)\\b))";
 
 /** What would be left of "14 Mar 26" or "14 Mar 2026" if it were read without its year. */
 const NOT_A_YEAR = `(?!${GAP}(?:\\d{4}|2\\d)(?![.,]?\\d))`;
@@ -32,6 +32,7 @@ const AFTER_DATE = new RegExp(
   'i',
 );
 
+const FURTHER_DAY = new RegExp(`^${WEEKDAY} \\d\\d`, 'i');
 const FULL_DATE = /\d{4}|\d\/\d/;
 
 /** A line's date, weight and note. Null for any other line, or if its note is a further weigh-in. */
@@ -41,7 +42,9 @@ export const splitTypedLine = (line: string): string[] | null => {
   const match = AFTER_DATE.exec(rest);
   // A closing point tells the date 21.12 from a number.
   const date = text.slice(0, -rest.length).replace(/^\d+\.\d+$/, '$&.');
-  return match && !(FULL_DATE.test(match[3]) && splitDate(match[3], AFTER_DATE))
+  const note = match?.[3] ?? '';
+  const hasFurtherDate = FULL_DATE.test(note) && splitDate(note, AFTER_DATE);
+  return match && !hasFurtherDate && !FURTHER_DAY.test(note)
     ? [`${date} ${match[1] ?? ''}`.trim(), match[2], match[3]]
     : null;
 };
@@ -57,10 +60,7 @@ export const typedRows = (text: string, opening: string[]): Row[] => {
     );
   return text.split('\n').map((line, at) => {
     const cells = splitTypedLine(line) ?? [line];
-    const further = figures?.exec(cells[2] ?? '')?.slice(1);
-    return {
-      line: at + 1,
-      cells: further ? cells.slice(0, 2).concat(further) : cells,
-    };
+    const rest = figures?.exec(cells[2] ?? '')?.slice(1) ?? cells.slice(2);
+    return {line: at + 1, cells: cells.slice(0, 2).concat(rest)};
   });
 };
