@@ -158,7 +158,7 @@ export class FakeHealthStore implements HealthStore {
 
   private add(sample: Omit<HealthSample, 'id'>): string {
     const change = ++this.state.lastChange;
-    const id = `sample-${change}`;
+    const id = `reading-${change}`;
     this.state.samples.push({...sample, id, change});
     return id;
   }

@@ -31,7 +31,7 @@ const AboutPrivacy = ({navigation}: ScreenProps<'AboutPrivacy'>) => (
       <Notice
         icon="exit"
         title="It leaves only when you send it"
-        message={`There are three ways: weights written to ${useDevice().health.name}, a backup file, and an export of your weights. The export isn’t encrypted.`}
+        message={`There are three ways: weights written to ${useDevice().health.name}, a backup file, and an export of your weights or measurements. Exports aren’t encrypted.`}
       />
       <Notice
         icon="key"

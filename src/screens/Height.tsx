@@ -92,7 +92,8 @@ const Height = ({navigation}: ScreenProps<'Height'>) => {
           )}
         </Field>
         <Footnote>
-          Your height is optional. It adds your BMI to History.
+          Your height is optional. It adds your BMI to History, and waist to
+          height to Measurements.
         </Footnote>
         {storedCm !== null && (
           <Button

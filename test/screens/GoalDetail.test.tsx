@@ -25,7 +25,7 @@ test('the tiles give the weight to lose, both paces and the days left', async ()
   await showGoal(aGoal(), 35, {28: 86.1, 35: 85});
 
   expect(screen.root).toHaveTextContent(
-    /5.0 kgto 80.0 kg.−1.1 kg\/wkneed −1.0 kg\/wk.35 daysto 15 Mar/,
+    /5.0 kgto 80.0 kg.14 days−1.1 kg\/wkneed −1.0 kg\/wk.35 daysto 15 Mar/,
   );
 });
 

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {button, choose, launch, leaveFor, tap} from '../support/app';
 import {aGoal, steadyLog, weighInsOf} from '../support/builders';
+import {aMeasurementSet} from '../support/measurements';
 import {aPhone} from '../support/phone';
 import {resizeWindow} from '../support/window';
 
@@ -63,4 +64,33 @@ test('with nothing archived, there is no Archived switch', async () => {
   await launch(aPhone({goals: [aGoal()]}));
 
   expect(screen.queryByText('Archived')).not.toBeOnTheScreen();
+});
+
+test('an ended goal’s last weight isn’t called the current one', async () => {
+  await launch(
+    aPhone({day: 90, goals: [aGoal()], weighIns: weighInsOf({60: 83, 90: 85})}),
+  );
+
+  expect(button(/Spring target/)).toHaveTextContent(/Last weight83.0 kg/);
+});
+
+test('month-old measurements alone bring the backup nudge', async () => {
+  await launch(aPhone({day: 30, measurements: [aMeasurementSet()]}));
+
+  expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
+});
+
+test('on a tablet, the offer of reminders waits for the backup nudge', async () => {
+  resizeWindow(1024, 768);
+
+  await launch(
+    aPhone({
+      day: 35,
+      goals: [aGoal()],
+      weighIns: weighInsOf({0: 90, 35: 84.8}),
+    }),
+  );
+
+  expect(screen.getByText('Time for a backup')).toBeOnTheScreen();
+  expect(screen.queryByText(/A reminder on/)).not.toBeOnTheScreen();
 });

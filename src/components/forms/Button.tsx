@@ -42,7 +42,11 @@ const Button = ({
       ]}
       {...props}>
       {icon && <Icon name={icon} size={20} color={ink} />}
-      <AppText type="figure" color={ink} centered style={styles.label}>
+      <AppText
+        type="figure"
+        color={ink}
+        centered={fill !== null}
+        style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -56,11 +60,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
+    paddingVertical: 8,
   },
   filled: {
     minHeight: 52,
     paddingHorizontal: CARD_PADDING,
-    paddingVertical: 8,
     borderRadius: CORNER,
     boxShadow: SHADOW,
   },

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {usePalette} from '../../contexts/ThemeContext';
-import {ROUND} from '../../theme/sizes';
+import {TOUCH_TARGET} from '../../theme/sizes';
 import Pill, {type ChooserProps} from './Pill';
+
+const TRACK_PADDING = 2;
 
 const SegmentedSwitch = <Value,>({
   label,
@@ -27,8 +29,14 @@ const SegmentedSwitch = <Value,>({
 );
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', padding: 2, borderRadius: ROUND},
-  segment: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 4},
+  // Large text takes a second row, or it would break inside a word.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: TOUCH_TARGET / 2 + TRACK_PADDING,
+  },
+  segment: {flexGrow: 1, paddingHorizontal: 4},
 });
 
 export default SegmentedSwitch;

@@ -26,11 +26,13 @@ const Pane = ({
   const barInset = useContext(BarInsetContext);
   const hasBar = barInset !== null;
   const [footerHeight, onFooterLayout] = useMeasuredHeight();
+  // Content ends behind a footer's button, or slivers of it would show above the bar.
+  const inset = footer ? footerHeight / 2 : (barInset ?? 0) + footerHeight;
   return (
     <View style={[styles.fill, {maxWidth}]}>
       {header}
       <View style={styles.fill}>
-        <BarInsetContext value={hasBar ? barInset + footerHeight : null}>
+        <BarInsetContext value={hasBar ? inset : null}>
           {children}
         </BarInsetContext>
         {isInFront && showsToast && <ToastView />}

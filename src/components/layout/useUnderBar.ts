@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import type {ScrollViewProps} from 'react-native';
 
-/** The height under a pane's content that the bar and any footer take. Null on a screen with no bar. */
+/** How far a pane's content runs on behind the bar or a footer. Null on a screen with no bar. */
 export const BarInsetContext = createContext<number | null>(null);
 
 type UnderBarProps = Pick<

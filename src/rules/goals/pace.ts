@@ -5,7 +5,7 @@ import {weighInsBetween} from '../weighIns/weighIns';
 import type {Leg} from './legs';
 import {meetsTarget} from './plan';
 
-const PACE_WINDOW_DAYS = 14;
+export const PACE_WINDOW_DAYS = 14;
 const QUICK_SHARE_A_WEEK = 0.015;
 
 export const QUICK_PACE_TEXT = {

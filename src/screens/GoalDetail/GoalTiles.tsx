@@ -4,6 +4,7 @@ import {trendIcon} from '../../components/trendIcon';
 import {useBreakpoints} from '../../hooks/useBreakpoints';
 import {useNotation} from '../../hooks/useNotation';
 import type {GoalReport} from '../../rules/goals/goalReport';
+import {PACE_WINDOW_DAYS} from '../../rules/goals/pace';
 import {shortDate} from '../../rules/time/dateText';
 import {
   differenceText,
@@ -31,6 +32,7 @@ const GoalTiles = ({report: {goal, figures}}: GoalTilesProps) => {
         icon={trendIcon(
           figures.weeklyKg ?? goal.targetWeightKg - goal.startWeightKg,
         )}
+        period={counted(PACE_WINDOW_DAYS, 'day')}
         value={paceText(figures.weeklyKg, notation)}
         caption={
           figures.requiredWeeklyKg === null

@@ -55,10 +55,7 @@ const History = ({navigation}: ScreenProps<'History'>) => {
   );
 
   return (
-    <Page
-      tab="History"
-      maxWidth={showsCalendar ? READABLE_WIDTH : WIDEST_TIMELINE}
-      header={header}>
+    <Page tab="History" maxWidth={WIDEST_TIMELINE} header={header}>
       {isEmpty ? (
         <ScrollBody>
           <EmptyState
@@ -75,11 +72,13 @@ const History = ({navigation}: ScreenProps<'History'>) => {
         </View>
       )}
       {showsCalendar && (
-        <CalendarView
-          day={day}
-          onChooseDay={place.chooseDay}
-          onLogWeight={logWeight}
-        />
+        <View style={styles.calendar}>
+          <CalendarView
+            day={day}
+            onChooseDay={place.chooseDay}
+            onLogWeight={logWeight}
+          />
+        </View>
       )}
     </Page>
   );
@@ -88,6 +87,12 @@ const History = ({navigation}: ScreenProps<'History'>) => {
 const styles = StyleSheet.create({
   shown: {flex: 1},
   hidden: {display: 'none'},
+  calendar: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+  },
 });
 
 export default History;

@@ -47,6 +47,13 @@ const middleFigure = (
       };
 };
 
+const weightLabel = ({goal, figures}: GoalReport, today: Day): string => {
+  if (!figures.latest) {
+    return 'Start weight';
+  }
+  return goal.archived || goal.targetDate < today ? 'Last weight' : 'Current';
+};
+
 const GoalCard = ({report, ...choice}: GoalCardProps) => {
   const {goal, figures, milestones, standing} = report;
   const notation = useNotation(goal.unit);
@@ -75,7 +82,7 @@ const GoalCard = ({report, ...choice}: GoalCardProps) => {
       </Row>
       <Row spread>
         <Figure
-          label={figures.latest ? 'Current' : 'Start weight'}
+          label={weightLabel(report, today)}
           value={weightText(figures.currentKg, notation)}
         />
         <Figure {...middleFigure(report, today, notation)} />

@@ -47,7 +47,12 @@ const PhotoDate = ({navigation, route}: ScreenProps<'PhotoDate'>) => {
   return (
     <Page
       header={<SheetHeader title={title} onClose={navigation.goBack} />}
-      footer={<Button label="Save" onPress={saveDate} />}>
+      footer={
+        <Button
+          label={day === today ? 'Taken today' : 'Save'}
+          onPress={saveDate}
+        />
+      }>
       <ScrollBody>
         <DateField
           label="Date taken"

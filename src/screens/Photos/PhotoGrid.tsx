@@ -19,7 +19,7 @@ const PhotoGrid = ({top, ...picking}: PhotoGridProps) => {
   const photos = useAppSelector(selectPhotos);
   const {width, isCramped} = useBreakpoints();
   const {left, right} = useSafeAreaInsets();
-  const columns = Math.max(isCramped ? 2 : 3, Math.ceil(width / WIDEST_TILE));
+  const columns = isCramped ? 2 : Math.max(3, Math.ceil(width / WIDEST_TILE));
   const rowWidth = width - left - right - 2 * GUTTER;
   const columnWidth = (rowWidth + GAP) / columns - GAP;
   const rows = useMemo(() => gridRows(photos, columns), [photos, columns]);

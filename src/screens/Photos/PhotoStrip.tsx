@@ -39,7 +39,9 @@ const PhotoStrip = ({
       <AppText type="caption" color="muted">
         {dateText}
       </AppText>
-      <AppText type="figure">{weightText}</AppText>
+      <AppText type="figure" color={weight ? 'text' : 'muted'}>
+        {weightText}
+      </AppText>
     </View>
   ) : (
     <UndatedHeading photos={group} />

@@ -32,7 +32,7 @@ const SegmentedRow = <Value,>({
         </View>
       </View>
       {note !== undefined && (
-        <AppText type="caption" color="muted">
+        <AppText type="caption" color="muted" style={styles.note}>
           {note}
         </AppText>
       )}
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   inline: {flexDirection: 'row', alignItems: 'center', paddingVertical: 4},
   stacked: {paddingBottom: 8},
   narrow: {width: 190},
+  note: {paddingBottom: 8},
 });
 
 export default SegmentedRow;

@@ -30,14 +30,21 @@ export const selectIsBackupOverdue = createSelector(
   [
     selectWeighIns,
     selectPhotos,
+    (state: RootState) => state.measurements,
     (state: RootState) => state.settings.lastBackupAt,
     (state: RootState) => state.settings.backupNudgeDismissedAt,
     selectToday,
   ],
-  (weighIns, photos, lastBackupAt, backupNudgeDismissedAt, today) =>
+  (
+    weighIns,
+    photos,
+    measurements,
+    lastBackupAt,
+    backupNudgeDismissedAt,
+    today,
+  ) =>
     isBackupOverdue(
-      weighIns,
-      photos,
+      {weighIns, photos, measurements},
       {...DEFAULT_SETTINGS, lastBackupAt, backupNudgeDismissedAt},
       today,
     ),

@@ -77,7 +77,7 @@ describe('a batch in which two photos have no date', () => {
     await openTab('Photos');
 
     await tap('Set date');
-    await tap('Save');
+    await tap('Taken today');
 
     expect(tiles('8 Feb 2027, 84.8 kilograms')).toHaveLength(2);
   });
@@ -87,7 +87,7 @@ describe('a batch in which two photos have no date', () => {
     await happen(() => fireEvent.press(tiles('No date')[0]));
 
     await tap('Set date');
-    await tap('Save');
+    await tap('Taken today');
     await tap('Close');
 
     expect(tiles('No date')).toHaveLength(1);
@@ -96,7 +96,7 @@ describe('a batch in which two photos have no date', () => {
   test('keeps the question open if the answer can’t be saved', async () => {
     phone.disk.isFull = true;
 
-    await tap('Save');
+    await tap('Taken today');
 
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
     expect(screen.getByText(QUESTION)).toBeOnTheScreen();
@@ -107,7 +107,7 @@ test('the offer of a lock waits for the question', async () => {
   await importing(await showVault({}), [UNDATED]);
   expect(screen.queryByText('Lock your photos?')).toBeNull();
 
-  await tap('Save');
+  await tap('Taken today');
 
   expect(screen.getByText('Lock your photos?')).toBeOnTheScreen();
 });
