@@ -26,10 +26,17 @@ export const standingName = (standing: Standing): string =>
     ? `Starts in ${counted(standing.days, 'day')}`
     : NAMES[standing.kind];
 
-const marginText = (marginKg: number, notation: Notation): string =>
-  marginKg === 0
-    ? 'Right on plan'
-    : `${differenceText(marginKg, notation)} ${marginKg > 0 ? 'ahead of' : 'behind'} plan`;
+/** An adaptive goal's chart shows its moved targets, and the margin isn't from those. */
+const marginText = (
+  marginKg: number,
+  {goal}: GoalReport,
+  notation: Notation,
+): string => {
+  const plan = goal.adaptive ? 'original plan' : 'plan';
+  return marginKg === 0
+    ? `Right on ${plan}`
+    : `${differenceText(marginKg, notation)} ${marginKg > 0 ? 'ahead of' : 'behind'} ${plan}`;
+};
 
 /** "Reached on 21 Aug", with the distance if the weight has drifted back. */
 const reachedText = (
@@ -61,10 +68,10 @@ export const standingReason = (
         : `Last weighed ${counted(standing.daysSinceLast, 'day')} ago`;
     case 'on-track':
       return standing.by === 'latest'
-        ? marginText(standing.marginKg, notation)
+        ? marginText(standing.marginKg, report, notation)
         : ON_TRACK_DESPITE_LATEST[standing.by];
     case 'behind':
-      return marginText(standing.marginKg, notation);
+      return marginText(standing.marginKg, report, notation);
     case 'reached':
       return reachedText(standing.day, report, today, notation);
     case 'on-break':

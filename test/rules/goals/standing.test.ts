@@ -104,3 +104,9 @@ test('good days before a re-plan don’t excuse its new line', () => {
     /^Behind/,
   );
 });
+
+test('an adaptive goal says which plan its margin is from', () => {
+  expect(standingOn(35, {35: 84}, aGoal({adaptive: true}))).toBe(
+    'On track: 1.0 kg ahead of original plan',
+  );
+});
