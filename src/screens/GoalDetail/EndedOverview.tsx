@@ -17,9 +17,9 @@ import {weightText} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
 import {selectToday} from '../../store/slices/session';
 import {GAP} from '../../theme/sizes';
-import ArchivedNotice from './ArchivedNotice';
 import GoalChartCard from './GoalChartCard';
 import MilestonesLink from './MilestonesLink';
+import ArchivedNotice from './prompts/ArchivedNotice';
 
 type EndedOverviewProps = {report: GoalReport};
 

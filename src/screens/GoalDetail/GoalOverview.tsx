@@ -12,9 +12,9 @@ import {selectToday} from '../../store/slices/session';
 import {selectWeighIns} from '../../store/slices/weighIns';
 import Confetti from './Confetti';
 import GoalChartCard from './GoalChartCard';
-import GoalPrompt from './GoalPrompt';
 import GoalTiles from './GoalTiles';
 import MilestonesLink from './MilestonesLink';
+import GoalPrompt from './prompts/GoalPrompt';
 
 type GoalOverviewProps = {report: GoalReport};
 

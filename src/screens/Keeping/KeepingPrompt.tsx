@@ -7,8 +7,8 @@ import {roundWeightText} from '../../rules/weights/weightText';
 import {useAppSelector} from '../../store/hooks';
 import type {RootState} from '../../store/rootReducer';
 import {selectActiveReports} from '../../store/slices/goals';
-import ArchivedNotice from '../GoalDetail/ArchivedNotice';
-import GeneralPrompt from '../GoalDetail/GeneralPrompt';
+import ArchivedNotice from '../GoalDetail/prompts/ArchivedNotice';
+import GeneralPrompt from '../GoalDetail/prompts/GeneralPrompt';
 
 type KeepingPromptProps = {report: KeepingReport};
 

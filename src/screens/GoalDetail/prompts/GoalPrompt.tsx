@@ -1,13 +1,13 @@
-import Notice from '../../components/feedback/Notice';
-import {needsQuickPace, type GoalReport} from '../../rules/goals/goalReport';
-import {wouldNearbyDaysHelp} from '../../rules/goals/nearbyDays';
-import {allowsNearbyDays} from '../../rules/goals/schedule';
-import type {Outlook} from '../../rules/trend/outlook';
+import Notice from '../../../components/feedback/Notice';
+import {needsQuickPace, type GoalReport} from '../../../rules/goals/goalReport';
+import {wouldNearbyDaysHelp} from '../../../rules/goals/nearbyDays';
+import {allowsNearbyDays} from '../../../rules/goals/schedule';
+import type {Outlook} from '../../../rules/trend/outlook';
+import {useBreakChoice} from '../useBreakChoice';
+import {useKeepChoice} from '../useKeepChoice';
 import ArchivedNotice from './ArchivedNotice';
 import GeneralPrompt from './GeneralPrompt';
 import NearbyDaysOffer from './NearbyDaysOffer';
-import {useBreakChoice} from './useBreakChoice';
-import {useKeepChoice} from './useKeepChoice';
 import WaysOut from './WaysOut';
 
 type GoalPromptProps = {report: GoalReport; outlook: Outlook | null};

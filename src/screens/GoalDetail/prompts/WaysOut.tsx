@@ -1,16 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
-import Notice from '../../components/feedback/Notice';
-import {useDevice} from '../../contexts/DeviceContext';
-import type {Choice} from '../../contexts/DialogContext';
-import {momentNow} from '../../device/Clock';
-import {useUpdateGoal} from '../../hooks/useUpdateGoal';
-import type {Navigation} from '../../routes';
-import {needsQuickPace, type GoalReport} from '../../rules/goals/goalReport';
-import {QUICK_PACE_TEXT} from '../../rules/goals/pace';
-import {changeFromToday} from '../../rules/goals/planChanges';
-import {fullDate} from '../../rules/time/dateText';
-import {dateThatFits} from '../../rules/trend/arrival';
-import type {Outlook} from '../../rules/trend/outlook';
+import Notice from '../../../components/feedback/Notice';
+import {useDevice} from '../../../contexts/DeviceContext';
+import type {Choice} from '../../../contexts/DialogContext';
+import {momentNow} from '../../../device/Clock';
+import {useUpdateGoal} from '../../../hooks/useUpdateGoal';
+import type {Navigation} from '../../../routes';
+import {needsQuickPace, type GoalReport} from '../../../rules/goals/goalReport';
+import {QUICK_PACE_TEXT} from '../../../rules/goals/pace';
+import {changeFromToday} from '../../../rules/goals/planChanges';
+import {fullDate} from '../../../rules/time/dateText';
+import {dateThatFits} from '../../../rules/trend/arrival';
+import type {Outlook} from '../../../rules/trend/outlook';
 
 type WaysOutProps = {report: GoalReport; outlook: Outlook | null};
 

@@ -1,9 +1,9 @@
-import Notice from '../../components/feedback/Notice';
-import {useUpdateGoal} from '../../hooks/useUpdateGoal';
-import {changeFromStart} from '../../rules/goals/planChanges';
-import type {Goal} from '../../rules/records/records';
-import {useAppDispatch} from '../../store/hooks';
-import {updateGoal} from '../../tasks/goals';
+import Notice from '../../../components/feedback/Notice';
+import {useUpdateGoal} from '../../../hooks/useUpdateGoal';
+import {changeFromStart} from '../../../rules/goals/planChanges';
+import type {Goal} from '../../../rules/records/records';
+import {useAppDispatch} from '../../../store/hooks';
+import {updateGoal} from '../../../tasks/goals';
 
 type NearbyDaysOfferProps = {goal: Goal};
 

@@ -1,6 +1,6 @@
-import Notice from '../../components/feedback/Notice';
-import type {Goal, KeptWeight} from '../../rules/records/records';
-import {useArchiveChoice} from './useArchiveChoice';
+import Notice from '../../../components/feedback/Notice';
+import type {Goal, KeptWeight} from '../../../rules/records/records';
+import {useArchiveChoice} from '../useArchiveChoice';
 
 type ArchivedNoticeProps = {goal: Goal | KeptWeight};
 

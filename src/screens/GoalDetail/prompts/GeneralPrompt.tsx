@@ -1,9 +1,9 @@
-import {useAppSelector} from '../../store/hooks';
-import {selectHasHealthPrompt} from '../../store/slices/healthStatus';
-import {selectIsBackupOverdue} from '../../store/slices/settings';
-import HealthPrompt from '../Health/HealthPrompt';
-import ReminderOffer from '../Reminders/ReminderOffer';
-import {useIsBesideList} from './useIsBesideList';
+import {useAppSelector} from '../../../store/hooks';
+import {selectHasHealthPrompt} from '../../../store/slices/healthStatus';
+import {selectIsBackupOverdue} from '../../../store/slices/settings';
+import HealthPrompt from '../../Health/HealthPrompt';
+import ReminderOffer from '../../Reminders/ReminderOffer';
+import {useIsBesideList} from '../useIsBesideList';
 
 type GeneralPromptProps = {reminderOffer: string};
 
