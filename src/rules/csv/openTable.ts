@@ -8,7 +8,13 @@ import {possibleWeightColumns} from './columns/weightColumns';
 import {findTable} from './table/findTable';
 import {labelsOf} from './table/rowKinds';
 import {splitRows} from './table/splitRows';
-import {cellAt, cellsOf, holdingMostly, type Table} from './table/table';
+import {
+  cellAt,
+  cellsOf,
+  holdingMostly,
+  holdsWords,
+  type Table,
+} from './table/table';
 
 const NOT_UTF8 =
   'This file’s encoding isn’t UTF-8. Open it in a spreadsheet, save it as “CSV UTF-8” and choose that file.';
@@ -54,8 +60,7 @@ export const openTable = (bytes: string): Table => {
   const rows = splitRows(text ?? '');
   refuseIf(rows.length === 0, EMPTY);
   const table = findTable(rows);
-  const isWords = holdingMostly(cell => !/\d/.test(cell));
-  const figures = table?.columns.filter(column => !isWords(column)) ?? [];
+  const figures = table?.columns.filter(column => !holdsWords(column)) ?? [];
   refuseGrid(figures.map(({heading}) => heading));
   const opening = rows.slice(0, OPENING_ROWS).map(cellsOf);
   (table ? [labelsOf(table.rows[0])] : opening).forEach(refuseGrid);

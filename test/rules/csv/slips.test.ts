@@ -108,3 +108,11 @@ test('stone whose pounds are mistyped is listed, not read as whole stone', () =>
 
   expect(read(text).unusable.map(({line}) => line)).toEqual([1]);
 });
+
+test('a row whose status is deleted is left out, however far down it is', () => {
+  const active = Array(60).fill('2026-03-14,82,active');
+
+  const text = csv('Date,kg,Status', ...active, '2026-03-15,28,deleted');
+
+  expect(read(text).unusable).toMatchObject([{line: 62, problem: 'deleted'}]);
+});

@@ -47,10 +47,8 @@ const PLACES = {
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const LEADING_WEEKDAY = new RegExp(`^\\(?${WEEKDAY}[-.,)\\s]*`, 'i');
-const BEFORE_TIME = new RegExp(
-  `^(?:(?!\\d)(?:[-_.,\\s]|\\(?${WEEKDAY}\\)?|at\\s|T))*`,
-  'i',
-);
+const FILLER = `[-_.,\\s]|\\(?${WEEKDAY}\\)?|at\\s|T`;
+const BEFORE_TIME = new RegExp(`^(?:(?!\\d)(?:${FILLER}))*`, 'i');
 
 /** Days since the spreadsheets' day zero, from 1982 to 2064. */
 const SERIAL_NUMBER = /^[345]\d{4}(?:[.,]\d+)?$/;

@@ -45,12 +45,8 @@ export const readPartOfDay = (text: string): Time | null => {
   return found ? {minute: found[1] * 60, offset: null} : null;
 };
 
-const hourOfDay = (hour: number, half: string | undefined): number => {
-  if (!half || hour > 12) {
-    return hour;
-  }
-  return (hour % 12) + (half.toLowerCase() === 'p' ? 12 : 0);
-};
+const hourOfDay = (hour: number, half: string | undefined): number =>
+  half && hour <= 12 ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : hour;
 
 /** Reads "19:30", "7:30:55 PM", "7pm", "19:30:48.5+0100" or "evening". */
 export const readTime = (text: string): Time | null => {

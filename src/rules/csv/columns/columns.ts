@@ -11,10 +11,10 @@ import {
   cellAt,
   holding,
   holdingMostly,
+  holdsWords,
   named,
   notNamed,
   type Column,
-  type Finder,
   type Row,
   type Table,
 } from '../table/table';
@@ -32,6 +32,9 @@ type Extra = 'minor' | 'year' | 'offset' | 'deleted';
 type Index = number | null;
 export type Columns = Record<Role | Extra, Index>;
 
+/** `unexplained` are those of the free columns that may be judged by their contents. */
+type Finder = (free: Column[], unexplained: Column[]) => Column | undefined;
+
 const MOST_PEOPLE = 8;
 
 /** Whether columns of dates differ by more than a time zone explains. */
@@ -46,12 +49,11 @@ const disagree = (columns: Column[]): boolean => {
 export const findDate: Finder = free => {
   const byName = named(notNamed(free, 'otherDate'), 'date');
   const best = byName.filter(holding(isPlainlyDate));
-  const byContents = free.filter(holding(isPlainlyDate));
   const found =
     best.find(holding(cell => readDateInAnyOrder(cell)?.time)) ??
     best[0] ??
     byName.find(holding(readDateInAnyOrder)) ??
-    notNamed(byContents, 'otherDate')[0] ??
+    notNamed(free, 'otherDate').find(holding(isPlainlyDate)) ??
     named(byName, 'dateAlone')[0];
   return disagree(best) ? undefined : found;
 };
@@ -64,9 +66,12 @@ const findTime: Finder = (free, unexplained) =>
     // With no heading, "morning" among other words is a note.
     .find(({heading, sample}) => heading || sample.every(readPartOfDay));
 
-const findDeleted: Finder = free =>
+/** A column of statuses may say "deleted" only far below its sample. */
+const findDeleted = (free: Column[], rows: Row[]): Column | undefined =>
   named(free, 'deleted')[0] ??
-  notNamed(free, 'note').find(holding(cell => says(cell, 'deleted')));
+  notNamed(free, 'note')
+    .filter(holdsWords)
+    .find(({index}) => rows.some(row => says(cellAt(row, index), 'deleted')));
 
 const findUnit: Finder = free =>
   notNamed(free, 'otherMeasure').find(holdingMostly(unitOfWord)) ??
@@ -115,7 +120,7 @@ export const findColumns = (
   return {
     weight,
     minor: weight === null ? null : take(() => findMinor(columns, weight)),
-    deleted: take(findDeleted),
+    deleted: take(free => findDeleted(free, rows)),
     date: take(findDate, picked.date),
     year: take(free => named(free, 'year')[0]),
     time: take(findTime, picked.time),

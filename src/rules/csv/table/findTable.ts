@@ -11,7 +11,7 @@ import {
   cellAt,
   cellsOf,
   columnsOf,
-  holdingMostly,
+  holdsWords,
   named,
   notNamed,
   textOf,
@@ -86,7 +86,7 @@ const onlyWeightRows = (table: Table): Table => {
     Array.from(new Set(table.rows.map(row => cellAt(row, index))));
   const candidates = headings.some(namesBodyWeight) ? [] : table.columns;
   const kind = [...named(candidates, 'kind'), ...notNamed(candidates, 'note')]
-    .filter(holdingMostly(cell => !/\d/.test(cell)))
+    .filter(holdsWords)
     .find(({heading, index}) =>
       labelsAt(index).some(
         says(heading, 'kind') ? namesMeasure : namesWeightAlone,

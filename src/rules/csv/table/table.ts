@@ -59,8 +59,4 @@ export const holding: ColumnTest = test => column => column.sample.some(test);
 export const holdingMostly: ColumnTest = test => column =>
   column.sample.filter(test).length * 2 >= Math.max(column.sample.length, 1);
 
-/** `unexplained` are those of the free columns that may be judged by their contents. */
-export type Finder = (
-  free: Column[],
-  unexplained: Column[],
-) => Column | undefined;
+export const holdsWords = holdingMostly(cell => !/\d/.test(cell));
