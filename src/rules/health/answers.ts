@@ -3,7 +3,7 @@ import {
   daysApart,
   groupByPerson,
   shareApart,
-  splitTwoPeople,
+  splitPeople,
 } from '../weighIns/people';
 import {hasCountedFromHealth, RECENT_DAYS, type Screened} from './screening';
 
@@ -22,7 +22,7 @@ export const nextQuestion = (
   if (unanswered.length === 0) {
     return null;
   }
-  const people = !hasCountedFromHealth(weighIns) && splitTwoPeople(unanswered);
+  const people = !hasCountedFromHealth(weighIns) && splitPeople(unanswered);
   if (people) {
     return {kind: 'which-is-you', weighIns: people.map(({latest}) => latest)};
   }

@@ -6,7 +6,7 @@ import {
   inTimeOrder,
   isJump,
   shareApart,
-  splitTwoPeople,
+  splitPeople,
 } from '../weighIns/people';
 
 /** Weigh-ins, sorted into those that count and those that may be someone else's. */
@@ -117,7 +117,7 @@ export const screenArrivals = (
 ): Screened => {
   const isFirstRead =
     stored.heldWeighIns.length === 0 && !hasCountedFromHealth(stored.weighIns);
-  if (isFirstRead && splitTwoPeople(arrivals)) {
+  if (isFirstRead && splitPeople(arrivals)) {
     return {
       weighIns: [],
       heldWeighIns: arrivals.map(row => ({...row, status: 'unanswered'})),

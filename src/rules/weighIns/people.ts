@@ -81,7 +81,7 @@ export type Person<Row> = {
  * person who has more first. Null for one person's log, however much they lost,
  * and for a stray typo. A row that fits neither goes to the nearer.
  */
-export const splitTwoPeople = <Row extends Weighed>(
+const splitTwoPeople = <Row extends Weighed>(
   rows: Row[],
 ): [Person<Row>, Person<Row>] | null => {
   const [first = [], second = [], ...strays] = groupByPerson(rows);
@@ -99,3 +99,10 @@ export const splitTwoPeople = <Row extends Weighed>(
     {rows: rows.filter(row => ofSecond.has(row)), latest: lastOf(second)},
   ];
 };
+
+/** Splits each of two people again, since a family can be more. Null for one person's log. */
+export const splitPeople = <Row extends Weighed>(
+  rows: Row[],
+): Person<Row>[] | null =>
+  splitTwoPeople(rows)?.flatMap(person => splitPeople(person.rows) ?? person) ??
+  null;

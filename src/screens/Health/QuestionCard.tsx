@@ -44,7 +44,7 @@ const QuestionCard = ({
           </AppText>
         </View>
       </Row>
-      <Columns stacked={hasLargeText}>
+      <Columns stacked={hasLargeText || choices.length > 2}>
         {choices.map(({label, onPress}) => (
           <Button key={label} look="tinted" label={label} onPress={onPress} />
         ))}

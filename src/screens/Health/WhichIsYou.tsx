@@ -11,10 +11,16 @@ import QuestionCard from './QuestionCard';
 /** The latest weigh-in of each person. */
 type WhichIsYouProps = {weighIns: WeighIn[]};
 
+const WORDING = {
+  two: {count: 'two', all: 'Both', none: 'Neither'},
+  more: {count: 'several', all: 'All', none: 'None'},
+};
+
 const WhichIsYou = ({weighIns}: WhichIsYouProps) => {
   const answer = useAnswerIsThisYou();
   const notation = useNotation();
   const {name} = useDevice().health;
+  const words = weighIns.length === 2 ? WORDING.two : WORDING.more;
   const choose = (mine: WeighIn[]): boolean =>
     answer(
       ...weighIns.map(weighIn => ({weighIn, isMe: mine.includes(weighIn)})),
@@ -23,7 +29,7 @@ const WhichIsYou = ({weighIns}: WhichIsYouProps) => {
     <QuestionCard
       icon="people"
       title="Which is you?"
-      message={`${name} seems to have two people’s weights. Choose your latest, and only yours will count.`}
+      message={`${name} seems to have ${words.count} people’s weights. Choose your latest, and only yours will count.`}
       choices={weighIns.map(weighIn => ({
         label: weightText(weighIn.weightKg, notation),
         onPress: () => choose([weighIn]),
@@ -31,13 +37,13 @@ const WhichIsYou = ({weighIns}: WhichIsYouProps) => {
       <Row style={styles.links}>
         <Button
           look="link"
-          label="Both"
+          label={words.all}
           style={styles.link}
           onPress={() => choose(weighIns)}
         />
         <Button
           look="link"
-          label="Neither"
+          label={words.none}
           style={styles.link}
           onPress={() => choose([])}
         />

@@ -1,4 +1,4 @@
-import {splitTwoPeople} from '../../../src/rules/weighIns/people';
+import {splitPeople} from '../../../src/rules/weighIns/people';
 import {aWeighIn, weighInsOf} from '../../support/builders';
 
 const kgsOf = rows => rows.map(({weightKg}) => weightKg);
@@ -15,7 +15,7 @@ const aYear = (fromKg, toKg, hour = 7) =>
   );
 
 test('rows that alternate are split, each with its latest weight', () => {
-  const [first, second] = splitTwoPeople(
+  const [first, second] = splitPeople(
     weighInsOf([82.4, 58, 82.1, 57.8, 81.6, 58.1]),
   );
 
@@ -27,7 +27,7 @@ test('rows that alternate are split, each with its latest weight', () => {
 test('two who both diet are told apart, though one ends below where the other began', () => {
   const [his, hers] = [aYear(100, 78), aYear(84, 64, 8)];
 
-  expect(splitTwoPeople([...his, ...hers]).map(({rows}) => rows)).toEqual([
+  expect(splitPeople([...his, ...hers]).map(({rows}) => rows)).toEqual([
     his,
     hers,
   ]);
@@ -36,11 +36,11 @@ test('two who both diet are told apart, though one ends below where the other be
 test('someone who weighs only monthly is found', () => {
   const guest = aYear(60, 61, 8).filter((_, day) => day % 30 === 0);
 
-  expect(splitTwoPeople([...aYear(90, 85), ...guest])[1].rows).toEqual(guest);
+  expect(splitPeople([...aYear(90, 85), ...guest])[1].rows).toEqual(guest);
 });
 
 test('a row that fits neither goes to the nearer', () => {
-  const [, second] = splitTwoPeople(weighInsOf([82, 58, 82, 30, 58, 82]));
+  const [, second] = splitPeople(weighInsOf([82, 58, 82, 30, 58, 82]));
 
   expect(kgsOf(second.rows)).toEqual([58, 30, 58]);
 });
@@ -62,5 +62,5 @@ test.each([
     weighInsOf({0: 110, 1: 109, 2: 109, 200: 80, 201: 80, 202: 79}),
   ],
 ])('a log with %s is one person’s', (_, rows) => {
-  expect(splitTwoPeople(rows)).toBeNull();
+  expect(splitPeople(rows)).toBeNull();
 });

@@ -100,3 +100,15 @@ test('a restore on a connected phone is followed by a full read', async () => {
 
   expect(await countedKgs(phone)).toEqual([89]);
 });
+
+test('a first read of three people offers each of them', async () => {
+  const phone = aConnectedPhone({day: 9});
+  [82.4, 58, 31, 82.1, 57.8, 31.2, 82, 57.9, 31.1].forEach((kg, day) =>
+    phone.health.addScaleReading(kg, aMoment(day).takenAt),
+  );
+  await launch(phone);
+
+  await tap(/^31.1 k/);
+
+  expect(await countedKgs(phone)).toEqual([31, 31.2, 31.1]);
+});

@@ -1,4 +1,4 @@
-import {groupByPerson, shareApart, splitTwoPeople} from '../../weighIns/people';
+import {groupByPerson, shareApart, splitPeople} from '../../weighIns/people';
 import {weightText, type Notation} from '../../weights/weightText';
 import type {ParsedWeighIn} from '../readRows';
 import {isWeighIn} from '../rows/entries';
@@ -14,10 +14,6 @@ export const askPerson: Ask<'person'> = ({columns, entries}, {person}) => {
   return isAsked ? {topic: 'person', prompt, options, answer} : undefined;
 };
 
-/** Splits each half again, since a family can be more than two. */
-const peopleIn = (weighIns: ParsedWeighIn[]): ParsedWeighIn[][] =>
-  splitTwoPeople(weighIns)?.flatMap(({rows}) => peopleIn(rows)) ?? [weighIns];
-
 /** Whether a weight is so far from the one above that it is a typo, a guest's or in another unit. */
 const hasLeap = (weighIns: ParsedWeighIn[]): boolean =>
   weighIns.some((row, at) => at && shareApart(weighIns[at - 1], row) > 0.25);
@@ -31,7 +27,7 @@ export const settleOwnWeights = (
   {near}: Choices,
   notation: Notation,
 ): {question?: Question<'near'>; own: ParsedWeighIn[]} => {
-  const people = peopleIn(weighIns);
+  const people = splitPeople(weighIns)?.map(({rows}) => rows) ?? [];
   const isShared = people.length > 1;
   const isSplit = !isShared && (near || hasLeap(weighIns));
   const groups = isSplit ? groupByPerson(weighIns) : people;
