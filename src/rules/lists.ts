@@ -41,3 +41,5 @@ export const upsert = <Row extends {id: string}>(
   rows.some(({id}) => id === saved.id)
     ? rows.map(row => (row.id === saved.id ? saved : row))
     : [...rows, saved];
+
+export const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);

@@ -1,6 +1,7 @@
 import {hasEnded} from './goals/plan';
 import {breakOn} from './goals/planChanges';
 import {weekStartOf} from './keeping/range';
+import {idsOf} from './lists';
 import type {Archivable, Records} from './records/records';
 import {dayAt, momentOn, WEEK_DAYS, type Day, type Zone} from './time/days';
 import {latestOn} from './weighIns/weighIns';
@@ -25,7 +26,7 @@ const checkpointDays = (
   {goals, checkpoints, keptWeights}: Records,
   today: Day,
 ): Day[] => {
-  const activeIds = new Set(goals.filter(isActive).map(({id}) => id));
+  const activeIds = new Set(idsOf(goals.filter(isActive)));
   const days = checkpoints
     .filter(({goalId, date}) => date >= today && activeIds.has(goalId))
     .map(({date}) => date);

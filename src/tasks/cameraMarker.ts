@@ -3,7 +3,7 @@ import type {Device} from '../device/Device';
 import type {Task} from '../store/createAppStore';
 import {problemReported} from '../store/slices/session';
 import {bestEffort} from './bestEffort';
-import {scratchPath} from './files';
+import {clearMarker, hasMarker, setMarker} from './markers';
 
 // Android can end the app while its camera is open, and the picker then drops
 // the photo. The raw file may hold a location, so it is swept away, not adopted.
@@ -15,18 +15,16 @@ export const takePhotoWithMarker = async ({
   camera,
   files,
 }: Device): Promise<ImagePick> => {
-  const path = scratchPath(files, MARKER);
-  await bestEffort(files.appendBase64(path, ''));
+  await bestEffort(setMarker(files, MARKER));
   const pick = await camera.takePhoto();
-  await bestEffort(files.remove(path));
+  await bestEffort(clearMarker(files, MARKER));
   return pick;
 };
 
 export const reportLostPhoto =
   (): Task<Promise<void>> =>
   async (dispatch, _getState, {device: {files}}) => {
-    const entries = await files.list(files.scratchFolder);
-    if (entries.some(({name}) => name === MARKER)) {
+    if (await hasMarker(files, MARKER)) {
       dispatch(
         problemReported({
           title: 'Your last photo wasn’t saved',

@@ -57,6 +57,13 @@ export const updateGoal =
     isEditable(getState().goals, goal.id) &&
     dispatch(saveWithCheckpoints({...goal, updatedAt: device.clock.now()}));
 
+export const changeGoal =
+  (old: Goal, changed: Goal): Undoable =>
+  dispatch => ({
+    isSaved: dispatch(updateGoal(changed)),
+    undo: updateGoal(old),
+  });
+
 export const setArchived =
   (goal: Goal, archived: boolean, ...more: UnknownAction[]): Task<boolean> =>
   (dispatch, getState, {device}) =>

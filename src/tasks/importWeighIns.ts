@@ -1,6 +1,6 @@
+import {idsOf} from '../rules/lists';
 import type {WeighIn} from '../rules/records/records';
 import {splitNewRows} from '../rules/weighIns/twins';
-import {idsOf} from '../rules/weighIns/weighIns';
 import type {Task} from '../store/createAppStore';
 import {lastImportChanged, selectLastImport} from '../store/slices/lastImport';
 import {weighInsAdded, weighInsDeleted} from '../store/slices/weighIns';

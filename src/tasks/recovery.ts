@@ -8,12 +8,9 @@ import {
   recordsLoaded,
 } from '../store/slices/session';
 import {bestEffort} from './bestEffort';
-import {
-  removePhotoFilesExcept,
-  removeTemporaryFiles,
-  scratchPath,
-} from './files';
+import {removePhotoFilesExcept, removeTemporaryFiles} from './files';
 import {forgetSecret} from './locks/secret';
+import {clearMarker, hasMarker, setMarker} from './markers';
 
 /** Tries again to read data that was unreadable at launch. */
 export const readDataAgain =
@@ -44,14 +41,11 @@ const RESET_MARKER = 'reset-under-way';
 export const finishReset =
   (): Task<Promise<void>> =>
   async (_dispatch, getState, {device: {files}}) => {
-    const entries = await files.list(files.scratchFolder);
+    const isUnderWay = await hasMarker(files, RESET_MARKER);
     const {session, photos} = getState();
-    if (
-      session.data === 'loaded' &&
-      entries.some(({name}) => name === RESET_MARKER)
-    ) {
+    if (session.data === 'loaded' && isUnderWay) {
       await removePhotoFilesExcept(files, photos);
-      await files.remove(scratchPath(files, RESET_MARKER));
+      await clearMarker(files, RESET_MARKER);
     }
   };
 
@@ -60,7 +54,7 @@ export const resetApp =
   (): Task<Promise<void>> =>
   async (dispatch, _getState, {device: {files, notifications, region}}) => {
     await removeTemporaryFiles(files);
-    await files.appendBase64(scratchPath(files, RESET_MARKER), '');
+    await setMarker(files, RESET_MARKER);
     dispatch(replaceRecords(emptyRecords(usualUnitIn(region.country))));
     dispatch(appWasReset());
     await Promise.all([

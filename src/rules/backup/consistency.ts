@@ -2,7 +2,7 @@ import {UserFacingError} from '../errors';
 import {checkpointsOfGoal} from '../goals/checkpoints';
 import {checkpointDates} from '../goals/legs';
 import {hasValidPlan} from '../goals/planProblems';
-import {lastOf} from '../lists';
+import {idsOf, lastOf} from '../lists';
 import {entryLists} from '../records/collections';
 import {
   LONGEST_NAME,
@@ -17,8 +17,6 @@ const checkUnique = (values: string[], noun: string): void => {
     throw new UserFacingError(`Two of its ${noun} share an id.`);
   }
 };
-
-const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);
 
 /** Targets are worked out afresh. Version 5 could shift a monthly date in a zone that skipped a day, so only the count must agree. */
 const followsPlan = (checkpoints: Checkpoint[], goal: Goal): boolean =>

@@ -1,3 +1,4 @@
+import {idsOf} from '../lists';
 import {isObject} from '../records/checks';
 import {entryLists, type CollectionName} from '../records/collections';
 import type {Records} from '../records/records';
@@ -18,7 +19,7 @@ const differs = (a: unknown, b: unknown): boolean =>
     : a !== b;
 
 const absentFrom = <Entry extends Row>(kept: Row[], rows: Entry[]): Entry[] => {
-  const keptIds = new Set(kept.map(({id}) => id));
+  const keptIds = new Set(idsOf(kept));
   return rows.filter(({id}) => !keptIds.has(id));
 };
 

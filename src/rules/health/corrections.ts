@@ -1,8 +1,8 @@
+import {idsOf} from '../lists';
 import type {Tombstone, WeighIn} from '../records/records';
 import {DAY_MS} from '../time/days';
 import {changedByUser, isCorrection, tombstoneOf} from '../weighIns/tombstones';
 import type {KnownWeighIns} from '../weighIns/twins';
-import {idsOf} from '../weighIns/weighIns';
 import {SampleMatcher} from './SampleMatcher';
 import type {HealthRead} from './types';
 

@@ -1,7 +1,7 @@
+import {idsOf} from '../lists';
 import type {Records, WeighIn} from '../records/records';
 import {changedByUser, isCorrection} from '../weighIns/tombstones';
 import {indexKnown, type KnownWeighIns} from '../weighIns/twins';
-import {idsOf} from '../weighIns/weighIns';
 
 /** Those of our own samples that match nothing here, and weren't deleted here. */
 export const missingHere = (

@@ -112,13 +112,17 @@ export const CHECKPOINT_CHECKS: Checks<Checkpoint> = {
   weighedOn: orNull(isDay),
 };
 
-export const WEIGH_IN_CHECKS: Checks<WeighIn> = {
+export const TOMBSTONE_CHECKS: Checks<Tombstone> = {
   id: isId,
   weightKg: isWeight,
   takenAt: isInstant,
   utcOffsetMinutes: isOffset,
   source: oneOf(SOURCES),
   healthSampleId: orNull(isText),
+};
+
+export const WEIGH_IN_CHECKS: Checks<WeighIn> = {
+  ...TOMBSTONE_CHECKS,
   note: isText,
   writtenToHealth: isFlag,
   enteredAt: isInstant,
@@ -151,15 +155,6 @@ export const PHOTO_CHECKS: Checks<Photo> = {
 export const HELD_WEIGH_IN_CHECKS: Checks<HeldWeighIn> = {
   ...WEIGH_IN_CHECKS,
   status: oneOf(HELD_STATUSES),
-};
-
-export const TOMBSTONE_CHECKS: Checks<Tombstone> = {
-  id: isId,
-  weightKg: isWeight,
-  takenAt: isInstant,
-  utcOffsetMinutes: isOffset,
-  source: oneOf(SOURCES),
-  healthSampleId: orNull(isText),
 };
 
 export const HEALTH_SYNC_CHECKS: Checks<HealthSync> = {

@@ -1,4 +1,5 @@
 import {UserFacingError} from '../errors';
+import {idsOf} from '../lists';
 import type {Unchecked} from './checks';
 import {COLLECTION_NAMES, COLLECTIONS, pickRecords} from './collections';
 import type {Records} from './records';
@@ -10,7 +11,7 @@ function checkShapes(data: Unchecked): asserts data is Records {
 }
 
 const checkGoalLinks = ({goals, checkpoints}: Records): void => {
-  const goalIds = new Set(goals.map(({id}) => id));
+  const goalIds = new Set(idsOf(goals));
   const plannedIds = new Set(checkpoints.map(({goalId}) => goalId));
   if ([...plannedIds].some(id => !goalIds.has(id))) {
     throw new UserFacingError('It has checkpoints of a goal that isn’t in it.');

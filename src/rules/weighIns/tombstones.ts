@@ -1,3 +1,4 @@
+import {idsOf} from '../lists';
 import type {Tombstone, WeighIn} from '../records/records';
 
 export const tombstoneOf = (weighIn: WeighIn): Tombstone => ({
@@ -24,6 +25,6 @@ export const isCorrection = (old: Values, next: Values): boolean =>
 export const changedByUser = (
   tombstones: Tombstone[],
 ): ((id: string) => boolean) => {
-  const ids = new Set(tombstones.map(({id}) => id));
+  const ids = new Set(idsOf(tombstones));
   return id => ids.has(id);
 };

@@ -1,4 +1,4 @@
-import {mapIfChanged, partitionPoint} from '../lists';
+import {idsOf, mapIfChanged, partitionPoint} from '../lists';
 import type {WeighIn} from '../records/records';
 import {dayOf, type Day} from '../time/days';
 
@@ -46,8 +46,6 @@ export const nearestTo = (
     .at(0);
   return nearestDay === undefined ? undefined : latestOn(weighIns, nearestDay);
 };
-
-export const idsOf = (rows: {id: string}[]): string[] => rows.map(({id}) => id);
 
 // A change that alters nothing gives back the same list, so that it isn't written again.
 

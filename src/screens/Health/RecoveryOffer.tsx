@@ -1,5 +1,5 @@
 import {useDevice} from '../../contexts/DeviceContext';
-import {useShowToast} from '../../contexts/ToastContext';
+import {useUndoable} from '../../hooks/useUndoable';
 import {counted} from '../../rules/words';
 import {useAppDispatch} from '../../store/hooks';
 import {acceptRecovery, declineRecovery} from '../../tasks/health/answers';
@@ -9,19 +9,12 @@ type RecoveryOfferProps = {count: number};
 
 const RecoveryOffer = ({count}: RecoveryOfferProps) => {
   const dispatch = useAppDispatch();
-  const showToast = useShowToast();
+  const run = useUndoable();
   const {name} = useDevice().health;
   const weighIns = counted(count, 'weigh-in');
 
-  const accept = (): void => {
-    const {isSaved, undo} = dispatch(acceptRecovery());
-    if (isSaved) {
-      showToast({
-        title: `Brought back ${weighIns}`,
-        onUndo: () => dispatch(undo),
-      });
-    }
-  };
+  const accept = (): boolean =>
+    run(acceptRecovery(), {title: `Brought back ${weighIns}`});
 
   return (
     <QuestionCard

@@ -7,6 +7,7 @@ import {useNotation} from '../../hooks/useNotation';
 import {nextCheckpoint} from '../../rules/goals/checkpoints';
 import {STATUS_NAMES} from '../../rules/goals/checkpointText';
 import type {GoalReport} from '../../rules/goals/goalReport';
+import {hasEnded} from '../../rules/goals/plan';
 import {progressText} from '../../rules/goals/progressText';
 import {lastOf} from '../../rules/lists';
 import {shortDate} from '../../rules/time/dateText';
@@ -51,7 +52,7 @@ const weightLabel = ({goal, figures}: GoalReport, today: Day): string => {
   if (!figures.latest) {
     return 'Start weight';
   }
-  return goal.archived || goal.targetDate < today ? 'Last weight' : 'Current';
+  return goal.archived || hasEnded(goal, today) ? 'Last weight' : 'Current';
 };
 
 const GoalCard = ({report, ...choice}: GoalCardProps) => {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useDevice} from '../../contexts/DeviceContext';
 import {useAsk} from '../../contexts/DialogContext';
 import type {Navigation} from '../../routes';
+import {idsOf} from '../../rules/lists';
 import type {Photo} from '../../rules/records/records';
 import {useAppDispatch} from '../../store/hooks';
 import {locksChanged} from '../../store/slices/locks';
@@ -26,7 +27,7 @@ export const usePhotoQuestions = (): PhotoQuestions => {
         unsubscribe();
         resolve();
       });
-      navigation.navigate('PhotoDate', {photoIds: photos.map(({id}) => id)});
+      navigation.navigate('PhotoDate', {photoIds: idsOf(photos)});
     });
 
   const askForAccess = (source: PhotoSource): void => {

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
-import {shallowEqual} from 'react-redux';
 import {useNotation} from '../../hooks/useNotation';
 import type {Question} from '../../rules/csv/questions/choices';
 import {settleOwnWeights} from '../../rules/csv/questions/people';
 import {summaryOf, type Summary} from '../../rules/csv/summary';
 import {useAppSelector} from '../../store/hooks';
+import {selectKnownWeighIns} from '../../store/slices/tombstones';
 import type {ImportDraft} from './useImportDraft';
 
 /** Asks whose weights the rows are, if that is in doubt, and then tells what an import would add. */
@@ -12,14 +12,7 @@ export const useImportSummary = (
   draft: ImportDraft | undefined,
 ): {whose?: Question; summary?: Summary} => {
   const notation = useNotation();
-  const known = useAppSelector(
-    ({weighIns, heldWeighIns, tombstones}) => ({
-      weighIns,
-      heldWeighIns,
-      tombstones,
-    }),
-    shallowEqual,
-  );
+  const known = useAppSelector(selectKnownWeighIns);
   return useMemo(() => {
     if (!draft?.rows) {
       return {};

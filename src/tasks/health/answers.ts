@@ -5,7 +5,7 @@ import {
   type ScaleAnswer,
 } from '../../rules/health/answers';
 import type {Screened} from '../../rules/health/screening';
-import {idsOf} from '../../rules/weighIns/weighIns';
+import {idsOf} from '../../rules/lists';
 import type {Task} from '../../store/createAppStore';
 import {
   healthSyncChanged,

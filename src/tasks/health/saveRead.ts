@@ -6,11 +6,11 @@ import {rereadAfter} from '../../rules/health/rereading';
 import {weighInsOfSamples} from '../../rules/health/samples';
 import {screenArrivals} from '../../rules/health/screening';
 import {ALL_TIME, type HealthRead} from '../../rules/health/types';
+import {idsOf} from '../../rules/lists';
 import type {Records, WeighIn} from '../../rules/records/records';
 import {cachedZone} from '../../rules/time/cachedZone';
 import {inTimeOrder} from '../../rules/weighIns/people';
 import {indexKnown} from '../../rules/weighIns/twins';
-import {idsOf} from '../../rules/weighIns/weighIns';
 import type {Task} from '../../store/createAppStore';
 import {recordsAfter, type RootState} from '../../store/rootReducer';
 import {
