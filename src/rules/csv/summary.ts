@@ -1,4 +1,4 @@
-import {LONGEST_NOTE, type Tombstone} from '../records/records';
+import {LONGEST_NOTE} from '../records/records';
 import {splitNewRows, TwinIndex, type KnownWeighIns} from '../weighIns/twins';
 import {counted} from '../words';
 import type {ParsedWeighIn, RowsRead} from './readRows';
@@ -9,6 +9,9 @@ export type Summary = {fresh: ParsedWeighIn[]; remarks: string[]};
 const leavingOut = (count: number, why: string, noun = 'weigh-in'): string[] =>
   count > 0 ? [`Leaving out ${counted(count, noun)} ${why}.`] : [];
 
+const notIn = (index: TwinIndex, rows: ParsedWeighIn[]): ParsedWeighIn[] =>
+  rows.filter(row => !index.hasTwinOf({...row, source: 'import'}));
+
 /** `own` are those of the rows that the user wants. */
 export const summaryOf = (
   {weighIns, unusable, shortenedNotes}: RowsRead,
@@ -16,11 +19,11 @@ export const summaryOf = (
   known: KnownWeighIns,
 ): Summary => {
   const {fresh, repeats} = splitNewRows(own, known);
-  const lacking = (...lists: Tombstone[][]): ParsedWeighIn[] => {
-    const index = new TwinIndex(known.weighIns, known.heldWeighIns, ...lists);
-    return repeats.filter(row => !index.hasTwinOf({...row, source: 'import'}));
-  };
-  const [gone, twins] = [lacking(), lacking(known.tombstones)];
+  const gone = notIn(
+    new TwinIndex(known.weighIns, known.heldWeighIns),
+    repeats,
+  );
+  const twins = notIn(new TwinIndex(known.tombstones), gone);
   const cut = `${counted(shortenedNotes.length, 'note')} will be cut to ${LONGEST_NOTE} characters, starting on line ${shortenedNotes[0]}.`;
   const remarks = [
     ...leavingOut(weighIns.length - own.length, 'far from your weight'),

@@ -40,11 +40,8 @@ export const editKeptWeight = (
   choices: KeepingChoices,
   today: Day,
 ): KeptWeight => {
-  const {weightKg, marginKg, unit} = rangeOn(
-    kept,
-    weekStartOf(choices, today) - 1,
-  );
   const through = weekStartOf(choices, today) - 1;
+  const {weightKg, marginKg, unit} = rangeOn(kept, through);
   const older = kept.earlierRanges.filter(range => range.through < through);
   const isSame = weightKg === choices.weightKg && marginKg === choices.marginKg;
   const hasPast = through >= Math.max(kept.startDate, choices.startDate);

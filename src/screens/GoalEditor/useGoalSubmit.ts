@@ -73,10 +73,8 @@ export const useGoalSubmit = ({
   );
   const choices = choicesOf(draft);
   const edit = edited && planEditOf(edited, draft, weighIns, now);
-  const problems = {
-    form: draftProblems(draft),
-    replan: edit?.replanProblems ?? draftProblems(draft),
-  };
+  const form = draftProblems(draft);
+  const problems = {form, replan: edit?.replanProblems ?? form};
 
   const passes = (check: 'form' | 'replan'): boolean => {
     const summary = problemSummary(problems[check]);
